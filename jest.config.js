@@ -1,0 +1,38 @@
+const ignoredModulePaths = ["<rootDir>/dev/dist", "<rootDir>/.cache"];
+
+const nodeProject = {
+    testEnvironment: "node",
+    modulePathIgnorePatterns: ignoredModulePaths,
+    transform: {
+        "\\.ts$": [
+            "babel-jest",
+            {
+                configFile: false,
+                presets: ["@babel/preset-typescript"],
+                plugins: ["@babel/plugin-transform-modules-commonjs"],
+            },
+        ],
+    },
+};
+
+/** @type {import("jest").Config} */
+module.exports = {
+    testTimeout: 60_000,
+    projects: [
+        {
+            ...nodeProject,
+            displayName: "node",
+            testMatch: ["<rootDir>/__tests__/**/*.test.ts"],
+        },
+        {
+            displayName: "native",
+            preset: "jest-expo",
+            testMatch: ["<rootDir>/__tests__/**/*.test.tsx"],
+            modulePathIgnorePatterns: ignoredModulePaths,
+            moduleNameMapper: {
+                "^lucide-react-native/icons/(.*)$":
+                    "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+            },
+        },
+    ],
+};
