@@ -1,0 +1,5 @@
+import { z } from "zod";
+
+export const apiErrorSchema = z.object({ code: z.string(), message: z.string() });
+
+export const errorResponseSchema = z.object({ error: apiErrorSchema });

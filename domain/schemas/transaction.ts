@@ -1,0 +1,45 @@
+import { z } from "zod";
+
+import { CATEGORIES } from "../categories/category";
+import { MAX_MERCHANT_LENGTH } from "../limits";
+import {
+    amountSchema,
+    createTextSchema,
+    currencySchema,
+    idSchema,
+    sha256Schema,
+    timestampSchema,
+} from "./fields";
+import { type Collection, syncRecordSchema } from "./sync";
+
+export const DIRECTIONS = ["out", "in"] as const;
+export type Direction = (typeof DIRECTIONS)[number];
+
+export const TRANSACTION_SOURCES = ["sms", "manual", "voice", "csv"] as const;
+export type TransactionSource = (typeof TRANSACTION_SOURCES)[number];
+
+export const transactionSchema = syncRecordSchema.extend({
+    amount: amountSchema,
+    direction: z.enum(DIRECTIONS),
+    currency: currencySchema,
+    merchant: createTextSchema(MAX_MERCHANT_LENGTH),
+    category: z.enum(CATEGORIES),
+    occurredAt: timestampSchema,
+    source: z.enum(TRANSACTION_SOURCES),
+    dedupeKey: sha256Schema,
+    hidden: z.boolean(),
+    mealId: idSchema.nullable(),
+});
+export type Transaction = z.infer<typeof transactionSchema>;
+
+export const transactionCollection: Collection<Transaction> = {
+    name: "transactions",
+    schema: transactionSchema,
+    erasedFields: { merchant: "" },
+};
+
+/** An unsaved transaction read from typed or spoken text. `amount` is null when the text has none. */
+export const transactionDraftSchema = transactionSchema
+    .pick({ direction: true, merchant: true, category: true, occurredAt: true })
+    .extend({ amount: amountSchema.nullable() });
+export type TransactionDraft = z.infer<typeof transactionDraftSchema>;
