@@ -96,6 +96,8 @@ module.exports = defineConfig([
                 {},
                 ...typescriptEslint.configs.recommendedTypeChecked.map((config) => config.rules),
             ),
+            // An async method of a synchronous implementation turns its exceptions into rejections.
+            "@typescript-eslint/require-await": "off",
             "@typescript-eslint/consistent-type-imports": ["error", { fixStyle: "inline-type-imports" }],
             "@typescript-eslint/explicit-function-return-type": [
                 "error",

@@ -1,6 +1,6 @@
 import type { z } from "zod";
 
-import { MAX_MEMORY_FACT_LENGTH } from "../limits";
+import { MAX_MEMORY_COUNT, MAX_MEMORY_FACT_LENGTH } from "../limits";
 import { createTextSchema, timestampSchema } from "./fields";
 import { type Collection, syncRecordSchema } from "./sync";
 
@@ -14,4 +14,5 @@ export const memoryCollection: Collection<Memory> = {
     name: "memories",
     schema: memorySchema,
     erasedFields: { fact: "" },
+    maxLiveCount: MAX_MEMORY_COUNT,
 };

@@ -20,6 +20,8 @@ export interface Collection<Row extends SyncRecord> {
     schema: z.ZodType<Row> & { shape: object };
     /** Values that replace the free text of a tombstone. */
     erasedFields: Partial<Row>;
+    /** Limit on an account's records that are not tombstones. */
+    maxLiveCount?: number;
 }
 
 export function eraseTombstoneText<Row extends SyncRecord, Input extends Row>(

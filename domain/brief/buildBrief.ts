@@ -1,0 +1,26 @@
+import { type DaySummary, summarizeDay } from "./summarizeDay";
+import { ZERO_AMOUNT } from "../money/amount";
+import { formatMoney } from "../money/formatMoney";
+import type { Account } from "../schemas/account";
+import type { BriefContent } from "../schemas/brief";
+import type { Transaction } from "../schemas/transaction";
+import { addDays, getDayRange, type LocalDate, type TimeRange } from "../time/localDay";
+
+/** The range of transactions that `buildBrief` needs for `date`. */
+export function getBriefInputRange(date: LocalDate, timezone: string): TimeRange {
+    return getDayRange(addDays(date, -1), timezone);
+}
+
+function describeYesterday({ spentTotal, receivedTotal }: DaySummary, currency: string): string {
+    if (spentTotal === ZERO_AMOUNT && receivedTotal === ZERO_AMOUNT) return "Nothing logged yesterday.";
+    return `Yesterday you spent ${formatMoney(spentTotal, currency)} and received ${formatMoney(receivedTotal, currency)}.`;
+}
+
+export function buildBrief(
+    transactions: readonly Transaction[],
+    date: LocalDate,
+    { currency }: Account,
+): BriefContent {
+    const summary = summarizeDay(transactions, currency);
+    return { ...summary, date, currency, attentionItems: [], text: describeYesterday(summary, currency) };
+}

@@ -1,0 +1,31 @@
+import type { Logger } from "pino";
+
+import type { Meal } from "@dinkhata/domain/schemas/meal";
+import type { Memory } from "@dinkhata/domain/schemas/memory";
+import type { Transaction } from "@dinkhata/domain/schemas/transaction";
+
+import type { ServerConfig } from "./config";
+import type { AccountRepository } from "./features/accounts/accountRepository";
+import type { BriefRepository } from "./features/briefs/briefRepository";
+import type { RecordRepository } from "./features/records/recordRepository";
+
+export interface Repositories {
+    /** Rejects when the data store does not answer. */
+    checkConnection: () => Promise<void>;
+    accounts: AccountRepository;
+    transactions: RecordRepository<Transaction>;
+    meals: RecordRepository<Meal>;
+    memories: RecordRepository<Memory>;
+    briefs: BriefRepository;
+}
+
+export interface ServerClock {
+    getNow: () => Date;
+}
+
+export interface ServerDependencies {
+    repositories: Repositories;
+    clock: ServerClock;
+    logger: Logger;
+    config: ServerConfig;
+}

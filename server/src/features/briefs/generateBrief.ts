@@ -1,0 +1,22 @@
+import { randomUUID } from "node:crypto";
+
+import { buildBrief, getBriefInputRange } from "@dinkhata/domain/brief/buildBrief";
+import type { Account } from "@dinkhata/domain/schemas/account";
+import type { Brief } from "@dinkhata/domain/schemas/brief";
+import { toLocalDate } from "@dinkhata/domain/time/localDay";
+
+import type { BriefRepository } from "./briefRepository";
+
+/** Builds and stores the brief for the account's current local day. */
+export async function generateBrief(briefs: BriefRepository, account: Account, now: Date): Promise<Brief> {
+    const date = toLocalDate(now, account.timezone);
+    const range = getBriefInputRange(date, account.timezone);
+    const transactions = await briefs.listCountedTransactions(account.id, account.currency, range);
+    const brief = {
+        id: randomUUID(),
+        ...buildBrief(transactions, date, account),
+        createdAt: now.toISOString(),
+    };
+    await briefs.saveBrief(account.id, brief);
+    return brief;
+}

@@ -1,0 +1,13 @@
+import { Router } from "express";
+
+import type { ServerDependencies } from "../../dependencies";
+import { HttpError } from "../../httpError";
+
+export function createHealthRouter({ repositories }: ServerDependencies): Router {
+    return Router().get("/health", async (_request, response) => {
+        await repositories.checkConnection().catch((cause: unknown) => {
+            throw new HttpError(503, "database_unavailable", "The database does not answer", { cause });
+        });
+        response.json({ status: "ok" });
+    });
+}

@@ -1,0 +1,85 @@
+import type { Pool, PoolClient } from "pg";
+
+import type { PushResult, SyncRecord } from "@dinkhata/domain/schemas/sync";
+
+import { planRecordWrites } from "./planRecordWrites";
+import type { RecordTable } from "./recordTables";
+import { AccountNotFoundError, runWithAccountLock } from "../accounts/accountRepository";
+
+export interface RecordChange<Row> {
+    sequence: number;
+    record: Row;
+}
+
+export interface RecordRepository<Row extends SyncRecord> {
+    /** Returns one result per record, in order. */
+    putRecords(accountId: string, records: readonly Row[]): Promise<PushResult<Row>[]>;
+    /** Returns records written after `afterSequence`, oldest write first. */
+    listChanges(accountId: string, afterSequence: number, limit: number): Promise<RecordChange<Row>[]>;
+}
+
+/** `client` must be inside `runWithAccountLock` for `accountId`. */
+export async function writeRecords<Row extends SyncRecord>(
+    client: PoolClient,
+    { collection, selectList, upsertStatement }: RecordTable<Row>,
+    accountId: string,
+    records: readonly Row[],
+): Promise<PushResult<Row>[]> {
+    const {
+        rows: [counters],
+    } = await client.query<{ lastSequence: string; accountRecordCount: number; liveCount: number }>(
+        `SELECT last_sequence AS "lastSequence", record_count AS "accountRecordCount",
+             (SELECT count(*)::integer FROM ${collection.name}
+              WHERE $2 AND account_id = $1 AND deleted_at IS NULL) AS "liveCount"
+         FROM accounts WHERE id = $1`,
+        [accountId, collection.maxLiveCount !== undefined],
+    );
+    if (!counters) throw new AccountNotFoundError();
+    // LIMIT keeps this one index probe per id. With "id = ANY", a table that has not been analysed
+    // since the account grew is scanned by account_id alone.
+    const { rows: storedRecords } = await client.query<Row>(
+        `SELECT stored.* FROM unnest($2::uuid[]) AS incoming_id,
+             LATERAL (SELECT ${selectList} FROM ${collection.name}
+                      WHERE account_id = $1 AND id = incoming_id LIMIT 1) AS stored`,
+        [accountId, records.map((record) => record.id)],
+    );
+
+    const plan = planRecordWrites(collection, { ...counters, records: storedRecords }, records);
+    if (plan.writes.length > 0) {
+        const lastSequence = Number(counters.lastSequence);
+        const rows = plan.writes.map((record, index) => ({ ...record, sequence: lastSequence + index + 1 }));
+        await client.query(upsertStatement, [accountId, JSON.stringify(rows)]);
+        await client.query("UPDATE accounts SET last_sequence = $2, record_count = $3 WHERE id = $1", [
+            accountId,
+            lastSequence + rows.length,
+            plan.accountRecordCount,
+        ]);
+    }
+    return plan.results;
+}
+
+export function createRecordRepository<Row extends SyncRecord>(
+    pool: Pool,
+    table: RecordTable<Row>,
+): RecordRepository<Row> {
+    return {
+        putRecords(accountId, records) {
+            return runWithAccountLock(pool, accountId, (client) =>
+                writeRecords(client, table, accountId, records),
+            );
+        },
+
+        async listChanges(accountId, afterSequence, limit) {
+            const { rows } = await pool.query<{ sequence: string }>(
+                `SELECT sequence, ${table.selectList} FROM ${table.collection.name}
+                 WHERE account_id = $1 AND sequence > $2
+                 ORDER BY sequence LIMIT $3`,
+                [accountId, afterSequence, limit],
+            );
+            return rows.map(({ sequence, ...record }) => ({
+                sequence: Number(sequence),
+                record: record as Row,
+            }));
+        },
+    };
+}

@@ -1,0 +1,42 @@
+import { once } from "node:events";
+import { readFileSync } from "node:fs";
+import { createServer as createHttpServer, type RequestListener } from "node:http";
+import { createServer as createHttpsServer } from "node:https";
+import type { AddressInfo } from "node:net";
+
+import { REQUEST_TIMEOUT_MS } from "@dinkhata/domain/limits";
+
+import type { ServerConfig } from "./config";
+
+export interface HttpServer {
+    url: string;
+    /** Stops accepting connections and gives active requests REQUEST_TIMEOUT_MS to finish. */
+    close: () => Promise<void>;
+}
+
+type ListenConfig = Pick<ServerConfig, "HOST" | "PORT" | "TLS_CERT_FILE" | "TLS_KEY_FILE">;
+
+/** Longer than the 60 s idle timeout of common proxies, which would otherwise reuse a closed connection. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const IDLE_CHECK_INTERVAL_MS = 50;
+
+export async function startHttpServer(listener: RequestListener, config: ListenConfig): Promise<HttpServer> {
+    const { HOST, PORT, TLS_CERT_FILE, TLS_KEY_FILE } = config;
+    const tls = TLS_CERT_FILE &&
+        TLS_KEY_FILE && { cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE) };
+    const server = tls ? createHttpsServer(tls, listener) : createHttpServer(listener);
+    server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+    await once(server.listen(PORT, HOST), "listening");
+
+    return {
+        url: `${tls ? "https" : "http"}://${HOST}:${(server.address() as AddressInfo).port}`,
+        async close() {
+            // server.close ends only the connections that are idle at the time of the call.
+            const idleTimer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+            const deadlineTimer = setTimeout(() => server.closeAllConnections(), REQUEST_TIMEOUT_MS);
+            await once(server.close(), "close");
+            clearInterval(idleTimer);
+            clearTimeout(deadlineTimer);
+        },
+    };
+}
