@@ -1,0 +1,22 @@
+import type { AccountRepository } from "@dinkhata/server/features/accounts/accountRepository";
+
+import { type AccountDataById, getAccountData } from "./accountData";
+
+export function createInMemoryAccountRepository(accounts: AccountDataById): AccountRepository {
+    return {
+        async insertAccount(account, tokenHash) {
+            accounts.set(account.id, { account, tokenHash, lastSequence: 0, recordCount: 0 });
+        },
+        async findByTokenHash(tokenHash) {
+            return [...accounts.values()].find((data) => data.tokenHash === tokenHash)?.account;
+        },
+        async updateSettings(accountId, changes) {
+            const data = getAccountData(accounts, accountId);
+            data.account = { ...data.account, ...changes };
+            return data.account;
+        },
+        async deleteAccount(accountId) {
+            accounts.delete(accountId);
+        },
+    };
+}

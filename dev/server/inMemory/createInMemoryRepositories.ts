@@ -1,0 +1,25 @@
+import { mealCollection } from "@dinkhata/domain/schemas/meal";
+import { memoryCollection } from "@dinkhata/domain/schemas/memory";
+import { transactionCollection } from "@dinkhata/domain/schemas/transaction";
+import type { Repositories } from "@dinkhata/server/dependencies";
+
+import type { AccountDataById } from "./accountData";
+import { createInMemoryAccountRepository } from "./accountRepository";
+import { createInMemoryBriefRepository } from "./briefRepository";
+import { createInMemoryRecordRepository } from "./recordRepository";
+
+/** Satisfies `loadConfig` for a server that opens no database connection. */
+export const UNUSED_DATABASE_URL = "postgres://localhost/unused";
+
+export function createInMemoryRepositories(): Repositories {
+    const accounts: AccountDataById = new Map();
+    const transactions = createInMemoryRecordRepository(accounts, transactionCollection);
+    return {
+        checkConnection: () => Promise.resolve(),
+        accounts: createInMemoryAccountRepository(accounts),
+        transactions,
+        meals: createInMemoryRecordRepository(accounts, mealCollection),
+        memories: createInMemoryRecordRepository(accounts, memoryCollection),
+        briefs: createInMemoryBriefRepository(accounts, transactions),
+    };
+}
