@@ -22,7 +22,14 @@ module.exports = {
         {
             ...nodeProject,
             displayName: "node",
-            testMatch: ["<rootDir>/__tests__/**/*.test.ts"],
+            testMatch: ["<rootDir>/__tests__/**/*.test.ts", "!**/*.postgres.test.ts"],
+        },
+        {
+            ...nodeProject,
+            displayName: "postgres",
+            testMatch: ["<rootDir>/__tests__/**/*.postgres.test.ts"],
+            globalSetup: "<rootDir>/__tests__/support/setUpDatabase.ts",
+            globalTeardown: "<rootDir>/__tests__/support/tearDownDatabase.ts",
         },
         {
             displayName: "native",

@@ -1,0 +1,63 @@
+import { MAX_JSON_BODY_BYTES } from "@dinkhata/domain/limits";
+
+import { buildTransaction } from "../support/records";
+import { startTestServer } from "../support/testServer";
+
+let server;
+afterEach(() => server.close());
+
+it("returns 429 with Retry-After above ACCOUNTS_PER_HOUR", async () => {
+    server = await startTestServer({ environment: { ACCOUNTS_PER_HOUR: "1" } });
+    await server.createAccount();
+    const response = await server.anonymousClient.post("/accounts").send({ timezone: "UTC" }).expect(429);
+    expect(response.body.error.code).toBe("rate_limited");
+    expect(Number(response.headers["retry-after"])).toBeGreaterThan(3000);
+});
+
+it("applies REQUESTS_PER_MINUTE to each account separately", async () => {
+    server = await startTestServer({ environment: { REQUESTS_PER_MINUTE: "1" } });
+    const [first, second] = [await server.createAccount(), await server.createAccount()];
+    const statuses = [];
+    for (const { client } of [first, first, second]) statuses.push((await client.get("/accounts/me")).status);
+    expect(statuses).toEqual([200, 429, 200]);
+});
+
+it.each([
+    [400, "invalid_json", "/transactions", "{broken"],
+    [413, "body_too_large", "/transactions", JSON.stringify({ items: "x".repeat(MAX_JSON_BODY_BYTES) })],
+    [400, "invalid_request", "/transactions/%E0%A4", "{}"],
+    [404, "not_found", "/unknown", "{}"],
+])("returns status=%d with code=%s", async (expectedStatus, expectedCode, path, body) => {
+    server = await startTestServer();
+    const { client } = await server.createAccount();
+    const response = await client.put(path).type("json").send(body).expect(expectedStatus);
+    expect(response.body.error.code).toBe(expectedCode);
+});
+
+it("returns 503 from /health when the database does not answer", async () => {
+    server = await startTestServer();
+    await server.anonymousClient.get("/health").expect(200);
+    server.repositories.checkConnection = () => Promise.reject(new Error("ECONNREFUSED"));
+    expect((await server.anonymousClient.get("/health").expect(503)).body.error.code).toBe(
+        "database_unavailable",
+    );
+});
+
+it("logs no token, id, merchant, amount or URL text, also for a failed request", async () => {
+    server = await startTestServer();
+    const { client, token } = await server.createAccount();
+    const record = buildTransaction({ merchant: "MARKER", amount: "98765.43" });
+    await client.put(`/transactions/${record.id}`).send(record).expect(200);
+    await client.put("/transactions").type("json").send("MARKER").expect(400);
+    await client.get("/MARKER?text=MARKER").expect(404);
+    server.repositories.transactions.putRecords = () => Promise.reject(new Error("row\n    at MARKER"));
+    await client
+        .put("/transactions")
+        .send({ items: [record] })
+        .expect(500);
+
+    const logText = server.logLines.join("");
+    expect(logText).toContain('"route":"/transactions/:id","status":200');
+    expect(logText).toContain("request failed");
+    for (const secret of [token, record.id, "MARKER", "98765.43"]) expect(logText).not.toContain(secret);
+});
