@@ -46,7 +46,7 @@ function createTruncationMap(entries: Iterable<[string, Category]>): Map<string,
 
 const MERCHANT_ENTRIES = listEntries(MERCHANT_KEYWORDS);
 const SPECIFIC_ENTRIES = [...MERCHANT_ENTRIES, ...listEntries(PRODUCT_KEYWORDS)];
-const SINGLE_WORD_ENTRIES = SPECIFIC_ENTRIES.filter(([term]) => !term.includes(" "));
+export const SINGLE_WORD_ENTRIES = SPECIFIC_ENTRIES.filter(([term]) => !term.includes(" "));
 
 const KEYWORD_INDEX = createPhraseIndex([
     ...NEUTRAL_PHRASES.flatMap((term) => listForms(term, { rank: Infinity })),
@@ -61,7 +61,7 @@ const CATEGORY_BY_UNSPACED_MERCHANT = new Map(
 );
 
 /** Matches a truncated keyword ("restaur") or a merchant with a suffix ("zomatoonline"). */
-function matchPartialWord(word: string): Category | undefined {
+export function matchPartialWord(word: string): Category | undefined {
     let category = CATEGORY_BY_TRUNCATION.get(word);
     for (let length = word.length - 1; !category && length >= MIN_PREFIX_LENGTH; length -= 1) {
         category = CATEGORY_BY_UNSPACED_MERCHANT.get(word.slice(0, length));
@@ -69,21 +69,33 @@ function matchPartialWord(word: string): Category | undefined {
     return category;
 }
 
-/** Classifies an SMS merchant, a statement narration or a note. All money in is `income`. */
-export function classifyCategory(text: string, direction: Direction): Category {
-    if (direction === "in") return "income";
-    const words: string[] = text.toLowerCase().replace(IGNORED_PATTERN, "").match(WORD_PATTERN) ?? [];
+function splitWords(text: string): string[] {
+    return text.toLowerCase().replace(IGNORED_PATTERN, "").match(WORD_PATTERN) ?? [];
+}
 
+/**
+ * Returns undefined when `text` has no keyword. `matchInexactWord` receives the words that are no keyword;
+ * its result ranks below specific terms and above generic terms.
+ */
+export function findSpendingCategory(
+    text: string,
+    matchInexactWord?: (word: string) => Category | undefined,
+): Category | undefined {
+    const words = splitWords(text);
     let bestRule: KeywordRule = { rank: Infinity };
     for (const { value: rule, start, end } of findPhrases(KEYWORD_INDEX, words)) {
+        if (rule.rank === SPECIFIC_RANK) return rule.category;
         if (rule.rank < bestRule.rank) bestRule = rule;
         words.fill("", start, end);
     }
-    if (bestRule.rank !== SPECIFIC_RANK) {
-        for (const word of words) {
-            const category = matchPartialWord(word);
-            if (category) return category;
-        }
+    for (const word of words) {
+        const category = matchInexactWord?.(word);
+        if (category) return category;
     }
-    return bestRule.category ?? "other";
+    return bestRule.category;
+}
+
+/** Classifies an SMS merchant, a statement narration or a note. All money in is `income`. */
+export function classifyCategory(text: string, direction: Direction): Category {
+    return direction === "in" ? "income" : (findSpendingCategory(text, matchPartialWord) ?? "other");
 }

@@ -1,0 +1,54 @@
+import { createTermSet } from "./wordTables";
+
+/** Speech-to-text writes "$" for any currency. */
+export const CURRENCY_SYMBOLS = createTermSet("₹, ₨, rs, re, inr, $, €, £, usd, aed");
+export const CURRENCY_NAMES = createTermSet(`
+    / -, / =, r, rupee, rupees, rupes, ruppees, ruppes, rupess, rupaye, rupay, rupaiye, rupaya, rupaiya, rupiya,
+    rupiye, rupye, rupya, rupe, rupae, rupaya, rp, rps, bucks, dollar, dollars, euros, dirhams, रुपये, रुपए, रुपया,
+    रु, रू
+`);
+
+/** A number before one of these is a quantity. */
+export const UNITS = createTermSet(`
+    %, percent, kg, kgs, kilo, kilos, kilogram, kilograms, g, gm, gms, gram, grams, mg, ml, lt, ltr, ltrs, litre,
+    litres, liter, liters, km, kms, kilometre, kilometres, kilometer, kilometers, metre, metres, meters, cm, mm,
+    inch, inches, ft, feet, sqft, gb, mb, tb, mbps, mah, watt, watts, ton, units, kwh, bhk, carat, dozen, darjan,
+    pc, pcs, piece, pieces, nos, plate, plates, cup, cups, glass, bottle, bottles, packet, packets, pkt, packs,
+    pair, pairs, strips, items, pages, copies, people, persons, person, ppl, pax, log, logon, logo, members,
+    nights, year, years, yr, yrs, saal, floor, hand, किलो, लीटर
+`);
+
+/** With one of these in the text, "2L" is 2 litres and not 2 lakh. */
+export const LIQUIDS = createTermSet(`
+    milk, doodh, dudh, oil, tel, ghee, petrol, diesel, fuel, water, pani, paani, bisleri, juice, coke, pepsi,
+    sprite, drink, bottle, can, cooker, paint
+`);
+
+/** A number after one of these is never the amount. */
+export const IDENTIFIER_LABELS = createTermSet(`
+    #, number, id, ref, pnr, otp, pin, ending, ending in, ending with, xx, xxx, xxxx, size, sector, phase, route,
+    qty, quantity, pack of, set of, not, instead of
+`);
+
+/** A number after one of these is the amount only when the text has no other: "bus 42 fare 25". */
+export const NUMBERED_NOUNS = createTermSet(`
+    bus, train, flight, platform, gate, terminal, seat, room, flat, house, shop, plot, block, table, class, card,
+    account, order, invoice, model, balance, discount, change, mrp
+`);
+
+/** A small number after one of these is a head count or an hour. */
+export const COUNT_LABELS = createTermSet(`
+    at, dinner for, lunch for, breakfast for, meal for, buffet for, table for, ticket for, tickets for, movie for
+`);
+
+export const TOTAL_WORDS = createTermSet("total, =, altogether, kul, my share, mera hissa");
+export const CORRECTION_WORDS = createTermSet(`
+    no, nope, sorry, wait, actually, rather, correction, i mean, i meant, make that, make it, scratch that, nahi,
+    nahin, nhi, matlab
+`);
+
+export const PRICE_PREFIXES = createTermSet("for, of, worth, cost, costs, was, is, fare, price, amount, @");
+export const PRICE_SUFFIXES = createTermSet("ka, ki, ke, mein, me, only, for, to, on, का, की, के, में");
+
+/** After an amount, these make it the price of one item. */
+export const EACH_WORDS = createTermSet("each, apiece, per head, per person, per piece");

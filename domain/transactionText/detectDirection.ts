@@ -1,0 +1,142 @@
+import {
+    CHARGE_NOUNS,
+    DESCRIPTIVE_EARN_VERBS,
+    EARN_VERBS,
+    EXPENSE_QUALIFIERS,
+    GIVE_VERBS,
+    HINDI_RECIPIENT_MARKERS,
+    HINDI_SOURCE_MARKERS,
+    HINDI_SUBJECT_MARKERS,
+    INCOME_NOUNS,
+    MONEY_NOUNS,
+    PAY_VERBS,
+    PAYER_NOUNS,
+    PURCHASE_SUFFIXES,
+    RECEIVE_VERBS,
+    REFUND_NOUNS,
+    SPEND_VERBS,
+    TAKE_VERBS,
+    USER_RECIPIENTS,
+} from "./directionWords";
+import { getWord, hasLeadingSpace, hasWord, skipKinds, type Token } from "./tokenizeText";
+import { findSpendingCategory } from "../categories/classifyCategory";
+import type { Direction } from "../schemas/transaction";
+
+/** Returns undefined when the rule does not apply. */
+type DirectionRule = (tokens: readonly Token[], amountIndex: number) => Direction | undefined;
+
+function findWordIndex(tokens: readonly Token[], words: ReadonlySet<string>): number {
+    return tokens.findIndex(({ word }) => words.has(word));
+}
+
+/** True for a content word that names no goods, merchant or money. */
+function isPerson(token: Token | undefined): boolean {
+    return token?.kind === "content" && !MONEY_NOUNS.has(token.word) && !findSpendingCategory(token.word);
+}
+
+/** True for "Ravi sent" and "papa ne bheje". */
+function hasOtherSubject(tokens: readonly Token[], verbIndex: number): boolean {
+    if (hasWord(tokens, HINDI_SUBJECT_MARKERS)) return true;
+    return isPerson(tokens[verbIndex - 1]) && !tokens.slice(0, verbIndex).some(({ value }) => value);
+}
+
+function hasOtherRecipient(tokens: readonly Token[]): boolean {
+    return tokens.some(({ word }, index) =>
+        word === "to"
+            ? !USER_RECIPIENTS.has(getWord(tokens, index + 1))
+            : HINDI_RECIPIENT_MARKERS.has(word) && tokens[index - 1]?.kind === "content",
+    );
+}
+
+function isPriceOfGoods(tokens: readonly Token[], amountIndex: number): boolean {
+    return PURCHASE_SUFFIXES.has(getWord(tokens, skipKinds(tokens, amountIndex + 1, 1, ["currency"])));
+}
+
+/** True when the tokens name something other than money. */
+function hasGoods(tokens: readonly Token[]): boolean {
+    return tokens.some(({ kind, word }) => kind === "content" && !MONEY_NOUNS.has(word));
+}
+
+const applyExplicitWords: DirectionRule = (tokens, amountIndex) => {
+    const signIndex = skipKinds(tokens, amountIndex - 1, -1, ["currency"]);
+    if (getWord(tokens, signIndex) === "+" && (signIndex === 0 || !hasLeadingSpace(tokens[signIndex + 1])))
+        return "in";
+    if (hasWord(tokens, EARN_VERBS) || hasWord(tokens, DESCRIPTIVE_EARN_VERBS)) return "in";
+    return hasWord(tokens, SPEND_VERBS) ? "out" : undefined;
+};
+
+const applyGiveVerb: DirectionRule = (tokens) => {
+    const verbIndex = tokens.findIndex(({ word }) => GIVE_VERBS.has(word) || PAY_VERBS.has(word));
+    if (verbIndex < 0) return undefined;
+    // "me" is also Hindi for "in", so it counts only after the verb or "to".
+    const isUserRecipient = tokens.some(
+        ({ word }, index) =>
+            USER_RECIPIENTS.has(word) &&
+            (word.length > 2 || index === verbIndex + 1 || getWord(tokens, index - 1) === "to"),
+    );
+    if (isUserRecipient) return "in";
+    if (hasOtherRecipient(tokens)) return "out";
+    if (hasWord(tokens, REFUND_NOUNS) || PAYER_NOUNS.has(getWord(tokens, verbIndex - 1))) return "in";
+    const isActive = GIVE_VERBS.has(getWord(tokens, verbIndex)) || hasWord(tokens, HINDI_SUBJECT_MARKERS);
+    return isActive && hasOtherSubject(tokens, verbIndex) ? "in" : "out";
+};
+
+const applyIncomeNoun: DirectionRule = (tokens) => {
+    if (hasWord(tokens, REFUND_NOUNS)) return "in";
+    const isExpense = hasWord(tokens, EXPENSE_QUALIFIERS) || hasOtherRecipient(tokens);
+    return hasWord(tokens, INCOME_NOUNS) && !isExpense ? "in" : undefined;
+};
+
+const applyReceiveVerb: DirectionRule = (tokens, amountIndex) => {
+    if (!hasWord(tokens, RECEIVE_VERBS)) return undefined;
+    const purposeIndex = tokens.findIndex(({ word }) => word === "for");
+    const isCharge = hasWord(purposeIndex < 0 ? tokens : tokens.slice(0, purposeIndex), CHARGE_NOUNS);
+    const isPurchase = isPriceOfGoods(tokens, amountIndex) && !hasWord(tokens, MONEY_NOUNS);
+    return isCharge || isPurchase ? "out" : "in";
+};
+
+/** "500 from Arjun" and "Arjun se 500 liye", but not "shoes from Arjun". */
+const applySource: DirectionRule = (tokens, amountIndex) => {
+    const fromIndex = tokens.findIndex(({ word }) => word === "from");
+    const markerIndex = findWordIndex(tokens, HINDI_SOURCE_MARKERS);
+    if (fromIndex < 0 && markerIndex < 0) return undefined;
+    const [source, objectTokens] =
+        fromIndex < 0
+            ? [tokens[markerIndex - 1], tokens.slice(markerIndex)]
+            : [tokens[skipKinds(tokens, fromIndex, 1, ["connector"])], tokens.slice(0, fromIndex)];
+    const isPurchase =
+        hasGoods(objectTokens) || isPriceOfGoods(tokens, amountIndex) || hasOtherRecipient(tokens);
+    return isPerson(source) && !isPurchase ? "in" : undefined;
+};
+
+/** "Got 500", but not "got vegetables for 170" or "Ravi borrowed 500". */
+const applyTakeVerb: DirectionRule = (tokens, amountIndex) => {
+    const verbIndex = findWordIndex(tokens, TAKE_VERBS);
+    if (verbIndex < 0 || hasOtherSubject(tokens, verbIndex) || isPriceOfGoods(tokens, amountIndex))
+        return undefined;
+    const objectEnd = skipKinds(tokens, amountIndex + 1, 1, ["currency"]) + 1;
+    const isMoney =
+        verbIndex < amountIndex
+            ? !hasGoods(tokens.slice(0, objectEnd))
+            : hasWord(tokens, MONEY_NOUNS) && !hasGoods(tokens);
+    return isMoney ? "in" : undefined;
+};
+
+/** In order of priority. */
+const DIRECTION_RULES = [
+    applyExplicitWords,
+    applyGiveVerb,
+    applyIncomeNoun,
+    applyReceiveVerb,
+    applySource,
+    applyTakeVerb,
+];
+
+/** `amountIndex` is the token index of the amount, or -1. */
+export function detectDirection(tokens: readonly Token[], amountIndex: number): Direction {
+    for (const applyRule of DIRECTION_RULES) {
+        const direction = applyRule(tokens, amountIndex);
+        if (direction) return direction;
+    }
+    return "out";
+}

@@ -1,0 +1,67 @@
+import { createTermSet } from "./wordTables";
+
+/** Verbs that mean money out whoever the subject is. */
+export const SPEND_VERBS = createTermSet(`
+    spent, spend, bought, buy, purchased, ordered, booked, debited, deducted, charged, cost, costs, donated,
+    invested, withdrew, came to, kharch, kharcha, kharche, kharida, kharide, kharidi, khareeda, laga, lage, lagi,
+    bhara, bhari, bharwaya, dalwaya, mangaya, mangwaya, kata, kate, kat, खर्च, खरीदा, लगे, लगा, भरा
+`);
+
+/** Verbs that mean money in whoever the subject is. */
+export const EARN_VERBS = createTermSet(`
+    credited, earned, refunded, reimbursed, collected, got paid, was paid, got back, kamaya, kamaye, कमाए
+`);
+
+/** As `EARN_VERBS`, but the note needs them: "Sold old phone". */
+export const DESCRIPTIVE_EARN_VERBS = createTermSet("sold, won, becha, bechi, beche, jeeta, jeete");
+
+/** Money out, unless another person is the subject and the user is the recipient. */
+export const GIVE_VERBS = createTermSet(`
+    gave, give, sent, send, transferred, transfered, returned, repaid, paid back, lent, gifted, gpayed, diya,
+    diye, di, dia, die, bheja, bheje, bheji, lautaya, lautaye, chukaya, chukaye, दिए, दिये, दिया, भेजे, भेजा
+`);
+
+/** As `GIVE_VERBS`, but the preceding noun is usually the object: "fees paid". */
+export const PAY_VERBS = createTermSet("paid, payed, given, kiya, kiye, किया, किए");
+
+/** Money in, unless what arrived is a bill or a purchase. */
+export const RECEIVE_VERBS = createTermSet(`
+    received, recieved, recived, receive, recd, rcvd, came, came in, mila, mile, mili, mil, aaya, aya, aaye, aye,
+    aayi, ayi, aai, aa, मिला, मिले, मिली, आया, आए, आई
+`);
+
+/** Money in only when the object is money: "got 500" against "got vegetables". */
+export const TAKE_VERBS = createTermSet("got, took, taken, borrowed, made, liya, liye, li, lia, लिया, लिए");
+
+export const INCOME_NOUNS = createTermSet(`
+    salary, salry, sallary, salery, tankhwah, tankha, tankhwa, tankhah, pagar, pagaar, vetan, wages, paycheck,
+    stipend, pension, scholarship, bonus, incentive, commission, arrears, refund, cashback, cash back, reward,
+    reimbursement, interest, byaj, byaaj, dividend, profit, payout, maturity, freelance, freelancing, income,
+    earning, earnings, kamai, prize, winnings, subsidy, pocket money, money in, सैलरी, तनख्वाह, वेतन
+`);
+
+/** People who pay the user. */
+export const PAYER_NOUNS = createTermSet(
+    "client, customer, tenant, kirayedar, company, office, employer, boss",
+);
+
+/** These turn an income noun into an expense: "maid salary", "loan interest", "income tax". */
+export const EXPENSE_QUALIFIERS = createTermSet(`
+    maid, maids, bai, kaamwali, kamwali, cook, cooks, driver, drivers, watchman, guard, nanny, gardener, mali,
+    helper, servant, staff, worker, labour, broker, agent, kids, son, daughter, loan, card, emi, tax
+`);
+
+/** Income nouns that no qualifier turns into an expense. */
+export const REFUND_NOUNS = createTermSet("refund, cashback, cash back, reward, reimbursement");
+
+export const CHARGE_NOUNS = createTermSet("bill, challan, fine, parcel, order, delivery, cylinder, बिल");
+export const MONEY_NOUNS = createTermSet(`
+    money, cash, payment, paise, paisa, udhaar, udhar, loan, advance, rent, gift, shagun, transfer, wapas, vapas
+`);
+
+export const USER_RECIPIENTS = createTermSet("me, us, mujhe, muje, mujhko, mereko, mere ko, humko, मुझे");
+export const HINDI_SUBJECT_MARKERS = createTermSet("ne, ने, usne, unhone");
+export const HINDI_RECIPIENT_MARKERS = createTermSet("ko, को");
+export const HINDI_SOURCE_MARKERS = createTermSet("se, से");
+/** After an amount, these make it the price of goods: "500 mein mili". */
+export const PURCHASE_SUFFIXES = createTermSet("mein, me, mai, ka, ki, ke, worth, में, का, की, के");

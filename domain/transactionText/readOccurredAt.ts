@@ -1,0 +1,149 @@
+import moment from "moment";
+
+import {
+    AGO_WORDS,
+    CLOCK_WORDS,
+    DAY_PART_HOURS,
+    DAYS_AGO,
+    MERIDIEM_HOURS,
+    OTHER_DATE_PREFIXES,
+    PERIODS,
+    PREVIOUS_WORDS,
+} from "./dateWords";
+import { isModifier, matchDate } from "./matchDate";
+import { matchNumber } from "./matchNumber";
+import { getWord, mergeTokens, type Token } from "./tokenizeText";
+import { collectMatches, type Match } from "../categories/phraseIndex";
+import { addDays, type LocalDate, type Timestamp, toLocalDateTime, toTimestamp } from "../time/localDay";
+
+/** Times are minutes since local midnight. */
+interface TimeFields {
+    date?: LocalDate;
+    minutes?: number;
+    /** A time before noon that may also mean 12 hours later: "5 baje", "9:30". */
+    ambiguousMinutes?: number;
+    dayPartMinutes?: number;
+}
+
+interface LocalNow {
+    date: LocalDate;
+    minutes: number;
+}
+
+const HALF_DAY_MINUTES = 12 * 60;
+const MAX_PERIOD_COUNT = 366;
+
+/** Reads "3 days ago", "a week back", "do ghante pehle" or "last week". */
+function matchElapsedTime(
+    tokens: readonly Token[],
+    start: number,
+    now: LocalNow,
+): Match<TimeFields> | undefined {
+    const word = getWord(tokens, start);
+    const isPrevious = PREVIOUS_WORDS.has(word);
+    const number = matchNumber(tokens, start);
+    const count = isPrevious || word === "a" || word === "an" ? 1 : number?.value.toNumber();
+    if (!count || count > MAX_PERIOD_COUNT) return undefined;
+    const periodIndex = number?.end ?? start + 1;
+    // In "auto eighty three days ago" only the last word is the count.
+    if (periodIndex > start + 1 && start > 0) return undefined;
+    const [period] = PERIODS.find(([, words]) => words.has(getWord(tokens, periodIndex))) ?? [];
+    if (!period || (!isPrevious && !AGO_WORDS.has(getWord(tokens, periodIndex + 1)))) return undefined;
+    // "Last month" names the period that a bill covers more often than the day of payment.
+    if (isPrevious && period !== "weeks") return undefined;
+
+    const time = moment.utc(now.date).add(now.minutes, "minutes").subtract(count, period);
+    const minutes = time.hours() * 60 + time.minutes();
+    const value = { date: time.toISOString().slice(0, 10), ...(minutes !== now.minutes && { minutes }) };
+    return { value, start, end: periodIndex + (isPrevious ? 1 : 2) };
+}
+
+/** Reads "21:15", "9.30 pm", "nine thirty am" or "saade paanch baje". */
+function matchClockTime(tokens: readonly Token[], start: number): Match<TimeFields> | undefined {
+    const [, hourText, separator, minuteText] = /^(\d\d?)([:.])(\d\d)$/.exec(getWord(tokens, start)) ?? [];
+    const number = separator ? undefined : matchNumber(tokens, start);
+    const end = number?.end ?? start + 1;
+    const meridiemHour = MERIDIEM_HOURS.get(getWord(tokens, end));
+    const hasSuffix = meridiemHour !== undefined || CLOCK_WORDS.has(getWord(tokens, end));
+    if (!hasSuffix && separator !== ":") return undefined;
+
+    // `matchNumber` reads "nine thirty" as 930 and "saade paanch" as 5.5.
+    const digits = number?.value.toNumber() ?? Number(`${hourText}${minuteText}`);
+    const isHourOnly = !separator && digits < 100;
+    const hour = Math.floor(isHourOnly ? digits : digits / 100);
+    const minute = Math.round(isHourOnly ? (digits % 1) * 60 : digits % 100);
+    if (!(hour <= (separator ? 23 : 12) && minute < 60)) return undefined;
+
+    const minutes = ((hour % 12) + (meridiemHour ?? (hour > 12 ? 12 : 0))) * 60 + minute;
+    const isAmbiguous = meridiemHour === undefined && hour <= 12 && !hourText?.startsWith("0");
+    return {
+        value: isAmbiguous ? { ambiguousMinutes: minutes } : { minutes },
+        start,
+        end: end + Number(hasSuffix),
+    };
+}
+
+function matchTimeFields(
+    tokens: readonly Token[],
+    start: number,
+    now: LocalNow,
+): Match<TimeFields> | undefined {
+    const date = matchDate(tokens, start, now.date);
+    if (date) return { ...date, value: { date: date.value } };
+    const dayPartHour = DAY_PART_HOURS.get(getWord(tokens, start));
+    if (dayPartHour) return { value: { dayPartMinutes: dayPartHour * 60 }, start, end: start + 1 };
+    return matchElapsedTime(tokens, start, now) ?? matchClockTime(tokens, start);
+}
+
+/** False for "flight on 15 March" in January, "tickets for Sunday" and "night suit". */
+function isPaymentTime(
+    tokens: readonly Token[],
+    { value, start, end }: Match<TimeFields>,
+    previousEnd: number | undefined,
+    today: LocalDate,
+): boolean {
+    if (value.dayPartMinutes) return previousEnd === start || !isModifier(tokens, start, end);
+    if (DAYS_AGO.has(getWord(tokens, start))) return true;
+    return (value.date ?? today) <= today && !OTHER_DATE_PREFIXES.has(getWord(tokens, start - 1));
+}
+
+function resolveLocalTime(fields: TimeFields, now: LocalNow): LocalNow {
+    const { ambiguousMinutes, dayPartMinutes } = fields;
+    let minutes = fields.minutes ?? ambiguousMinutes ?? dayPartMinutes ?? now.minutes;
+    if (minutes === ambiguousMinutes) {
+        // The reading nearest to the part of the day, or else the latest that has passed.
+        const latestMinutes = dayPartMinutes ? dayPartMinutes + HALF_DAY_MINUTES / 2 : now.minutes;
+        if (minutes + HALF_DAY_MINUTES <= latestMinutes) minutes += HALF_DAY_MINUTES;
+    }
+    // "Dinner 9 pm" typed early in the morning was yesterday.
+    const defaultDate = minutes - now.minutes > HALF_DAY_MINUTES ? addDays(now.date, -1) : now.date;
+    return { date: fields.date ?? defaultDate, minutes };
+}
+
+/** Returns the time of payment, which is at most `now`, and `tokens` with each date or time merged into one. */
+export function readOccurredAt(
+    tokens: readonly Token[],
+    now: Date,
+    timezone: string,
+): { occurredAt: Timestamp; tokens: readonly Token[] } {
+    const [today = "", timeText] = toLocalDateTime(now, timezone).split("T");
+    const localNow = { date: today, minutes: moment.duration(timeText).asMinutes() };
+    const matches = collectMatches(tokens.length, (start) => matchTimeFields(tokens, start, localNow));
+
+    const fields: TimeFields = {};
+    const replacements = matches.map((match, index): Match<Pick<Token, "kind">> => {
+        const isUsed = isPaymentTime(tokens, match, matches[index - 1]?.end, today);
+        if (isUsed) Object.assign(fields, match.value);
+        return { ...match, value: { kind: isUsed ? "filler" : "content" } };
+    });
+
+    const { date, minutes } = resolveLocalTime(fields, localNow);
+    const nowTimestamp = now.toISOString();
+    const isPast = date < today || minutes < localNow.minutes;
+    const timestamp = isPast
+        ? toTimestamp(date, moment.utc(0).add(minutes, "minutes").format("HH:mm"), timezone)
+        : nowTimestamp;
+    // A local time that daylight saving skips resolves to an hour later.
+    const occurredAt = timestamp < nowTimestamp ? timestamp : nowTimestamp;
+    return { occurredAt, tokens: mergeTokens(tokens, replacements) };
+}
