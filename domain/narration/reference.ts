@@ -1,0 +1,47 @@
+/** Shorter values, such as cheque and ATM sequence numbers, repeat between unrelated payments. */
+const MIN_REFERENCE_LENGTH = 7;
+const MAX_REFERENCE_LENGTH = 40;
+
+const CHANNEL_PREFIX = /^(?:(?:UPI|IMPS|RRN|UTR|REF)[\s:#/-]*|[A-Z]{2,8}[:/-]\s?)(?=[A-Z]{0,6}\d)/;
+/** One alphanumeric token with at least 3 digits and no mask. */
+const REFERENCE_SHAPE = /^(?!.*XX)(?=(?:[A-Z]*\d){3})[A-Z\d]+$/;
+
+/** The identifier that each channel prints. ACH is absent: its mandate or folio number recurs monthly. */
+const CHANNEL_REFERENCES: readonly { channel: RegExp; reference: RegExp }[] = [
+    // UTR. The minimum length excludes an IFSC, which has 11 characters.
+    {
+        channel: /neft|rtgs|\b[nr]\//i,
+        reference: /\b(?=[a-z\d]{12,25}\b)[a-z]{1,7}\d[a-z\d]*\d{4}\b(?!@)/i,
+    },
+    // RRN. The lookarounds exclude a number inside a UPI id, a masked number and a labelled account.
+    {
+        channel: /upi|imps|\b(?:nfs|atm|bil|vin|vps|inft?|pos|ecom)\b|(?:oth|sbi)(?:pos|pg)/i,
+        reference:
+            /(?<=^|[\s/:*#-]|upi|imps|pos|pg|rrn)(?<!(?:a\/c|acct|account|mob|mobile)(?: no)?[ .:]{1,2})\d{12}(?!\d|[\w.]{0,20}(?:-\d)?@)/i,
+    },
+    { channel: /ref/i, reference: /(?<=\bref(?: ?no)?[ .:#]{1,3})[a-z]{0,6}\d[a-z\d]+/i },
+];
+
+/**
+ * Returns the comparable form of a UTR, RRN or transaction id, or null if `text` is none. Statements
+ * pad a reference with zeros or prefix it with the channel, and alerts do not.
+ */
+export function normalizeReference(text: string): string | null {
+    const reference = text
+        .trim()
+        .toUpperCase()
+        .replace(/^(?:="|['_])|"$/g, "")
+        .replace(CHANNEL_PREFIX, "")
+        .replace(/^0+/, "");
+    const hasValidLength =
+        reference.length >= MIN_REFERENCE_LENGTH && reference.length <= MAX_REFERENCE_LENGTH;
+    return hasValidLength && REFERENCE_SHAPE.test(reference) ? reference : null;
+}
+
+export function extractNarrationReference(narration: string): string | null {
+    for (const { channel, reference } of CHANNEL_REFERENCES) {
+        const match = channel.test(narration) ? reference.exec(narration) : null;
+        if (match) return normalizeReference(match[0]);
+    }
+    return null;
+}
