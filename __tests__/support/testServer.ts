@@ -6,6 +6,7 @@ import { createApp } from "@dinkhata/server/createApp";
 import { createPostgresRepositories } from "@dinkhata/server/database/createPostgresRepositories";
 import { createPool } from "@dinkhata/server/database/pool";
 import type { ServerDependencies } from "@dinkhata/server/dependencies";
+import type { SpeechRecognizer } from "@dinkhata/server/features/voice/speechRecognizer";
 import { startHttpServer } from "@dinkhata/server/httpServer";
 import { createLogger } from "@dinkhata/server/logger";
 
@@ -16,6 +17,13 @@ import {
 } from "../../dev/server/inMemory/createInMemoryRepositories";
 
 export const BACKENDS = ["postgres", "inMemory"] as const;
+
+/** Detects no speech and loads no model. Voice tests pass a recognizer in `overrides`. */
+const speechRecognizer: SpeechRecognizer = {
+    isReady: () => true,
+    transcribeRecording: async () => [],
+    close: async () => {},
+};
 
 interface TestServerOptions {
     /** "postgres" is available in *.postgres.test.ts files. */
@@ -50,7 +58,7 @@ export async function startTestServer({
         backend === "postgres" ? createPostgresRepositories(pool) : createInMemoryRepositories();
     const clock = createTestClock();
     const server = await startHttpServer(
-        createApp({ repositories, clock, logger, config, ...overrides }),
+        createApp({ repositories, clock, speechRecognizer, logger, config, ...overrides }),
         config,
     );
 

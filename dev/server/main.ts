@@ -11,6 +11,7 @@ import { createApp } from "@dinkhata/server/createApp";
 import { createPostgresRepositories } from "@dinkhata/server/database/createPostgresRepositories";
 import { createPool } from "@dinkhata/server/database/pool";
 import { runMigrations } from "@dinkhata/server/database/runMigrations";
+import { createSpeechRecognizer } from "@dinkhata/server/features/voice/createSpeechRecognizer";
 import { startHttpServer } from "@dinkhata/server/httpServer";
 import { createLogger } from "@dinkhata/server/logger";
 import { exitWithError, waitForShutdownSignal } from "@dinkhata/server/processLifecycle";
@@ -30,11 +31,13 @@ async function main(): Promise<void> {
     const logger = createLogger(config.LOG_LEVEL);
     const pool = options.fake ? undefined : createPool(config, logger);
     if (pool) await runMigrations(databaseUrl);
+    const speechRecognizer = createSpeechRecognizer(config, logger);
 
     const faultInjection = createFaultInjection();
     const api = createApp({
         repositories: pool ? createPostgresRepositories(pool) : createInMemoryRepositories(),
         clock: faultInjection.clock,
+        speechRecognizer,
         logger,
         config,
     });
@@ -48,6 +51,7 @@ async function main(): Promise<void> {
 
     await waitForShutdownSignal();
     await server.close();
+    await speechRecognizer.close();
     await pool?.end();
 }
 

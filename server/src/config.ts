@@ -2,6 +2,14 @@ import { z } from "zod";
 
 const countSchema = z.coerce.number().int().positive();
 
+const LOOPBACK_HOSTNAME = /^(?:localhost|127(?:\.\d+){3}|\[::1\])$/;
+
+/** The address of an operator's model server. It receives users' data, so it is https unless on loopback. */
+const serviceUrlSchema = z.url({ protocol: /^https?$/, abort: true }).refine((text) => {
+    const { protocol, hostname } = new URL(text);
+    return protocol === "https:" || LOOPBACK_HOSTNAME.test(hostname);
+}, "Expected an https:// address, or http:// on loopback");
+
 const environmentSchema = z.object({
     DATABASE_URL: z
         .string("Set it to a postgres:// address")
@@ -16,6 +24,13 @@ const environmentSchema = z.object({
     LOG_LEVEL: z.enum(["silent", "error", "warn", "info"]).default("info"),
     ACCOUNTS_PER_HOUR: countSchema.default(60),
     REQUESTS_PER_MINUTE: countSchema.default(600),
+    RECORDINGS_PER_MINUTE: countSchema.default(120),
+    /** Each worker uses one core and holds its own copy of the speech model. */
+    SPEECH_WORKER_COUNT: countSchema.default(1),
+    /** The full URL of an OpenAI-compatible transcription endpoint, which replaces the embedded model. */
+    SPEECH_API_URL: serviceUrlSchema.optional(),
+    SPEECH_API_MODEL: z.string().default("whisper-1"),
+    SPEECH_API_KEY: z.string().optional(),
 });
 
 export type ServerConfig = z.infer<typeof environmentSchema> & { requiresHttps: boolean };

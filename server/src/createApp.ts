@@ -10,6 +10,7 @@ import { createAccountRouter, createRegistrationRouter } from "./features/accoun
 import { createBriefRouter } from "./features/briefs/briefRoutes";
 import { createHealthRouter } from "./features/health/healthRoutes";
 import { createRecordRouter } from "./features/records/recordRoutes";
+import { createVoiceRouter } from "./features/voice/voiceRoutes";
 import { HttpError } from "./httpError";
 import { createAuthentication } from "./middleware/authentication";
 import { createErrorHandler } from "./middleware/errorHandler";
@@ -40,6 +41,7 @@ export function createApp(dependencies: ServerDependencies): Express {
     app.use(createRecordRouter(mealCollection, repositories.meals));
     app.use(createRecordRouter(memoryCollection, repositories.memories));
     app.use(createBriefRouter(dependencies));
+    app.use(createVoiceRouter(dependencies));
 
     app.use(() => {
         throw new HttpError(404, "not_found", "No route matches the method and path");

@@ -8,6 +8,7 @@ import type { ServerConfig } from "./config";
 import type { AccountRepository } from "./features/accounts/accountRepository";
 import type { BriefRepository } from "./features/briefs/briefRepository";
 import type { RecordRepository } from "./features/records/recordRepository";
+import type { SpeechRecognizer } from "./features/voice/speechRecognizer";
 
 export interface Repositories {
     /** Rejects when the data store does not answer. */
@@ -26,6 +27,7 @@ export interface ServerClock {
 export interface ServerDependencies {
     repositories: Repositories;
     clock: ServerClock;
+    speechRecognizer: SpeechRecognizer;
     logger: Logger;
     config: ServerConfig;
 }

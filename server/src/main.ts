@@ -3,6 +3,7 @@ import { createApp } from "./createApp";
 import { createPostgresRepositories } from "./database/createPostgresRepositories";
 import { createPool } from "./database/pool";
 import { runMigrations } from "./database/runMigrations";
+import { createSpeechRecognizer } from "./features/voice/createSpeechRecognizer";
 import { startHttpServer } from "./httpServer";
 import { createLogger } from "./logger";
 import { exitWithError, waitForShutdownSignal } from "./processLifecycle";
@@ -12,10 +13,12 @@ async function main(): Promise<void> {
     const logger = createLogger(config.LOG_LEVEL);
     await runMigrations(config.DATABASE_URL);
     const pool = createPool(config, logger);
+    const speechRecognizer = createSpeechRecognizer(config, logger);
 
     const app = createApp({
         repositories: createPostgresRepositories(pool),
         clock: { getNow: () => new Date() },
+        speechRecognizer,
         logger,
         config,
     });
@@ -25,6 +28,7 @@ async function main(): Promise<void> {
     await waitForShutdownSignal();
     logger.info("shutting down");
     await server.close();
+    await speechRecognizer.close();
     await pool.end();
 }
 

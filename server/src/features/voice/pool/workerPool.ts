@@ -1,0 +1,105 @@
+import type { Logger } from "pino";
+import { Piscina } from "piscina";
+
+import type { Job, JobResult } from "./jobProtocol";
+import { SpeechError } from "../speechError";
+import type { JobLimits } from "../speechRecognizer";
+
+export interface WorkerPoolOptions {
+    workerCount: number;
+    logger: Logger;
+}
+
+export interface WorkerPool<Input, Output> {
+    isReady: () => boolean;
+    runJob: (input: Input, limits: JobLimits) => Promise<Output>;
+    close: () => Promise<void>;
+}
+
+/** Running and queued jobs. */
+export const MAX_JOBS_PER_WORKER = 16;
+/** A worker that ignores a job's cancellation for this long is replaced. */
+const TERMINATION_DELAY_MS = 5000;
+/** The weight of the latest job in the moving average of durations. */
+const DURATION_SMOOTHING_FACTOR = 0.2;
+
+/** `filename` default-exports a promise of a `JobHandler`, which resolves once its models are loaded. */
+export function createWorkerPool<Input, Output>(
+    filename: string,
+    { workerCount, logger }: WorkerPoolOptions,
+): WorkerPool<Input, Output> {
+    const pool = new Piscina<Job<Input | undefined>, JobResult<Output>>({
+        filename,
+        execArgv: ["--require", require.resolve("tsx/cjs")],
+        minThreads: workerCount,
+        maxThreads: workerCount,
+        stricterFIFO: true,
+    });
+    let state: "starting" | "ready" | "closed" = "starting";
+    let jobCount = 0;
+    let averageDurationMs = 0;
+
+    function logWorkerError(error: unknown): void {
+        if (state !== "closed") logger.error({ error }, "speech worker failed");
+    }
+
+    /** Piscina's `maxQueue` does not count tasks that have an abort signal. */
+    function canAcceptJob(deadlineMs: number): boolean {
+        if (jobCount < workerCount) return true;
+        const expectedEndMs = Date.now() + (jobCount / workerCount + 1) * averageDurationMs;
+        return jobCount < workerCount * MAX_JOBS_PER_WORKER && expectedEndMs <= deadlineMs;
+    }
+
+    /** Cancels through the shared flag first: Piscina's abort terminates the worker, which reloads its models. */
+    function submitJob(input: Input, { signal, deadlineMs }: JobLimits): Promise<JobResult<Output>> {
+        return new Promise((resolve, reject) => {
+            const cancellationFlag = new Int32Array(new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT));
+            const termination = new AbortController();
+            let terminationTimer: NodeJS.Timeout | undefined;
+
+            function cancelJob(): void {
+                Atomics.store(cancellationFlag, 0, 1);
+                terminationTimer ??= setTimeout(() => termination.abort(), TERMINATION_DELAY_MS);
+                reject(new SpeechError("speech_timeout"));
+            }
+
+            const deadlineTimer = setTimeout(cancelJob, deadlineMs - Date.now());
+            signal.addEventListener("abort", cancelJob);
+            if (signal.aborted) cancelJob();
+            startup
+                .then(() => pool.run({ input, cancellationFlag }, { signal: termination.signal }))
+                .finally(() => {
+                    clearTimeout(deadlineTimer);
+                    clearTimeout(terminationTimer);
+                    signal.removeEventListener("abort", cancelJob);
+                })
+                .then(resolve, (cause: unknown) => reject(new SpeechError("speech_failed", { cause })));
+        });
+    }
+
+    pool.on("error", logWorkerError);
+    // Piscina reports its initial workers as ready at once. Each answers a cancelled job when it has loaded.
+    const probeJob = { input: undefined, cancellationFlag: Int32Array.of(1) };
+    const startup = Promise.all(Array.from({ length: workerCount }, () => pool.run(probeJob))).then(() => {
+        if (state === "starting") state = "ready";
+    }, logWorkerError);
+
+    return {
+        isReady: () => state === "ready" && pool.threads.length > 0,
+
+        async runJob(input, limits) {
+            if (!canAcceptJob(limits.deadlineMs)) throw new SpeechError("speech_busy");
+            jobCount += 1;
+            const result = await submitJob(input, limits).finally(() => (jobCount -= 1));
+            if ("errorCode" in result) throw new SpeechError(result.errorCode);
+            averageDurationMs ||= result.durationMs;
+            averageDurationMs += DURATION_SMOOTHING_FACTOR * (result.durationMs - averageDurationMs);
+            return result.output;
+        },
+
+        close() {
+            state = "closed";
+            return pool.destroy();
+        },
+    };
+}
