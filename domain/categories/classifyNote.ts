@@ -1,34 +1,62 @@
 import type { Category } from "./category";
-import { findSpendingCategory, matchPartialWord, SINGLE_WORD_ENTRIES } from "./classifyCategory";
+import { NOTE_ONLY_KEYWORDS } from "./categoryKeywords";
+import { findSpendingCategory } from "./classifyCategory";
+import { type Keyword, SPECIFIC_KEYWORDS } from "./keywordIndex";
+import { matchPartialWord } from "./matchPartialWord";
 import type { Direction } from "../schemas/transaction";
 
-/** Shorter keywords are one edit away from too many other words. */
-const MIN_KEYWORD_LENGTH = 5;
-const MIN_SUBSTITUTION_LENGTH = 6;
+/** The shortest keyword in which each edit is corrected. Shorter ones collide with other words and names. */
+const MIN_KEYWORD_LENGTHS = { repetition: 4, transposition: 4, vowelDeletion: 5, vowel: 6, consonant: 7 };
+const VOWELS_PATTERN = /^[aeiouy]+$/;
 
-/** True when one insertion, deletion, substitution or transposition after the initial gives `keyword`. */
-function isMisspelling(word: string, keyword: string): boolean {
-    if (word[0] !== keyword[0] || Math.abs(word.length - keyword.length) > 1) return false;
-    let index = 1;
-    while (index < word.length && word[index] === keyword[index]) index += 1;
+function groupKeywordsByInitial(): ReadonlyMap<string, readonly Keyword[]> {
+    const groups = new Map<string, Keyword[]>();
+    for (const keyword of SPECIFIC_KEYWORDS) {
+        if (keyword.term.includes(" ")) continue;
+        const group = groups.get(keyword.term.charAt(0)) ?? [];
+        group.push(keyword);
+        groups.set(keyword.term.charAt(0), group);
+    }
+    return groups;
+}
+
+const KEYWORDS_BY_INITIAL = groupKeywordsByInitial();
+
+/** Returns the kind of the single edit that turns `form` into `word`, if there is one. */
+function findEdit(form: string, word: string): keyof typeof MIN_KEYWORD_LENGTHS | undefined {
+    let index = 0;
+    while (index < word.length && word[index] === form[index]) index += 1;
     const wordRest = word.slice(index);
-    const keywordRest = keyword.slice(index);
+    const formRest = form.slice(index);
+    if (wordRest === formRest.charAt(1) + formRest.charAt(0) + formRest.slice(2)) return "transposition";
+
+    const inserted = word.length >= form.length ? wordRest.charAt(0) : "";
+    const deleted = form.length >= word.length ? formRest.charAt(0) : "";
+    if (wordRest.slice(inserted.length) !== formRest.slice(deleted.length)) return undefined;
+    if (inserted + deleted === word[index - 1]) return "repetition";
+    if (!VOWELS_PATTERN.test(inserted + deleted)) return "consonant";
+    return inserted ? "vowel" : "vowelDeletion";
+}
+
+/** A different last letter more often makes another word than a typo: "maid", "Kiran", "Chawla". */
+function isMisspelling(word: string, { term, forms }: Keyword): boolean {
+    return forms.some((form) => {
+        if (Math.abs(word.length - form.length) > 1 || word.at(-1) !== form.at(-1)) return false;
+        const edit = findEdit(form, word);
+        return edit !== undefined && term.length >= MIN_KEYWORD_LENGTHS[edit];
+    });
+}
+
+function matchTypedWord(word: string): Category | undefined {
+    if (word.length < MIN_KEYWORD_LENGTHS.repetition) return undefined;
     return (
-        wordRest.slice(1) === keywordRest ||
-        wordRest === keywordRest.slice(1) ||
-        wordRest === keywordRest.charAt(1) + keywordRest.charAt(0) + keywordRest.slice(2) ||
-        (keyword.length >= MIN_SUBSTITUTION_LENGTH && wordRest.slice(1) === keywordRest.slice(1))
+        NOTE_ONLY_KEYWORDS.get(word) ??
+        KEYWORDS_BY_INITIAL.get(word.charAt(0))?.find((keyword) => isMisspelling(word, keyword))?.category ??
+        matchPartialWord(word)
     );
 }
 
-const CORRECTABLE_ENTRIES = SINGLE_WORD_ENTRIES.filter(([term]) => term.length >= MIN_KEYWORD_LENGTH);
-
-function matchMisspelledWord(word: string): Category | undefined {
-    if (word.length < MIN_KEYWORD_LENGTH - 1) return undefined;
-    return matchPartialWord(word) ?? CORRECTABLE_ENTRIES.find((entry) => isMisspelling(word, entry[0]))?.[1];
-}
-
-/** As `classifyCategory`, and tolerates one typo in a word. Bank text has no typos, so it is not for that. */
+/** As `classifyCategory`, for typed and spoken text: it also tolerates one typo in a word. */
 export function classifyNote(note: string, direction: Direction): Category {
-    return direction === "in" ? "income" : (findSpendingCategory(note, matchMisspelledWord) ?? "other");
+    return direction === "in" ? "income" : (findSpendingCategory(note, matchTypedWord) ?? "other");
 }

@@ -1,21 +1,22 @@
 import { createTermSet } from "./wordTables";
+import { splitTerms } from "../categories/phraseIndex";
 
 /** Speech-to-text writes "$" for any currency. */
 export const CURRENCY_SYMBOLS = createTermSet("₹, ₨, rs, re, inr, $, €, £, usd, aed");
 export const CURRENCY_NAMES = createTermSet(`
-    / -, / =, r, rupee, rupees, rupes, ruppees, ruppes, rupess, rupaye, rupay, rupaiye, rupaya, rupaiya, rupiya,
-    rupiye, rupye, rupya, rupe, rupae, rupaya, rp, rps, bucks, dollar, dollars, euros, dirhams, रुपये, रुपए, रुपया,
-    रु, रू
+    / -, / =, r, rupee, rupees, rupes, ruppees, ruppes, rupess, rupaye, rupay, rupaiye, rupaya, rupaiya,
+    rupiya, rupiye, rupye, rupya, rupe, rupae, rp, rps, bucks, dollar, dollars, euros, dirhams, रुपये, रुपए,
+    रुपया, रु, रू
 `);
 
 /** A number before one of these is a quantity. */
 export const UNITS = createTermSet(`
-    %, percent, kg, kgs, kilo, kilos, kilogram, kilograms, g, gm, gms, gram, grams, mg, ml, lt, ltr, ltrs, litre,
-    litres, liter, liters, km, kms, kilometre, kilometres, kilometer, kilometers, metre, metres, meters, cm, mm,
-    inch, inches, ft, feet, sqft, gb, mb, tb, mbps, mah, watt, watts, ton, units, kwh, bhk, carat, dozen, darjan,
-    pc, pcs, piece, pieces, nos, plate, plates, cup, cups, glass, bottle, bottles, packet, packets, pkt, packs,
-    pair, pairs, strips, items, pages, copies, people, persons, person, ppl, pax, log, logon, logo, members,
-    nights, year, years, yr, yrs, saal, floor, hand, किलो, लीटर
+    %, percent, off, kg, kgs, kilo, kilos, kilogram, kilograms, g, gm, gms, gram, grams, mg, ml, lt, ltr,
+    ltrs, litre, litres, liter, liters, km, kms, kilometre, kilometres, kilometer, kilometers, metre, metres,
+    meters, cm, mm, inch, inches, ft, feet, sqft, gb, mb, tb, mbps, mah, watt, watts, ton, units, kwh, bhk,
+    carat, dozen, darjan, pc, pcs, piece, pieces, nos, plate, plates, cup, cups, glass, bottle, bottles,
+    packet, packets, pkt, packs, pair, pairs, strip, strips, items, pages, copies, people, persons, person,
+    ppl, pax, log, logon, logo, members, nights, year, years, yr, yrs, saal, floor, hand, किलो, लीटर
 `);
 
 /** With one of these in the text, "2L" is 2 litres and not 2 lakh. */
@@ -24,30 +25,42 @@ export const LIQUIDS = createTermSet(`
     sprite, drink, bottle, can, cooker, paint
 `);
 
-/** A number after one of these is never the amount. */
-export const IDENTIFIER_LABELS = createTermSet(`
-    #, number, id, ref, pnr, otp, pin, ending, ending in, ending with, xx, xxx, xxxx, size, sector, phase, route,
-    qty, quantity, pack of, set of, not, instead of
-`);
+function listLabels(maxValue: number, table: string): [string, number][] {
+    return splitTerms(table).map((label) => [label, maxValue]);
+}
+
+/** After one of these, a number up to the given value is never the amount: "size 40", but "king size 9000". */
+export const MAX_VALUE_BY_LABEL: ReadonlyMap<string, number> = new Map([
+    ...listLabels(Infinity, "#, number, id, ref, pnr, otp, route, few, couple, several"),
+    ...listLabels(9999, "ending, ending in, ending with, xx, xxx, xxxx"),
+    ...listLabels(200, "sector"),
+    ...listLabels(48, "size, qty, quantity, pack of, set of"),
+    ...listLabels(12, "at, phase"),
+    ...listLabels(9, "dinner for, lunch for, breakfast for, meal for, food for, buffet for, thali for"),
+    ...listLabels(
+        9,
+        "tea for, chai for, coffee for, pizza for, table for, ticket for, tickets for, movie for",
+    ),
+]);
 
 /** A number after one of these is the amount only when the text has no other: "bus 42 fare 25". */
 export const NUMBERED_NOUNS = createTermSet(`
-    bus, train, flight, platform, gate, terminal, seat, room, flat, house, shop, plot, block, table, class, card,
-    account, order, invoice, model, balance, discount, change, mrp
-`);
-
-/** A small number after one of these is a head count or an hour. */
-export const COUNT_LABELS = createTermSet(`
-    at, dinner for, lunch for, breakfast for, meal for, buffet for, table for, ticket for, tickets for, movie for
+    bus, train, flight, platform, gate, terminal, coach, seat, room, flat, house, shop, plot, block, table,
+    class, card, account, order, invoice, model, balance, discount, change, mrp, dolo, crocin, paracetamol
 `);
 
 export const TOTAL_WORDS = createTermSet("total, =, altogether, kul, my share, mera hissa");
 export const CORRECTION_WORDS = createTermSet(`
-    no, nope, sorry, wait, actually, rather, correction, i mean, i meant, make that, make it, scratch that, nahi,
-    nahin, nhi, matlab
+    no, nope, sorry, wait, actually, rather, correction, i mean, i meant, make that, make it, scratch that,
+    nahi, nahin, nhi, matlab
 `);
 
-export const PRICE_PREFIXES = createTermSet("for, of, worth, cost, costs, was, is, fare, price, amount, @");
+export const NEGATION_WORDS = createTermSet("not, instead of");
+export const CONJUNCTIONS = createTermSet("and, &, +, plus, aur, और");
+
+export const PRICE_PREFIXES = createTermSet(`
+    for, of, worth, cost, costs, was, is, paid, spent, fare, price, amount, @
+`);
 export const PRICE_SUFFIXES = createTermSet("ka, ki, ke, mein, me, only, for, to, on, का, की, के, में");
 
 /** After an amount, these make it the price of one item. */

@@ -1,8 +1,9 @@
-import { isQuantity } from "./numberRoles";
-import { joinText, skipKinds, type Token, type TokenKind } from "./tokenizeText";
+import { isCountedNoun, isQuantity } from "./numberRoles";
+import { joinText, skipKinds, type Token, type TokenKind } from "./token";
 import { normalizeMerchant } from "../text/merchant";
 
 const TRIMMED_KINDS: readonly TokenKind[] = ["connector", "punctuation"];
+const UNIT_PHRASE_KINDS: readonly TokenKind[] = [...TRIMMED_KINDS, "unit"];
 
 /** Returns the runs of tokens that remain between the amount, dates, currency markers and fillers. */
 function splitSegments(tokens: readonly Token[], consumedIndexes: readonly number[]): Token[][] {
@@ -20,8 +21,10 @@ function splitSegments(tokens: readonly Token[], consumedIndexes: readonly numbe
 /** Returns the index after leading connectors and a leading quantity: "for two plates of". */
 function findNoteStart(segment: readonly Token[]): number {
     const start = skipKinds(segment, 0, 1, TRIMMED_KINDS);
-    const nounIndex = skipKinds(segment, start + 1, 1, [...TRIMMED_KINDS, "unit"]);
-    const isCount = isQuantity(segment, start) || (segment[start]?.value && nounIndex > start + 1);
+    const nounIndex = skipKinds(segment, start + 1, 1, UNIT_PHRASE_KINDS);
+    const isCount =
+        segment[start]?.kind === "number" &&
+        (nounIndex > start + 1 || isCountedNoun(segment[nounIndex]) || isQuantity(segment, start));
     return isCount && nounIndex < segment.length ? nounIndex : start;
 }
 
@@ -30,7 +33,9 @@ export function buildNote(tokens: readonly Token[], consumedIndexes: readonly nu
     const note = splitSegments(tokens, consumedIndexes)
         .map((segment, index) => {
             const start = index === 0 ? findNoteStart(segment) : skipKinds(segment, 0, 1, ["punctuation"]);
-            return joinText(segment.slice(start)).trim();
+            // Units with no noun belong to the amount: "40 per kg".
+            const isRate = index > 0 && skipKinds(segment, 0, 1, UNIT_PHRASE_KINDS) === segment.length;
+            return isRate ? "" : joinText(segment.slice(start)).trim();
         })
         .join(" ")
         // Trimming punctuation can remove one bracket of a pair.

@@ -64,5 +64,5 @@ export const PREVIOUS_WORDS = createTermSet("last, previous, pichle, pichhle, pi
 export const DATE_PREFIXES = createTermSet("on, on the, this, dated, date");
 /** Words that introduce some other date: "tickets for Sunday". */
 export const OTHER_DATE_PREFIXES = createTermSet("for, next, coming, agle, till, until, due, every");
-/** Dates that may also describe the next word: "sun cream", "1/2 chai". */
-export const AMBIGUOUS_DATE_WORDS = createTermSet("sun, sat, 1/2, 1/4, 3/4, 24/7");
+/** Dates that are fractions before a noun: "1/2 chicken". */
+export const COMMON_FRACTIONS = createTermSet("1/2, 1/4, 3/4");

@@ -1,4 +1,5 @@
 import {
+    ARRIVE_VERBS,
     CHARGE_NOUNS,
     DESCRIPTIVE_EARN_VERBS,
     EARN_VERBS,
@@ -14,11 +15,12 @@ import {
     PURCHASE_SUFFIXES,
     RECEIVE_VERBS,
     REFUND_NOUNS,
+    SOURCE_PREFIXES,
     SPEND_VERBS,
     TAKE_VERBS,
     USER_RECIPIENTS,
 } from "./directionWords";
-import { getWord, hasLeadingSpace, hasWord, skipKinds, type Token } from "./tokenizeText";
+import { getWord, hasLeadingSpace, hasWord, joinText, skipKinds, type Token } from "./token";
 import { findSpendingCategory } from "../categories/classifyCategory";
 import type { Direction } from "../schemas/transaction";
 
@@ -57,12 +59,28 @@ function hasGoods(tokens: readonly Token[]): boolean {
     return tokens.some(({ kind, word }) => kind === "content" && !MONEY_NOUNS.has(word));
 }
 
-const applyExplicitWords: DirectionRule = (tokens, amountIndex) => {
+/** "+500" is ledger notation for money in. */
+const applyPlusSign: DirectionRule = (tokens, amountIndex) => {
     const signIndex = skipKinds(tokens, amountIndex - 1, -1, ["currency"]);
-    if (getWord(tokens, signIndex) === "+" && (signIndex === 0 || !hasLeadingSpace(tokens[signIndex + 1])))
-        return "in";
-    if (hasWord(tokens, EARN_VERBS) || hasWord(tokens, DESCRIPTIVE_EARN_VERBS)) return "in";
-    return hasWord(tokens, SPEND_VERBS) ? "out" : undefined;
+    const isSign = signIndex === 0 || !hasLeadingSpace(tokens[signIndex + 1]);
+    return isSign && getWord(tokens, signIndex) === "+" ? "in" : undefined;
+};
+
+const applyFirstExplicitWord: DirectionRule = (tokens) => {
+    for (const { word } of tokens) {
+        if (EARN_VERBS.has(word) || DESCRIPTIVE_EARN_VERBS.has(word) || REFUND_NOUNS.has(word)) return "in";
+        if (SPEND_VERBS.has(word)) return "out";
+        if (PAY_VERBS.has(word)) break;
+    }
+    return undefined;
+};
+
+/** "Returned shoes" is a refund, unlike "returned 500 to Ravi". */
+const applyReturnedGoods: DirectionRule = (tokens) => {
+    const verbIndex = tokens.findIndex(({ word }) => word === "returned");
+    if (verbIndex < 0) return undefined;
+    const object = getWord(tokens, skipKinds(tokens, verbIndex + 1, 1, ["connector"]));
+    return findSpendingCategory(object) === "shopping" ? "in" : undefined;
 };
 
 const applyGiveVerb: DirectionRule = (tokens) => {
@@ -76,28 +94,30 @@ const applyGiveVerb: DirectionRule = (tokens) => {
     );
     if (isUserRecipient) return "in";
     if (hasOtherRecipient(tokens)) return "out";
-    if (hasWord(tokens, REFUND_NOUNS) || PAYER_NOUNS.has(getWord(tokens, verbIndex - 1))) return "in";
+    if (PAYER_NOUNS.has(getWord(tokens, verbIndex - 1))) return "in";
     const isActive = GIVE_VERBS.has(getWord(tokens, verbIndex)) || hasWord(tokens, HINDI_SUBJECT_MARKERS);
     return isActive && hasOtherSubject(tokens, verbIndex) ? "in" : "out";
 };
 
 const applyIncomeNoun: DirectionRule = (tokens) => {
-    if (hasWord(tokens, REFUND_NOUNS)) return "in";
     const isExpense = hasWord(tokens, EXPENSE_QUALIFIERS) || hasOtherRecipient(tokens);
     return hasWord(tokens, INCOME_NOUNS) && !isExpense ? "in" : undefined;
 };
 
 const applyReceiveVerb: DirectionRule = (tokens, amountIndex) => {
-    if (!hasWord(tokens, RECEIVE_VERBS)) return undefined;
+    const isArrival = hasWord(tokens, ARRIVE_VERBS);
+    if (!isArrival && !hasWord(tokens, RECEIVE_VERBS)) return undefined;
     const purposeIndex = tokens.findIndex(({ word }) => word === "for");
-    const isCharge = hasWord(purposeIndex < 0 ? tokens : tokens.slice(0, purposeIndex), CHARGE_NOUNS);
-    const isPurchase = isPriceOfGoods(tokens, amountIndex) && !hasWord(tokens, MONEY_NOUNS);
-    return isCharge || isPurchase ? "out" : "in";
+    const objectTokens = purposeIndex < 0 ? tokens : tokens.slice(0, purposeIndex);
+    if (hasWord(objectTokens, CHARGE_NOUNS)) return "out";
+    if (hasWord(objectTokens, MONEY_NOUNS)) return "in";
+    const isPurchase = isArrival && findSpendingCategory(joinText(objectTokens)) !== undefined;
+    return isPurchase || isPriceOfGoods(tokens, amountIndex) ? "out" : "in";
 };
 
 /** "500 from Arjun" and "Arjun se 500 liye", but not "shoes from Arjun". */
 const applySource: DirectionRule = (tokens, amountIndex) => {
-    const fromIndex = tokens.findIndex(({ word }) => word === "from");
+    const fromIndex = findWordIndex(tokens, SOURCE_PREFIXES);
     const markerIndex = findWordIndex(tokens, HINDI_SOURCE_MARKERS);
     if (fromIndex < 0 && markerIndex < 0) return undefined;
     const [source, objectTokens] =
@@ -124,7 +144,9 @@ const applyTakeVerb: DirectionRule = (tokens, amountIndex) => {
 
 /** In order of priority. */
 const DIRECTION_RULES = [
-    applyExplicitWords,
+    applyPlusSign,
+    applyFirstExplicitWord,
+    applyReturnedGoods,
     applyGiveVerb,
     applyIncomeNoun,
     applyReceiveVerb,

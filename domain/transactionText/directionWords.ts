@@ -3,13 +3,14 @@ import { createTermSet } from "./wordTables";
 /** Verbs that mean money out whoever the subject is. */
 export const SPEND_VERBS = createTermSet(`
     spent, spend, bought, buy, purchased, ordered, booked, debited, deducted, charged, cost, costs, donated,
-    invested, withdrew, came to, kharch, kharcha, kharche, kharida, kharide, kharidi, khareeda, laga, lage, lagi,
-    bhara, bhari, bharwaya, dalwaya, mangaya, mangwaya, kata, kate, kat, खर्च, खरीदा, लगे, लगा, भरा
+    invested, withdrew, came to, picked up, made a payment, made payment, kharch, kharcha, kharche, kharida,
+    kharide, kharidi, khareeda, laga, lage, lagi, bhara, bhari, bharwaya, dalwaya, mangaya, mangwaya, kata,
+    kat, खर्च, खरीदा, लगे, लगा, भरा
 `);
 
 /** Verbs that mean money in whoever the subject is. */
 export const EARN_VERBS = createTermSet(`
-    credited, earned, refunded, reimbursed, collected, got paid, was paid, got back, kamaya, kamaye, कमाए
+    credited, earned, refunded, reimbursed, got paid, was paid, got back, kamaya, kamaye, कमाए
 `);
 
 /** As `EARN_VERBS`, but the note needs them: "Sold old phone". */
@@ -25,19 +26,23 @@ export const GIVE_VERBS = createTermSet(`
 export const PAY_VERBS = createTermSet("paid, payed, given, kiya, kiye, किया, किए");
 
 /** Money in, unless what arrived is a bill or a purchase. */
-export const RECEIVE_VERBS = createTermSet(`
-    received, recieved, recived, receive, recd, rcvd, came, came in, mila, mile, mili, mil, aaya, aya, aaye, aye,
-    aayi, ayi, aai, aa, मिला, मिले, मिली, आया, आए, आई
+export const RECEIVE_VERBS = createTermSet("received, recieved, recived, receive, recd, rcvd");
+
+/** As `RECEIVE_VERBS`, but also said of goods and journeys: "doodh aaya", "came by auto". */
+export const ARRIVE_VERBS = createTermSet(`
+    came, came in, mila, mile, mili, mil, aaya, aya, aaye, aye, aayi, ayi, aa, मिला, मिले, मिली, आया, आए, आई
 `);
 
 /** Money in only when the object is money: "got 500" against "got vegetables". */
-export const TAKE_VERBS = createTermSet("got, took, taken, borrowed, made, liya, liye, li, lia, लिया, लिए");
+export const TAKE_VERBS = createTermSet(`
+    got, took, taken, borrowed, made, collected, liya, liye, li, lia, लिया, लिए
+`);
 
 export const INCOME_NOUNS = createTermSet(`
     salary, salry, sallary, salery, tankhwah, tankha, tankhwa, tankhah, pagar, pagaar, vetan, wages, paycheck,
     stipend, pension, scholarship, bonus, incentive, commission, arrears, refund, cashback, cash back, reward,
     reimbursement, interest, byaj, byaaj, dividend, profit, payout, maturity, freelance, freelancing, income,
-    earning, earnings, kamai, prize, winnings, subsidy, pocket money, money in, सैलरी, तनख्वाह, वेतन
+    incoming, earning, earnings, kamai, prize, winnings, subsidy, pocket money, money in, सैलरी, तनख्वाह, वेतन
 `);
 
 /** People who pay the user. */
@@ -51,15 +56,19 @@ export const EXPENSE_QUALIFIERS = createTermSet(`
     helper, servant, staff, worker, labour, broker, agent, kids, son, daughter, loan, card, emi, tax
 `);
 
-/** Income nouns that no qualifier turns into an expense. */
+/** Income nouns that outrank a later verb of payment: "refund for the shoes I bought". */
 export const REFUND_NOUNS = createTermSet("refund, cashback, cash back, reward, reimbursement");
 
 export const CHARGE_NOUNS = createTermSet("bill, challan, fine, parcel, order, delivery, cylinder, बिल");
 export const MONEY_NOUNS = createTermSet(`
-    money, cash, payment, paise, paisa, udhaar, udhar, loan, advance, rent, gift, shagun, transfer, wapas, vapas
+    money, cash, payment, paise, paisa, udhaar, udhar, loan, advance, rent, kiraya, gift, shagun, transfer,
+    deposit, cheque, neft
 `);
 
-export const USER_RECIPIENTS = createTermSet("me, us, mujhe, muje, mujhko, mereko, mere ko, humko, मुझे");
+export const USER_RECIPIENTS = createTermSet(`
+    me, us, my account, mujhe, muje, mujhko, mereko, mere ko, humko, मुझे
+`);
+export const SOURCE_PREFIXES = createTermSet("from, frm, sent by, given by");
 export const HINDI_SUBJECT_MARKERS = createTermSet("ne, ने, usne, unhone");
 export const HINDI_RECIPIENT_MARKERS = createTermSet("ko, को");
 export const HINDI_SOURCE_MARKERS = createTermSet("se, से");

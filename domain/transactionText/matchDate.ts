@@ -1,7 +1,7 @@
 import moment from "moment";
 
 import {
-    AMBIGUOUS_DATE_WORDS,
+    COMMON_FRACTIONS,
     DATE_PREFIXES,
     DAY_OF_MONTH_WORDS,
     DAY_PART_HOURS,
@@ -13,7 +13,7 @@ import {
     WEEKDAYS,
 } from "./dateWords";
 import { matchNumber } from "./matchNumber";
-import { getWord, type Token } from "./tokenizeText";
+import { getWord, type Token } from "./token";
 import type { Match } from "../categories/phraseIndex";
 import { addDays, countDaysBetween, type LocalDate } from "../time/localDay";
 
@@ -76,26 +76,31 @@ function matchNamedMonthDate(
     if (!month) return undefined;
     const trailingDay = matchDay(tokens, skipSeparator(tokens, monthIndex + 1));
     const day = leadingDay ?? trailingDay;
-    // In "chai 20 Jan 5th" the leading number is the amount.
-    if (!day || (!day.isOrdinal && trailingDay?.isOrdinal)) return undefined;
+    if (!day) return undefined;
 
     const dateEnd = Math.max(day.end, monthIndex + 1);
     const yearIndex = skipSeparator(tokens, dateEnd);
     const year = Number(getWord(tokens, yearIndex));
     const hasYear = Math.abs(year - parseInt(today, 10)) <= MAX_YEAR_DISTANCE;
     const value = resolveDate(today, day.value, month, hasYear ? year : undefined);
-    return value ? { value, start, end: hasYear ? yearIndex + 1 : dateEnd } : undefined;
+    if (!value) return undefined;
+    // In "chai 20 Jan 5th" the leading number is the amount.
+    if (leadingDay?.isOrdinal === false && trailingDay && (trailingDay.isOrdinal || value > today)) {
+        return undefined;
+    }
+    return { value, start, end: hasYear ? yearIndex + 1 : dateEnd };
 }
 
 function matchNumericDate(tokens: readonly Token[], start: number, today: LocalDate): DateMatch | undefined {
     const text = getWord(tokens, start).replace(ISO_DATE_PATTERN, "$3-$2-$1");
     if (!DAY_FIRST_PATTERN.test(text) || tokens[start + 1]?.kind === "unit") return undefined;
+    if (COMMON_FRACTIONS.has(text) && isModifier(tokens, start, start + 1)) return undefined;
     const [day = 0, month = 0, year] = text.split(/\D/).map(Number);
     const value = resolveDate(today, day, month, year);
     return value && value >= "2000" ? { value, start, end: start + 1 } : undefined;
 }
 
-/** True when the tokens from `start` to `end` describe the next word: "2nd hand", "3rd EMI", "sun cream". */
+/** True when the tokens from `start` to `end` describe the next word: "2nd hand", "3rd EMI", "night suit". */
 export function isModifier(tokens: readonly Token[], start: number, end: number): boolean {
     const previousWord = getWord(tokens, start - 1);
     const hasDatePrefix = DATE_PREFIXES.has(previousWord) || PREVIOUS_WORDS.has(previousWord);
@@ -133,8 +138,6 @@ function matchNamedDay(tokens: readonly Token[], start: number, today: LocalDate
 
 /** Reads the calendar date that begins at `start`. It may be later than `today`. */
 export function matchDate(tokens: readonly Token[], start: number, today: LocalDate): DateMatch | undefined {
-    if (AMBIGUOUS_DATE_WORDS.has(getWord(tokens, start)) && isModifier(tokens, start, start + 1))
-        return undefined;
     return (
         matchNamedDay(tokens, start, today) ??
         matchNumericDate(tokens, start, today) ??

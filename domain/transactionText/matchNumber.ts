@@ -11,7 +11,7 @@ import {
     SPOKEN_ZEROS,
     SUFFIX_SCALES,
 } from "./numberWords";
-import { getWord, hasLeadingSpace, type Token } from "./tokenizeText";
+import { getWord, hasLeadingSpace, type Token } from "./token";
 import type { Match } from "../categories/phraseIndex";
 import { parseAmount } from "../money/amount";
 
@@ -19,6 +19,8 @@ type NumberMatch = Match<Decimal>;
 
 /** Runs of English words that are read by concatenation: "two fifty", "twelve oh five", "two five zero". */
 const CONCATENATED_RUN_PATTERN = /^(?:\d\d? (?:\d\d|0 \d)|\d(?: \d)+)$/;
+/** The only run that a scale above 100 multiplies: "two fifty thousand", but "for two, eight hundred". */
+const MULTIPLIER_RUN_PATTERN = /^\d [2-9]\d$/;
 const MAX_ABBREVIATED_MULTIPLIER = 99;
 
 function skipWords(tokens: readonly Token[], start: number, optionalWords: readonly string[]): number {
@@ -44,7 +46,10 @@ function matchEnglishRun(tokens: readonly Token[], start: number, allowsLeadingO
         end = onesIndex + 1;
     }
     const digits = Array.from({ length: repeatCount ?? 1 }, () => value).join(" ");
-    return [{ value: digits, start, end }, ...matchEnglishRun(tokens, skipWords(tokens, end, ["-"]), true)];
+    return [
+        { value: digits, start, end },
+        ...matchEnglishRun(tokens, skipWords(tokens, end, ["-", ","]), true),
+    ];
 }
 
 function concatenateRun(run: readonly Match<string>[]): string {
@@ -53,9 +58,14 @@ function concatenateRun(run: readonly Match<string>[]): string {
 
 function matchEnglishCardinal(tokens: readonly Token[], start: number): NumberMatch | undefined {
     const run = matchEnglishRun(tokens, start, false);
+    if (run.length === 0) return undefined;
+    const scale = SCALES.get(getWord(tokens, run.at(-1)?.end ?? start));
+    const pattern = scale ? MULTIPLIER_RUN_PATTERN : CONCATENATED_RUN_PATTERN;
     const isConcatenated =
-        CONCATENATED_RUN_PATTERN.test(run.map(({ value }) => value).join(" ")) &&
-        !SCALES.has(getWord(tokens, run.at(-1)?.end ?? start));
+        scale !== 100 &&
+        pattern.test(run.map(({ value }) => value).join(" ")) &&
+        (getWord(tokens, run[0]?.end ?? start) !== "," ||
+            !isLabelledNumber(tokens, start, Number(run[0]?.value)));
     const parts = isConcatenated ? run : run.slice(0, 1);
     const end = parts.at(-1)?.end;
     return end === undefined ? undefined : { value: new Decimal(concatenateRun(parts)), start, end };
@@ -63,7 +73,7 @@ function matchEnglishCardinal(tokens: readonly Token[], start: number): NumberMa
 
 function matchDigits(tokens: readonly Token[], start: number): NumberMatch | undefined {
     let text = getWord(tokens, start);
-    if (!/^[\d,.]*\d$/.test(text)) return undefined;
+    if (tokens[start]?.kind !== "number" || !/^[\d,.]+$/.test(text)) return undefined;
     let end = start + 1;
     // Speech-to-text may put a space after a group separator: "1, 200".
     while (
@@ -152,7 +162,7 @@ export function matchNumber(tokens: readonly Token[], start: number): NumberMatc
         }
         const index = lastScale ? skipWords(tokens, end, [",", "-", "and"]) : start;
         const multiplier = matchMultiplier(tokens, index);
-        const scaleIndex = multiplier ? skipWords(tokens, multiplier.end, ["-"]) : end;
+        const scaleIndex = multiplier ? skipWords(tokens, multiplier.end, ["-", "a"]) : end;
         const scale = getScale(tokens, scaleIndex, multiplier?.value);
         if (!scale) {
             if (!lastScale) return multiplier;

@@ -1,8 +1,8 @@
-import { COUNT_LABELS, CURRENCY_SYMBOLS, IDENTIFIER_LABELS, LIQUIDS, NUMBERED_NOUNS } from "./amountWords";
+import { CURRENCY_SYMBOLS, LIQUIDS, MAX_VALUE_BY_LABEL, NUMBERED_NOUNS } from "./amountWords";
 import { ORDINAL_SUFFIXES } from "./dateWords";
 import { INCOME_NOUNS } from "./directionWords";
-import { MULTIPLICATION_WORDS, PAISE_WORDS } from "./numberWords";
-import { getWord, hasLeadingSpace, hasWord, skipKinds, type Token } from "./tokenizeText";
+import { HOMOGRAPHS, MULTIPLICATION_WORDS, PAISE_WORDS } from "./numberWords";
+import { getWord, hasLeadingSpace, hasWord, skipKinds, type Token } from "./token";
 
 /** "12 eggs" is a count and "20 chips" is a price. */
 export const MAX_COUNT = 12;
@@ -27,10 +27,9 @@ export function isLabelledNumber(tokens: readonly Token[], index: number, value:
     const labelIndex = getLabelIndex(tokens, index);
     const label = getWord(tokens, labelIndex);
     const noun = getWord(tokens, labelIndex - 1);
-    if (IDENTIFIER_LABELS.has(label) || (label === "no" && NUMBERED_NOUNS.has(noun))) return true;
-    return (
-        Math.floor(value) <= MAX_COUNT && (COUNT_LABELS.has(label) || COUNT_LABELS.has(`${noun} ${label}`))
-    );
+    if (label === "no") return NUMBERED_NOUNS.has(noun);
+    const maxValue = MAX_VALUE_BY_LABEL.get(label) ?? MAX_VALUE_BY_LABEL.get(`${noun} ${label}`);
+    return maxValue !== undefined && Math.floor(value) <= maxValue;
 }
 
 /** True when the number at `index` is joined to a word of at most `maxLength` letters: "B12", "335E". */
@@ -45,13 +44,17 @@ export function isInCode(tokens: readonly Token[], index: number, maxLength: num
 }
 
 /** True for labelled numbers, ordinals, codes and phone numbers. */
-export function isIdentifier(tokens: readonly Token[], index: number): boolean {
+function isIdentifier(tokens: readonly Token[], index: number): boolean {
     return (
         isLabelledNumber(tokens, index, Number(tokens[index]?.value)) ||
         (ORDINAL_SUFFIXES.has(getWord(tokens, index + 1)) && !hasLeadingSpace(tokens[index + 1])) ||
         isInCode(tokens, index, 1) ||
         /^(?:\d{10,}|0\d{3,})$/.test(getWord(tokens, index))
     );
+}
+
+export function isLakhOrLitres(tokens: readonly Token[], index: number): boolean {
+    return getWord(tokens, index).endsWith(" l");
 }
 
 /** True for "3 kg", "2 samosa", "12 eggs", "2L milk" and the 2 of "chai x2". */
@@ -61,11 +64,11 @@ export function isQuantity(tokens: readonly Token[], index: number): boolean {
     const isHyphenated = tokens[index + 1]?.text === "-" && !hasLeadingSpace(tokens[index + 2]);
     const noun = tokens[index + (isHyphenated ? 2 : 1)];
     if (noun?.kind === "unit") return true;
-    if (getWord(tokens, index).endsWith(" l")) return hasWord(tokens, LIQUIDS);
+    if (isLakhOrLitres(tokens, index)) return hasWord(tokens, LIQUIDS);
     if (MULTIPLICATION_WORDS.has(getWord(tokens, index - 1))) {
         return value.lte(MAX_COUNT) && !tokens.slice(0, index).some((token) => token.value);
     }
-    if (noun?.kind !== "content" || INCOME_NOUNS.has(noun.word)) return false;
+    if (noun?.kind !== "content" || INCOME_NOUNS.has(noun.word) || isInCode(tokens, index, 2)) return false;
     return value.lt(MIN_USUAL_PRICE) || (value.lte(MAX_COUNT) && isCountedNoun(noun));
 }
 
@@ -92,4 +95,12 @@ export function hasCurrency(tokens: readonly Token[], index: number): boolean {
                 tokens[markerIndex]?.kind === "currency" && findMarkedIndex(tokens, markerIndex) === index,
         )
     );
+}
+
+export function canBeAmount(tokens: readonly Token[], index: number): boolean {
+    if (hasCurrency(tokens, index)) return true;
+    if (HOMOGRAPHS.has(getWord(tokens, index))) {
+        return tokens.every((token, otherIndex) => otherIndex === index || token.kind === "punctuation");
+    }
+    return !isQuantity(tokens, index) && !isIdentifier(tokens, index);
 }

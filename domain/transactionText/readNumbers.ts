@@ -3,7 +3,7 @@ import { Decimal } from "decimal.js";
 import { matchNumber } from "./matchNumber";
 import { isQuantity } from "./numberRoles";
 import { ADDITION_WORDS, MULTIPLICATION_WORDS, PAISE_WORDS } from "./numberWords";
-import { getWord, mergeTokens, skipKinds, type Token } from "./tokenizeText";
+import { getWord, mergeTokens, skipKinds, type Token } from "./token";
 import { collectMatches, type Match } from "../categories/phraseIndex";
 
 type NumberMatcher = (tokens: readonly Token[], start: number) => Match<Decimal> | undefined;

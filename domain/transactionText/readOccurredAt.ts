@@ -12,7 +12,7 @@ import {
 } from "./dateWords";
 import { isModifier, matchDate } from "./matchDate";
 import { matchNumber } from "./matchNumber";
-import { getWord, mergeTokens, type Token } from "./tokenizeText";
+import { getWord, mergeTokens, type Token } from "./token";
 import { collectMatches, type Match } from "../categories/phraseIndex";
 import { addDays, type LocalDate, type Timestamp, toLocalDateTime, toTimestamp } from "../time/localDay";
 
@@ -33,6 +33,14 @@ interface LocalNow {
 const HALF_DAY_MINUTES = 12 * 60;
 const MAX_PERIOD_COUNT = 366;
 
+function isClauseEnd(token: Token | undefined): boolean {
+    return token === undefined || token.kind === "punctuation" || token.kind === "filler";
+}
+
+function hasNumberOutside(tokens: readonly Token[], start: number, end: number): boolean {
+    return tokens.some((_token, index) => (index < start || index >= end) && matchNumber(tokens, index));
+}
+
 /** Reads "3 days ago", "a week back", "do ghante pehle" or "last week". */
 function matchElapsedTime(
     tokens: readonly Token[],
@@ -45,17 +53,19 @@ function matchElapsedTime(
     const count = isPrevious || word === "a" || word === "an" ? 1 : number?.value.toNumber();
     if (!count || count > MAX_PERIOD_COUNT) return undefined;
     const periodIndex = number?.end ?? start + 1;
-    // In "auto eighty three days ago" only the last word is the count.
-    if (periodIndex > start + 1 && start > 0) return undefined;
+
     const [period] = PERIODS.find(([, words]) => words.has(getWord(tokens, periodIndex))) ?? [];
     if (!period || (!isPrevious && !AGO_WORDS.has(getWord(tokens, periodIndex + 1)))) return undefined;
-    // "Last month" names the period that a bill covers more often than the day of payment.
-    if (isPrevious && period !== "weeks") return undefined;
+    const end = periodIndex + (isPrevious ? 1 : 2);
+    // "Last month rent" names the period that the payment covers.
+    if (isPrevious && period !== "weeks" && !isClauseEnd(tokens[end])) return undefined;
+    // In "auto eighty three days ago", which has no other number, only the last word is the count.
+    if (periodIndex > start + 1 && !hasNumberOutside(tokens, start, end)) return undefined;
 
     const time = moment.utc(now.date).add(now.minutes, "minutes").subtract(count, period);
     const minutes = time.hours() * 60 + time.minutes();
     const value = { date: time.toISOString().slice(0, 10), ...(minutes !== now.minutes && { minutes }) };
-    return { value, start, end: periodIndex + (isPrevious ? 1 : 2) };
+    return { value, start, end };
 }
 
 /** Reads "21:15", "9.30 pm", "nine thirty am" or "saade paanch baje". */

@@ -1,0 +1,101 @@
+import type { Decimal } from "decimal.js";
+
+import { CONJUNCTIONS, NUMBERED_NOUNS, PRICE_PREFIXES, PRICE_SUFFIXES, TOTAL_WORDS } from "./amountWords";
+import { getLabel, hasCurrency, isInCode, isLakhOrLitres, MIN_USUAL_PRICE } from "./numberRoles";
+import { getWord, hasWord, skipKinds, type Token } from "./token";
+import { findSpendingCategory } from "../categories/classifyCategory";
+
+/** A number and its token index. */
+export interface Candidate {
+    index: number;
+    value: Decimal;
+}
+
+type Preference = (tokens: readonly Token[], candidate: Candidate, rivals: readonly Candidate[]) => boolean;
+
+const MAX_MODEL_NUMBER = 31;
+const MIN_PRICE_TO_MODEL_RATIO = 15;
+const YEAR_PATTERN = /^20[23]\d$/;
+
+/** Marked with a currency, or else at least MIN_USUAL_PRICE and unlike a code, a year or a volume. */
+const isPlausiblePrice: Preference = (tokens, { index, value }) =>
+    hasCurrency(tokens, index) ||
+    !(
+        value.lt(MIN_USUAL_PRICE) ||
+        isInCode(tokens, index, 2) ||
+        isLakhOrLitres(tokens, index) ||
+        YEAR_PATTERN.test(getWord(tokens, index))
+    );
+
+/** The 15 of "iphone 15 cover 299". */
+const isModelNumber: Preference = (_tokens, { value }, rivals) =>
+    value.lte(MAX_MODEL_NUMBER) &&
+    rivals.some((rival) => rival.value.gte(value.mul(MIN_PRICE_TO_MODEL_RATIO)));
+
+/** The second number of "chicken 65 180", or the larger of "6000 for 12" and "gobi 65 for 120". */
+const isPriceOfPair: Preference = (tokens, { index, value }, rivals) =>
+    rivals.some(
+        (rival) =>
+            (rival.index === index - 1 && tokens[index + 1]?.kind !== "content") ||
+            (getWord(tokens, (index + rival.index) / 2) === "for" &&
+                Math.abs(index - rival.index) === 2 &&
+                value.gt(rival.value)),
+    );
+
+/** The last number of "30 roti 210". */
+const isAfterCountedItem: Preference = (tokens, { index }, [first, second, third]) =>
+    first !== undefined &&
+    third === undefined &&
+    index === second?.index &&
+    tokens[skipKinds(tokens, first.index - 1, -1, ["punctuation"])]?.kind !== "content" &&
+    tokens[first.index + 1]?.kind === "content" &&
+    tokens[index + 1]?.kind !== "content";
+
+/** In order of priority. Each narrows the candidates, unless it would leave none. */
+const PREFERENCES: readonly Preference[] = [
+    (tokens, { index }) => hasCurrency(tokens, index),
+    isPriceOfPair,
+    (tokens, { index }) => !NUMBERED_NOUNS.has(getLabel(tokens, index)),
+    (tokens, candidate, rivals) => !isModelNumber(tokens, candidate, rivals),
+    (tokens, { index }) =>
+        PRICE_PREFIXES.has(getLabel(tokens, index)) || PRICE_SUFFIXES.has(getWord(tokens, index + 1)),
+    isAfterCountedItem,
+];
+
+const isTotal: Preference = (tokens, { index }) =>
+    TOTAL_WORDS.has(getWord(tokens, skipKinds(tokens, index - 1, -1, ["punctuation", "currency", "filler"])));
+
+/** Food and fares have no model numbers, so a number after one is its price. */
+function isAfterFoodOrFare(tokens: readonly Token[], { index }: Candidate): boolean {
+    const label = getLabel(tokens, index);
+    const category = PRICE_PREFIXES.has(label) ? undefined : findSpendingCategory(label);
+    return category === "food" || category === "transport";
+}
+
+/** True for several items that each have a price: "bus 25 chai 10", "20 for a pen and 90 for a book". */
+function isPriceList(tokens: readonly Token[], [first, second]: readonly Candidate[]): boolean {
+    if (!first || !second) return false;
+    if (isAfterFoodOrFare(tokens, first) && isAfterFoodOrFare(tokens, second)) return true;
+    const [isFirstBeforeItem, isSecondBeforeItem] = [first, second].map(({ index }) => {
+        const next = tokens[skipKinds(tokens, index + 1, 1, ["currency"])];
+        return next?.kind === "content" || PRICE_SUFFIXES.has(next?.word ?? "");
+    });
+    return (
+        isFirstBeforeItem === isSecondBeforeItem &&
+        hasWord(tokens.slice(first.index, second.index), CONJUNCTIONS)
+    );
+}
+
+/** Returns the candidates most likely to be the amount. More than one means a list or an ambiguous text. */
+export function narrowCandidates(
+    tokens: readonly Token[],
+    candidates: readonly Candidate[],
+): readonly Candidate[] {
+    function applyPreference(rivals: readonly Candidate[], isPreferred: Preference): readonly Candidate[] {
+        if (rivals.length < 2) return rivals;
+        const preferred = rivals.filter((candidate) => isPreferred(tokens, candidate, rivals));
+        return preferred.length > 0 ? preferred : rivals;
+    }
+    const prices = [isTotal, isPlausiblePrice].reduce(applyPreference, candidates);
+    return isPriceList(tokens, prices) ? prices : PREFERENCES.reduce(applyPreference, prices);
+}
