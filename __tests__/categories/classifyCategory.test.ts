@@ -15,7 +15,11 @@ const CASES_BY_RULE = {
     "UPI ids and narrations": [
         ["swiggy.stores@icici", "food"],
         ["zomatoonline42@ybl", "food"],
+        ["guptabakery@okaxis", "food"],
         ["ramesh.k@airtel", "other"],
+        ["paytmqr28cab91@paytm", "other"],
+        ["UPI-ANIL PANT-PAYMENT FROM PHONE", "other"],
+        ["ACME CORPORATION", "other"],
         ["UPI/DR/401122/SHREE FUELS/SBIN/shreef@oksbi", "transport"],
         ["POS 4021XX77 DECATHLON SPORTS", "shopping"],
         ["NEFT-N0071-MEENA IYER-JAN RENT", "rent"],

@@ -14,21 +14,21 @@ export const PRODUCT_KEYWORDS: Readonly<Record<Category, readonly string[]>> = {
         confectionery, brewery, tapri, tea, chai, chaai, chay, chaha, coffee, kaapi, cappuccino, latte, juice,
         lassi, chaas, buttermilk, shake, milkshake, smoothie, soda, cold drink, soft drink, cool drink,
         beverage, coconut, nariyal, nimbu, water bottle, mineral water, water can, samosa, samose, kachori,
-        pakoda, pakode, pakora, bajji, bhaji, vada, pav, vada pav, dabeli, poha, idli, idly, dosa, uttapam,
-        appam, pongal, dhokla, chaat, bhel, pani puri, sev puri, bhel puri, golgappa, golgappe, gol gappe,
-        puchka, momo, noodle, chowmein, manchurian, pasta, pizza, burger, sandwich, fries, shawarma, frankie,
-        kebab, kabab, tikka, biryani, biriyani, pulao, khichdi, roti, chapati, paratha, parathe, parotta,
-        naan, kulcha, chole, bhature, rajma, curry, soup, salad, omelette, puff, popcorn, chips, biscuit,
-        cookie, namkeen, chocolate, toffee, cake, pastry, donut, waffle, dessert, ice cream, kulfi, falooda,
-        sweet, mithai, mishthan, jalebi, laddu, ladoo, barfi, halwa, rasgulla, gulab jamun, grocery, kirana,
-        ration, rashan, provision, super market, fresh mart, super market, hypermarket, general store,
-        departmental, vegetable, veggie, sabzi, sabji, subzi, sabziyan, fruit, phal, banana, kela, kele,
-        mango, grapes, papaya, guava, watermelon, tomato, tamatar, onion, pyaz, pyaaz, potato, aloo, bhindi,
-        gobi, carrot, lemon, garlic, ginger, mirchi, dhaniya, milk, doodh, dudh, dairy, curd, dahi, yogurt,
-        paneer, butter, ghee, cheese, bread, egg, anda, ande, chicken, mutton, fish, machli, prawn, meat,
-        rice, chawal, atta, aata, flour, maida, besan, wheat, dal, daal, oats, sugar, cheeni, salt, namak,
-        masala, spice, pickle, peanut, almond, cashew, badam, cooking oil, mustard oil, sunflower oil, चाय,
-        खाना, नाश्ता, दूध, सब्जी, सब्ज़ी, फल, राशन, किराना, समोसा, समोसे, आटा, चावल, मिठाई
+        pakoda, pakode, pakora, bajji, bhaji, vada, pav, vada pav, pav bhaji, dabeli, poha, idli, idly, dosa,
+        uttapam, appam, pongal, dhokla, chaat, bhel, pani puri, sev puri, bhel puri, golgappa, golgappe,
+        gol gappe, puchka, momo, noodle, chowmein, manchurian, pasta, pizza, burger, sandwich, fries,
+        shawarma, frankie, kebab, kabab, tikka, biryani, biriyani, pulao, khichdi, roti, chapati, paratha,
+        parathe, parotta, naan, kulcha, chole, bhature, rajma, curry, soup, salad, omelette, puff, popcorn,
+        chips, biscuit, cookie, namkeen, chocolate, toffee, cake, pastry, donut, waffle, dessert, ice cream,
+        kulfi, falooda, sweet, mithai, mishthan, jalebi, laddu, ladoo, barfi, halwa, rasgulla, gulab jamun,
+        grocery, kirana, ration, rashan, provision, super market, fresh mart, super market, hypermarket,
+        general store, departmental, vegetable, veggie, sabzi, sabji, subzi, sabziyan, fruit, phal, banana,
+        kela, kele, mango, grapes, papaya, guava, watermelon, tomato, tamatar, onion, pyaz, pyaaz, potato,
+        aloo, bhindi, gobi, carrot, lemon, garlic, ginger, mirchi, dhaniya, milk, doodh, dudh, dairy, curd,
+        dahi, yogurt, paneer, butter, ghee, cheese, bread, egg, anda, ande, chicken, mutton, fish, machli,
+        prawn, meat, rice, chawal, atta, aata, flour, maida, besan, wheat, dal, daal, oats, sugar, cheeni,
+        salt, namak, masala, spice, pickle, peanut, almond, cashew, badam, cooking oil, mustard oil,
+        sunflower oil, चाय, खाना, नाश्ता, दूध, सब्जी, सब्ज़ी, फल, राशन, किराना, समोसा, समोसे, आटा, चावल, मिठाई
     `),
     transport: splitTerms(`
         auto, autorickshaw, rickshaw, riksha, rikshaw, ricksha, toto, tempo, cab, taxi, bus, metro, train,
@@ -44,7 +44,7 @@ export const PRODUCT_KEYWORDS: Readonly<Record<Category, readonly string[]>> = {
         silks, shirt, tshirt, jeans, trouser, pants, shorts, dress, skirt, kurta, kurti, saree, sari, lehenga,
         dupatta, salwar, leggings, jacket, sweater, hoodie, blazer, socks, innerwear, shoe, sneaker, sandals,
         slipper, chappal, joote, jute, joota, juta, footwear, handbag, backpack, suitcase, luggage, purse,
-        belt, watch, smartwatch, sunglasses, sun glasses, gold ring, gold chain, spectacles, optical,
+        belt, watch, smartwatch, sunglasses, sun glasses, gold ring, gold chain, spectacles, specs, optical,
         jewellery, jewelry, jeweller, earring, bangle, necklace, cosmetic, makeup, lipstick, perfume,
         deodorant, shampoo, soap, sabun, toothpaste, face wash, sunscreen, hair oil, detergent, diaper,
         electronic, gadget, headphone, earphone, earbud, speaker, charger, power bank, keyboard, mouse,
@@ -91,8 +91,8 @@ export const GENERIC_KEYWORDS: readonly (readonly [Category, readonly string[]])
     [
         "food",
         splitTerms(`
-            hotel, kitchen, bar, pub, beer, wine, drink, water, pani, paani, oil, apple, orange, roll, veg,
-            mandi, treat, ate, eating, khaya, khayi, khaye, पानी
+            hotel, kitchen, bar, pub, beer, wine, whisky, drink, water, pani, paani, oil, apple, orange, roll,
+            veg, mandi, treat, ate, eating, khaya, khayi, khaye, पानी
         `),
     ],
     [
@@ -116,6 +116,7 @@ export const NOTE_ONLY_KEYWORDS: ReadonlyMap<string, Category> = new Map([
     ["ac", "shopping"],
     ["pg", "rent"],
     ["vi", "bills"],
+    ["eb", "bills"],
 ]);
 
 /** Phrases, words and names that contain or resemble a keyword and say nothing about the category. */

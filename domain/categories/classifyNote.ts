@@ -9,21 +9,28 @@ import type { Direction } from "../schemas/transaction";
 const MIN_KEYWORD_LENGTHS = { repetition: 4, transposition: 4, vowelDeletion: 5, vowel: 6, consonant: 7 };
 const VOWELS_PATTERN = /^[aeiouy]+$/;
 
-function groupKeywordsByInitial(): ReadonlyMap<string, readonly Keyword[]> {
-    const groups = new Map<string, Keyword[]>();
-    for (const keyword of SPECIFIC_KEYWORDS) {
-        if (keyword.term.includes(" ")) continue;
-        const group = groups.get(keyword.term.charAt(0)) ?? [];
-        group.push(keyword);
-        groups.set(keyword.term.charAt(0), group);
+/** A different first or last letter more often makes another word than a typo: "maid", "Kiran", "Chawla". */
+function getOuterLetters(word: string): string {
+    return word.charAt(0) + word.slice(-1);
+}
+
+function groupFormsByOuterLetters(): ReadonlyMap<string, readonly (readonly [string, Keyword])[]> {
+    const groups = new Map<string, [string, Keyword][]>();
+    for (const keyword of SPECIFIC_KEYWORDS.filter(({ term }) => !term.includes(" "))) {
+        for (const form of keyword.forms) {
+            const group = groups.get(getOuterLetters(form)) ?? [];
+            group.push([form, keyword]);
+            groups.set(getOuterLetters(form), group);
+        }
     }
     return groups;
 }
 
-const KEYWORDS_BY_INITIAL = groupKeywordsByInitial();
+const FORMS_BY_OUTER_LETTERS = groupFormsByOuterLetters();
 
 /** Returns the kind of the single edit that turns `form` into `word`, if there is one. */
 function findEdit(form: string, word: string): keyof typeof MIN_KEYWORD_LENGTHS | undefined {
+    if (Math.abs(word.length - form.length) > 1) return undefined;
     let index = 0;
     while (index < word.length && word[index] === form[index]) index += 1;
     const wordRest = word.slice(index);
@@ -38,22 +45,16 @@ function findEdit(form: string, word: string): keyof typeof MIN_KEYWORD_LENGTHS 
     return inserted ? "vowel" : "vowelDeletion";
 }
 
-/** A different last letter more often makes another word than a typo: "maid", "Kiran", "Chawla". */
-function isMisspelling(word: string, { term, forms }: Keyword): boolean {
-    return forms.some((form) => {
-        if (Math.abs(word.length - form.length) > 1 || word.at(-1) !== form.at(-1)) return false;
+function matchMisspelledWord(word: string): Category | undefined {
+    for (const [form, { term, category }] of FORMS_BY_OUTER_LETTERS.get(getOuterLetters(word)) ?? []) {
         const edit = findEdit(form, word);
-        return edit !== undefined && term.length >= MIN_KEYWORD_LENGTHS[edit];
-    });
+        if (edit && term.length >= MIN_KEYWORD_LENGTHS[edit]) return category;
+    }
+    return undefined;
 }
 
 function matchTypedWord(word: string): Category | undefined {
-    if (word.length < MIN_KEYWORD_LENGTHS.repetition) return undefined;
-    return (
-        NOTE_ONLY_KEYWORDS.get(word) ??
-        KEYWORDS_BY_INITIAL.get(word.charAt(0))?.find((keyword) => isMisspelling(word, keyword))?.category ??
-        matchPartialWord(word)
-    );
+    return NOTE_ONLY_KEYWORDS.get(word) ?? matchMisspelledWord(word) ?? matchPartialWord(word);
 }
 
 /** As `classifyCategory`, for typed and spoken text: it also tolerates one typo in a word. */

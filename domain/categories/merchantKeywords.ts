@@ -31,20 +31,21 @@ export const MERCHANT_KEYWORDS: Readonly<Partial<Record<Category, readonly strin
         air india, vistara, spicejet, akasa air, air asia, emirates, dmrc, bmrcl, cmrl, mmrda, mmrcl, kmrl,
         ncmc, bmtc, ksrtc, msrtc, apsrtc, tsrtc, tgsrtc, gsrtc, upsrtc, rsrtc, hrtc, tnstc, setc, dtc, pmpml,
         indian oil, iocl, bharat petroleum, bpcl, hindustan petroleum, hpcl, hp pay, shell, nayara energy,
-        jio bp, reliance bp, essar oil, fastag, netc, nhai, ihmcl, park plus, ather energy, go mechanic
+        jio bp, reliance bp, essar oil, fastag, fast tag, netc, nhai, ihmcl, park plus, ather energy,
+        go mechanic
     `),
     shopping: splitTerms(`
         amazon, amzn, flipkart, fkrt, ekart, myntra, ajio, meesho, fashnear, nykaa, fsn ecommerce, purplle,
         snapdeal, shopsy, tata cliq, tata neu, first cry, brainbees, lenskart, croma, infiniti retail,
         reliance digital, reliance trends, reliance retail, vijay sales, poorvika mobiles, apple store,
         samsung, xiaomi, one plus, iphone, ipad, macbook, airpods, redmi, realme, oppo, vivo, kindle,
-        playstation, ikea, pepperfry, urban ladder, wakefit, home centre, decathlon, westside, zudio, trent,
-        pantaloons, shoppers stop, lifestyle, max fashion, max retail, h and m, hennes, uniqlo, inditex,
-        zara india, fabindia, manyavar, peter england, van heusen, allen solly, louis philippe,
-        aditya birla fashion, levis, jockey, bewakoof, souled store, snitch, zivame, bata, metro brands,
-        metro shoes, nike, adidas, puma, reebok, skechers, crocs, woodland, tanishq jewellery, titan,
-        caratlane, malabar gold, joyalukkas, vishal mega mart, v mart, miniso, mr diy, hamleys, crossword,
-        mamaearth, honasa, indiamart, ferns n petals
+        playstation, ps 5, surf excel, colgate, dettol, ikea, pepperfry, urban ladder, wakefit, home centre,
+        decathlon, westside, zudio, trent, pantaloons, shoppers stop, lifestyle, max fashion, max retail,
+        h and m, hennes, uniqlo, inditex, zara india, fabindia, manyavar, peter england, van heusen,
+        allen solly, louis philippe, aditya birla fashion, levis, jockey, bewakoof, souled store, snitch,
+        zivame, bata, metro brands, metro shoes, nike, adidas, puma, reebok, skechers, crocs, woodland,
+        tanishq jewellery, titan, caratlane, malabar gold, joyalukkas, vishal mega mart, v mart, miniso,
+        mr diy, hamleys, crossword, mamaearth, honasa, indiamart, ferns n petals
     `),
     bills: splitTerms(`
         airtel, bharti hexacom, jio, my jio, jio fiber, jio prepaid, jio mobility, reliance jio, vodafone,

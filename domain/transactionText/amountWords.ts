@@ -31,7 +31,7 @@ function listLabels(maxValue: number, table: string): [string, number][] {
 
 /** After one of these, a number up to the given value is never the amount: "size 40", but "king size 9000". */
 export const MAX_VALUE_BY_LABEL: ReadonlyMap<string, number> = new Map([
-    ...listLabels(Infinity, "#, number, id, ref, pnr, otp, route, few, couple, several"),
+    ...listLabels(Infinity, "#, number, id, ref, pnr, otp, route, out of, few, couple, several"),
     ...listLabels(9999, "ending, ending in, ending with, xx, xxx, xxxx"),
     ...listLabels(200, "sector"),
     ...listLabels(48, "size, qty, quantity, pack of, set of"),
@@ -45,8 +45,9 @@ export const MAX_VALUE_BY_LABEL: ReadonlyMap<string, number> = new Map([
 
 /** A number after one of these is the amount only when the text has no other: "bus 42 fare 25". */
 export const NUMBERED_NOUNS = createTermSet(`
-    bus, train, flight, platform, gate, terminal, coach, seat, room, flat, house, shop, plot, block, table,
-    class, card, account, order, invoice, model, balance, discount, change, mrp, dolo, crocin, paracetamol
+    bus, train, flight, platform, gate, terminal, coach, nh, highway, lane, ward, level, token, season,
+    odometer, seat, room, flat, house, shop, plot, block, table, class, card, account, order, invoice, model,
+    balance, discount, change, mrp, dolo, crocin, paracetamol
 `);
 
 export const TOTAL_WORDS = createTermSet("total, =, altogether, kul, my share, mera hissa");

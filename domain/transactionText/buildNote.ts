@@ -1,5 +1,5 @@
 import { isCountedNoun, isQuantity } from "./numberRoles";
-import { joinText, skipKinds, type Token, type TokenKind } from "./token";
+import { getWord, joinText, skipKinds, type Token, type TokenKind } from "./token";
 import { normalizeMerchant } from "../text/merchant";
 
 const TRIMMED_KINDS: readonly TokenKind[] = ["connector", "punctuation"];
@@ -21,11 +21,13 @@ function splitSegments(tokens: readonly Token[], consumedIndexes: readonly numbe
 /** Returns the index after leading connectors and a leading quantity: "for two plates of". */
 function findNoteStart(segment: readonly Token[]): number {
     const start = skipKinds(segment, 0, 1, TRIMMED_KINDS);
+    if (getWord(segment, start - 1) === "no") return start - 1;
+    if (segment[start]?.kind !== "number") return start;
     const nounIndex = skipKinds(segment, start + 1, 1, UNIT_PHRASE_KINDS);
-    const isCount =
-        segment[start]?.kind === "number" &&
-        (nounIndex > start + 1 || isCountedNoun(segment[nounIndex]) || isQuantity(segment, start));
-    return isCount && nounIndex < segment.length ? nounIndex : start;
+    const isCount = nounIndex > start + 1 || isCountedNoun(segment[nounIndex]) || isQuantity(segment, start);
+    // "2 tea 1 samosa" keeps both quantities.
+    const isOnlyCount = !segment.some((_token, index) => index > start && isQuantity(segment, index));
+    return isCount && isOnlyCount && nounIndex < segment.length ? nounIndex : start;
 }
 
 /** Returns what the user named, in their own spelling, with a capital first letter. */

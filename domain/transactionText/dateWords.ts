@@ -9,6 +9,8 @@ export const DAYS_AGO: ReadonlyMap<string, number> = new Map([
     `),
     ["day before yesterday", 2],
     ["day before", 2],
+    ["couple of days ago", 2],
+    ["couple of days back", 2],
 ]);
 
 /** ISO 8601 weekday numbers. */

@@ -20,6 +20,7 @@ import {
     TAKE_VERBS,
     USER_RECIPIENTS,
 } from "./directionWords";
+import { hasNumberBefore } from "./numberRoles";
 import { getWord, hasLeadingSpace, hasWord, joinText, skipKinds, type Token } from "./token";
 import { findSpendingCategory } from "../categories/classifyCategory";
 import type { Direction } from "../schemas/transaction";
@@ -31,21 +32,23 @@ function findWordIndex(tokens: readonly Token[], words: ReadonlySet<string>): nu
     return tokens.findIndex(({ word }) => words.has(word));
 }
 
-/** True for a content word that names no goods, merchant or money. */
-function isPerson(token: Token | undefined): boolean {
-    return token?.kind === "content" && !MONEY_NOUNS.has(token.word) && !findSpendingCategory(token.word);
+/** True when the run of content words around `index` names no goods, merchant or money. */
+function isPerson(tokens: readonly Token[], index: number): boolean {
+    if (tokens[index]?.kind !== "content" || MONEY_NOUNS.has(getWord(tokens, index))) return false;
+    const start = skipKinds(tokens, index, -1, ["content"]) + 1;
+    return !findSpendingCategory(joinText(tokens.slice(start, skipKinds(tokens, index, 1, ["content"]))));
 }
 
 /** True for "Ravi sent" and "papa ne bheje". */
 function hasOtherSubject(tokens: readonly Token[], verbIndex: number): boolean {
     if (hasWord(tokens, HINDI_SUBJECT_MARKERS)) return true;
-    return isPerson(tokens[verbIndex - 1]) && !tokens.slice(0, verbIndex).some(({ value }) => value);
+    return isPerson(tokens, verbIndex - 1) && !hasNumberBefore(tokens, verbIndex);
 }
 
 function hasOtherRecipient(tokens: readonly Token[]): boolean {
     return tokens.some(({ word }, index) =>
         word === "to"
-            ? !USER_RECIPIENTS.has(getWord(tokens, index + 1))
+            ? tokens[skipKinds(tokens, index, 1, ["connector"])]?.kind === "content"
             : HINDI_RECIPIENT_MARKERS.has(word) && tokens[index - 1]?.kind === "content",
     );
 }
@@ -54,9 +57,10 @@ function isPriceOfGoods(tokens: readonly Token[], amountIndex: number): boolean 
     return PURCHASE_SUFFIXES.has(getWord(tokens, skipKinds(tokens, amountIndex + 1, 1, ["currency"])));
 }
 
-/** True when the tokens name something other than money. */
+/** True when the last noun of `tokens` is not money: "gift box", but not "birthday gift". */
 function hasGoods(tokens: readonly Token[]): boolean {
-    return tokens.some(({ kind, word }) => kind === "content" && !MONEY_NOUNS.has(word));
+    const noun = tokens.filter(({ kind }) => kind === "content").at(-1);
+    return noun !== undefined && !MONEY_NOUNS.has(noun.word);
 }
 
 /** "+500" is ledger notation for money in. */
@@ -67,9 +71,10 @@ const applyPlusSign: DirectionRule = (tokens, amountIndex) => {
 };
 
 const applyFirstExplicitWord: DirectionRule = (tokens) => {
-    for (const { word } of tokens) {
+    for (const [index, { word }] of tokens.entries()) {
         if (EARN_VERBS.has(word) || DESCRIPTIVE_EARN_VERBS.has(word) || REFUND_NOUNS.has(word)) return "in";
-        if (SPEND_VERBS.has(word)) return "out";
+        // "to buy" states a purpose: "mom gave 200 to buy milk".
+        if (SPEND_VERBS.has(word) && getWord(tokens, index - 1) !== "to") return "out";
         if (PAY_VERBS.has(word)) break;
     }
     return undefined;
@@ -83,9 +88,15 @@ const applyReturnedGoods: DirectionRule = (tokens) => {
     return findSpendingCategory(object) === "shopping" ? "in" : undefined;
 };
 
-const applyGiveVerb: DirectionRule = (tokens) => {
-    const verbIndex = tokens.findIndex(({ word }) => GIVE_VERBS.has(word) || PAY_VERBS.has(word));
-    if (verbIndex < 0) return undefined;
+const applyGiveVerb: DirectionRule = (tokens, amountIndex) => {
+    const verbIndex = tokens.findIndex(
+        ({ kind, word }) => kind !== "content" && (GIVE_VERBS.has(word) || PAY_VERBS.has(word)),
+    );
+    // In "got the 500 I lent Ravi", the earlier verb is the main one.
+    const earlierTokens = tokens.slice(0, verbIndex);
+    if (verbIndex < 0 || hasWord(earlierTokens, RECEIVE_VERBS) || hasWord(earlierTokens, TAKE_VERBS)) {
+        return undefined;
+    }
     // "me" is also Hindi for "in", so it counts only after the verb or "to".
     const isUserRecipient = tokens.some(
         ({ word }, index) =>
@@ -93,7 +104,7 @@ const applyGiveVerb: DirectionRule = (tokens) => {
             (word.length > 2 || index === verbIndex + 1 || getWord(tokens, index - 1) === "to"),
     );
     if (isUserRecipient) return "in";
-    if (hasOtherRecipient(tokens)) return "out";
+    if (hasOtherRecipient(tokens) || isPriceOfGoods(tokens, amountIndex)) return "out";
     if (PAYER_NOUNS.has(getWord(tokens, verbIndex - 1))) return "in";
     const isActive = GIVE_VERBS.has(getWord(tokens, verbIndex)) || hasWord(tokens, HINDI_SUBJECT_MARKERS);
     return isActive && hasOtherSubject(tokens, verbIndex) ? "in" : "out";
@@ -120,13 +131,13 @@ const applySource: DirectionRule = (tokens, amountIndex) => {
     const fromIndex = findWordIndex(tokens, SOURCE_PREFIXES);
     const markerIndex = findWordIndex(tokens, HINDI_SOURCE_MARKERS);
     if (fromIndex < 0 && markerIndex < 0) return undefined;
-    const [source, objectTokens] =
+    const [sourceIndex, objectTokens] =
         fromIndex < 0
-            ? [tokens[markerIndex - 1], tokens.slice(markerIndex)]
-            : [tokens[skipKinds(tokens, fromIndex, 1, ["connector"])], tokens.slice(0, fromIndex)];
+            ? [markerIndex - 1, tokens.slice(markerIndex)]
+            : [skipKinds(tokens, fromIndex, 1, ["connector"]), tokens.slice(0, fromIndex)];
     const isPurchase =
         hasGoods(objectTokens) || isPriceOfGoods(tokens, amountIndex) || hasOtherRecipient(tokens);
-    return isPerson(source) && !isPurchase ? "in" : undefined;
+    return isPerson(tokens, sourceIndex) && !isPurchase ? "in" : undefined;
 };
 
 /** "Got 500", but not "got vegetables for 170" or "Ravi borrowed 500". */
@@ -134,6 +145,7 @@ const applyTakeVerb: DirectionRule = (tokens, amountIndex) => {
     const verbIndex = findWordIndex(tokens, TAKE_VERBS);
     if (verbIndex < 0 || hasOtherSubject(tokens, verbIndex) || isPriceOfGoods(tokens, amountIndex))
         return undefined;
+    if (getWord(tokens, skipKinds(tokens, amountIndex - 1, -1, ["currency"])) === "for") return undefined;
     const objectEnd = skipKinds(tokens, amountIndex + 1, 1, ["currency"]) + 1;
     const isMoney =
         verbIndex < amountIndex

@@ -18,12 +18,14 @@ export const DESCRIPTIVE_EARN_VERBS = createTermSet("sold, won, becha, bechi, be
 
 /** Money out, unless another person is the subject and the user is the recipient. */
 export const GIVE_VERBS = createTermSet(`
-    gave, give, sent, send, transferred, transfered, returned, repaid, paid back, lent, gifted, gpayed, diya,
-    diye, di, dia, die, bheja, bheje, bheji, lautaya, lautaye, chukaya, chukaye, दिए, दिये, दिया, भेजे, भेजा
+    gave, give, sent, send, transferred, transfered, returned, repaid, paid back, lent, gifted, gpayed
 `);
 
-/** As `GIVE_VERBS`, but the preceding noun is usually the object: "fees paid". */
-export const PAY_VERBS = createTermSet("paid, payed, given, kiya, kiye, किया, किए");
+/** As `GIVE_VERBS`, but a preceding noun without "ne" is usually not the subject: "fees paid", "ghar bheje". */
+export const PAY_VERBS = createTermSet(`
+    paid, payed, given, kiya, kiye, diya, diye, di, dia, die, bheja, bheje, bheji, lautaya, lautaye, chukaya,
+    chukaye, किया, किए, दिए, दिये, दिया, भेजे, भेजा
+`);
 
 /** Money in, unless what arrived is a bill or a purchase. */
 export const RECEIVE_VERBS = createTermSet("received, recieved, recived, receive, recd, rcvd");
@@ -42,7 +44,8 @@ export const INCOME_NOUNS = createTermSet(`
     salary, salry, sallary, salery, tankhwah, tankha, tankhwa, tankhah, pagar, pagaar, vetan, wages, paycheck,
     stipend, pension, scholarship, bonus, incentive, commission, arrears, refund, cashback, cash back, reward,
     reimbursement, interest, byaj, byaaj, dividend, profit, payout, maturity, freelance, freelancing, income,
-    incoming, earning, earnings, kamai, prize, winnings, subsidy, pocket money, money in, सैलरी, तनख्वाह, वेतन
+    incoming, earning, earnings, kamai, prize, winnings, subsidy, claim, pocket money, money in, सैलरी,
+    तनख्वाह, वेतन
 `);
 
 /** People who pay the user. */
@@ -62,7 +65,7 @@ export const REFUND_NOUNS = createTermSet("refund, cashback, cash back, reward, 
 export const CHARGE_NOUNS = createTermSet("bill, challan, fine, parcel, order, delivery, cylinder, बिल");
 export const MONEY_NOUNS = createTermSet(`
     money, cash, payment, paise, paisa, udhaar, udhar, loan, advance, rent, kiraya, gift, shagun, transfer,
-    deposit, cheque, neft
+    deposit, cheque, neft, wapas, vapas
 `);
 
 export const USER_RECIPIENTS = createTermSet(`

@@ -22,6 +22,18 @@ const CONCATENATED_RUN_PATTERN = /^(?:\d\d? (?:\d\d|0 \d)|\d(?: \d)+)$/;
 /** The only run that a scale above 100 multiplies: "two fifty thousand", but "for two, eight hundred". */
 const MULTIPLIER_RUN_PATTERN = /^\d [2-9]\d$/;
 const MAX_ABBREVIATED_MULTIPLIER = 99;
+const PHONE_NUMBER_LENGTH = 10;
+/** Every word that can begin a number. */
+const INITIAL_WORDS = new Set(
+    [
+        ENGLISH_CARDINAL_SPELLINGS,
+        HINDI_CARDINALS,
+        FRACTIONS,
+        FRACTION_OFFSETS,
+        DIGIT_REPEAT_COUNTS,
+        SCALES,
+    ].flatMap((table) => [...table.keys()]),
+).add("point");
 
 function skipWords(tokens: readonly Token[], start: number, optionalWords: readonly string[]): number {
     return optionalWords.reduce(
@@ -30,26 +42,29 @@ function skipWords(tokens: readonly Token[], start: number, optionalWords: reado
     );
 }
 
-/** Reads consecutive English numbers below 100, each as its digits. */
-function matchEnglishRun(tokens: readonly Token[], start: number, allowsLeadingOh: boolean): Match<string>[] {
+/** Reads one English number below 100 as its digits. "double five" gives "5 5". */
+function matchEnglishPart(tokens: readonly Token[], start: number): Match<string> | undefined {
     const repeatCount = DIGIT_REPEAT_COUNTS.get(getWord(tokens, start));
-    const index = repeatCount ? start + 1 : start;
-    const word = getWord(tokens, index);
-    let value = allowsLeadingOh && SPOKEN_ZEROS.has(word) ? 0 : ENGLISH_CARDINAL_SPELLINGS.get(word);
-    if (value === undefined || (repeatCount && value > 9)) return [];
+    const word = getWord(tokens, repeatCount ? start + 1 : start);
+    const value = SPOKEN_ZEROS.has(word) ? 0 : ENGLISH_CARDINAL_SPELLINGS.get(word);
+    if (value === undefined || (repeatCount && value > 9)) return undefined;
+    if (repeatCount) return { value: ` ${value}`.repeat(repeatCount).trim(), start, end: start + 2 };
 
-    let end = index + 1;
-    const onesIndex = skipWords(tokens, end, ["-"]);
+    const onesIndex = skipWords(tokens, start + 1, ["-"]);
     const ones = ENGLISH_CARDINAL_SPELLINGS.get(getWord(tokens, onesIndex));
-    if (value >= 20 && ones && ones < 10) {
-        value += ones;
-        end = onesIndex + 1;
+    return value >= 20 && ones && ones < 10
+        ? { value: String(value + ones), start, end: onesIndex + 1 }
+        : { value: String(value), start, end: start + 1 };
+}
+
+function matchEnglishRun(tokens: readonly Token[], start: number): Match<string>[] {
+    const run: Match<string>[] = [];
+    let part = matchEnglishPart(tokens, start);
+    while (part && run.length < PHONE_NUMBER_LENGTH) {
+        run.push(part);
+        part = matchEnglishPart(tokens, skipWords(tokens, part.end, ["-", ","]));
     }
-    const digits = Array.from({ length: repeatCount ?? 1 }, () => value).join(" ");
-    return [
-        { value: digits, start, end },
-        ...matchEnglishRun(tokens, skipWords(tokens, end, ["-", ","]), true),
-    ];
+    return run;
 }
 
 function concatenateRun(run: readonly Match<string>[]): string {
@@ -57,18 +72,22 @@ function concatenateRun(run: readonly Match<string>[]): string {
 }
 
 function matchEnglishCardinal(tokens: readonly Token[], start: number): NumberMatch | undefined {
-    const run = matchEnglishRun(tokens, start, false);
-    if (run.length === 0) return undefined;
-    const scale = SCALES.get(getWord(tokens, run.at(-1)?.end ?? start));
+    const run = matchEnglishRun(tokens, start);
+    const [first] = run;
+    if (!first) return undefined;
+    const firstValue = Number(first.value);
+    const { end } = run.at(-1) ?? first;
+    const scale = SCALES.get(getWord(tokens, end));
     const pattern = scale ? MULTIPLIER_RUN_PATTERN : CONCATENATED_RUN_PATTERN;
-    const isConcatenated =
-        scale !== 100 &&
-        pattern.test(run.map(({ value }) => value).join(" ")) &&
-        (getWord(tokens, run[0]?.end ?? start) !== "," ||
-            !isLabelledNumber(tokens, start, Number(run[0]?.value)));
-    const parts = isConcatenated ? run : run.slice(0, 1);
-    const end = parts.at(-1)?.end;
-    return end === undefined ? undefined : { value: new Decimal(concatenateRun(parts)), start, end };
+    // "Two, fifty" is one number. "Twenty, thirty" and "tea for two, fifty" are two.
+    const isSeparated =
+        getWord(tokens, first.end) === "," &&
+        (firstValue >= 20 || isLabelledNumber(tokens, start, firstValue));
+    if (isSeparated || scale === 100 || !pattern.test(run.map(({ value }) => value).join(" "))) {
+        return { value: new Decimal(concatenateRun([first])), start, end: first.end };
+    }
+    const digits = concatenateRun(run);
+    return { value: new Decimal(digits.length < PHONE_NUMBER_LENGTH ? digits : NaN), start, end };
 }
 
 function matchDigits(tokens: readonly Token[], start: number): NumberMatch | undefined {
@@ -110,7 +129,7 @@ function matchDecimals(tokens: readonly Token[], start: number): NumberMatch | u
     const word = getWord(tokens, start + 1);
     const run = /^\d+$/.test(word)
         ? [{ value: word, start, end: start + 2 }]
-        : matchEnglishRun(tokens, start + 1, true);
+        : matchEnglishRun(tokens, start + 1);
     const end = run.at(-1)?.end;
     return end === undefined ? undefined : { value: new Decimal(`0.${concatenateRun(run)}`), start, end };
 }
@@ -144,11 +163,16 @@ function getScale(tokens: readonly Token[], index: number, multiplier?: Decimal)
 /** False for a number that only happens to follow a scale: "five hundred two plates", "22k 15". */
 function isRemainder(tokens: readonly Token[], { value, start, end }: NumberMatch, scale: number): boolean {
     if (value.lte(MAX_COUNT) && isCountedNoun(tokens[end])) return false;
-    return value.lt(scale) && (tokens[start]?.kind !== "number" || value.gte(Math.max(10, scale / 20)));
+    const minDigitValue = SUFFIX_SCALES.has(getWord(tokens, start - 1)) ? scale / 10 : 10;
+    return value.lt(scale) && (tokens[start]?.kind !== "number" || value.gte(minDigitValue));
 }
 
 /** Reads the longest number in digits, English or Hindi that begins at `start`. */
 export function matchNumber(tokens: readonly Token[], start: number): NumberMatch | undefined {
+    const kind = tokens[start]?.kind;
+    if (kind !== "number" && !(kind === "content" && INITIAL_WORDS.has(getWord(tokens, start)))) {
+        return undefined;
+    }
     /** Addends, in order of descending scale. */
     let terms: { value: Decimal; scale: number }[] = [];
     let end = start;

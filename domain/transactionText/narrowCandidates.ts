@@ -13,6 +13,8 @@ export interface Candidate {
 
 type Preference = (tokens: readonly Token[], candidate: Candidate, rivals: readonly Candidate[]) => boolean;
 
+/** A text with more plausible prices than this is a list. */
+const MAX_RIVAL_COUNT = 5;
 const MAX_MODEL_NUMBER = 31;
 const MIN_PRICE_TO_MODEL_RATIO = 15;
 const YEAR_PATTERN = /^20[23]\d$/;
@@ -28,9 +30,10 @@ const isPlausiblePrice: Preference = (tokens, { index, value }) =>
     );
 
 /** The 15 of "iphone 15 cover 299". */
-const isModelNumber: Preference = (_tokens, { value }, rivals) =>
-    value.lte(MAX_MODEL_NUMBER) &&
-    rivals.some((rival) => rival.value.gte(value.mul(MIN_PRICE_TO_MODEL_RATIO)));
+const isModelNumber: Preference = (_tokens, { value }, rivals) => {
+    const minPrice = value.mul(MIN_PRICE_TO_MODEL_RATIO);
+    return value.lte(MAX_MODEL_NUMBER) && rivals.some((rival) => rival.value.gte(minPrice));
+};
 
 /** The second number of "chicken 65 180", or the larger of "6000 for 12" and "gobi 65 for 120". */
 const isPriceOfPair: Preference = (tokens, { index, value }, rivals) =>
@@ -97,5 +100,7 @@ export function narrowCandidates(
         return preferred.length > 0 ? preferred : rivals;
     }
     const prices = [isTotal, isPlausiblePrice].reduce(applyPreference, candidates);
-    return isPriceList(tokens, prices) ? prices : PREFERENCES.reduce(applyPreference, prices);
+    return prices.length > MAX_RIVAL_COUNT || isPriceList(tokens, prices)
+        ? prices
+        : PREFERENCES.reduce(applyPreference, prices);
 }

@@ -7,10 +7,10 @@ export const FILLERS = createTermSet(`
     note that, log that, record that, just, just now, only, about, around, approx, approximately, roughly,
     maybe, like, i think, it, its, thats, is, was, were, has, have, had, did, went, done, filled, worth,
     maine, mene, main ne, humne, hum ne, yaar, abhi, hai, hain, tha, thi, hua, hue, hui, gaya, gaye, gayi,
-    gya, ho, kar, karwaya, karaya, karvaya, karo, de do, kar do, likh do, likho, sirf, wapas, vapas, pi, piya,
-    मैंने, है, था, हुए, गया, गए, by card, by credit card, by debit card, by cash, in cash, by upi, via upi,
-    on upi, using upi, through upi, upi se, by gpay, via gpay, on gpay, gpay se, by phonepe, via phonepe,
-    by paytm, via paytm
+    gya, ho, kar, karwaya, karaya, karvaya, karo, de do, kar do, likh do, likho, sirf, him, them, wapas,
+    vapas, pi, piya, मैंने, है, था, हुए, गया, गए, by card, by credit card, by debit card, by cash, in cash,
+    by upi, via upi, on upi, using upi, through upi, upi se, by gpay, via gpay, on gpay, gpay se, by phonepe,
+    via phonepe, by paytm, via paytm
 `);
 
 /** Kept inside the note and trimmed from its ends. */
@@ -25,9 +25,10 @@ export const CONNECTORS = createTermSet(`
 export const FIXED_PHRASES = createTermSet(`
     7 eleven, 7 - eleven, seven eleven, 24 seven, 7 up, seven up, 5 star, five star, 1 mg, one mg, one plus,
     dream 11, dream eleven, zee 5, zee five, box 8, a 2 b, d 2 h, ps 4, ps 5, dolo 650, forever 21, cars 24,
-    99 acres, microsoft 365, one way, one time, two wheeler, four wheeler, google one, sun direct, sun nxt,
-    sun cream, sun screen, sun glasses, sun flower, sun pharma, note book, vitamin a, after tax, post tax,
-    chicken 65 biryani, india today, just dial, per month, per day, per week, per year, per night
+    99 acres, microsoft 365, one way, one time, 2 wheeler, 4 wheeler, two wheeler, four wheeler, google one,
+    sun direct, sun nxt, sun cream, sun screen, sun glasses, sun flower, sun pharma, note book, vitamin a,
+    after tax, post tax, chicken 65 biryani, india today, black friday, good friday, tgi fridays, just dial,
+    per month, per day, per week, per year, per night
 `);
 
 export const NAME_HOMOGRAPHS = createTermSet("diya, dia, di, mili, aaya");

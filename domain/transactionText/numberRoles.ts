@@ -18,6 +18,10 @@ function getLabelIndex(tokens: readonly Token[], index: number): number {
     return /^[.:-]$/.test(getWord(tokens, index - 1)) ? index - 2 : index - 1;
 }
 
+export function hasNumberBefore(tokens: readonly Token[], index: number): boolean {
+    return tokens.slice(0, index).some(({ value }) => value);
+}
+
 export function isCountedNoun(token: Token | undefined): boolean {
     return token?.kind === "unit" || (token?.kind === "content" && /[^su]s$/.test(token.word));
 }
@@ -27,7 +31,13 @@ export function isLabelledNumber(tokens: readonly Token[], index: number, value:
     const labelIndex = getLabelIndex(tokens, index);
     const label = getWord(tokens, labelIndex);
     const noun = getWord(tokens, labelIndex - 1);
-    if (label === "no") return NUMBERED_NOUNS.has(noun);
+    // After another number, "no" begins a correction.
+    if (label === "no") {
+        return (
+            NUMBERED_NOUNS.has(noun) ||
+            (tokens[labelIndex - 1]?.kind === "content" && !hasNumberBefore(tokens, index))
+        );
+    }
     const maxValue = MAX_VALUE_BY_LABEL.get(label) ?? MAX_VALUE_BY_LABEL.get(`${noun} ${label}`);
     return maxValue !== undefined && Math.floor(value) <= maxValue;
 }
@@ -66,7 +76,7 @@ export function isQuantity(tokens: readonly Token[], index: number): boolean {
     if (noun?.kind === "unit") return true;
     if (isLakhOrLitres(tokens, index)) return hasWord(tokens, LIQUIDS);
     if (MULTIPLICATION_WORDS.has(getWord(tokens, index - 1))) {
-        return value.lte(MAX_COUNT) && !tokens.slice(0, index).some((token) => token.value);
+        return value.lte(MAX_COUNT) && !hasNumberBefore(tokens, index);
     }
     if (noun?.kind !== "content" || INCOME_NOUNS.has(noun.word) || isInCode(tokens, index, 2)) return false;
     return value.lt(MIN_USUAL_PRICE) || (value.lte(MAX_COUNT) && isCountedNoun(noun));

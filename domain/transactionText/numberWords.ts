@@ -24,7 +24,7 @@ export const ENGLISH_CARDINAL_SPELLINGS: ReadonlyMap<string, number> = new Map([
 /** Spellings that are more often another word or a name are omitted: "tera", "bara", "no", "sat". */
 export const HINDI_CARDINALS = createValueMap(`
     1 ek एक, 2 do दो, 3 teen तीन, 4 char chaar चार, 5 paanch panch paach pach पांच पाँच,
-    6 chhe che chhah chah cheh chheh chhey chhai छह छः छे, 7 saat सात, 8 aath aat ath आठ, 9 nau नौ,
+    6 chhe che chhah chah cheh chheh chhey chhai छह छः छे, 7 saat sat सात, 8 aath aat ath आठ, 9 nau नौ,
     10 das dus दस, 11 gyarah gyaarah gyara gyaara ग्यारह, 12 barah baarah baara बारह, 13 terah तेरह,
     14 chaudah chauda chodah चौदह, 15 pandrah pandra pandhra pandarah पंद्रह, 16 solah sola सोलह,
     17 satrah satra satarah सत्रह, 18 atharah athara athaarah attharah अठारह, 19 unnis unees unnees उन्नीस,
@@ -79,7 +79,7 @@ export const SUFFIX_SCALES = createValueMap("100 so, 1000 k grand, 100000 l, 100
 
 /** Number words that are an amount only alone or with a currency: "biryani half", "what to do", "that one". */
 export const HOMOGRAPHS: ReadonlySet<string> = new Set([
-    ...createTermSet("one, ek, do, saath, sath, एक, दो"),
+    ...createTermSet("one, ek, do, sat, saath, sath, एक, दो"),
     ...FRACTIONS.keys(),
     ...FRACTION_OFFSETS.keys(),
 ]);

@@ -1,7 +1,7 @@
 import { Decimal } from "decimal.js";
 
 import { matchNumber } from "./matchNumber";
-import { isQuantity } from "./numberRoles";
+import { isQuantity, MAX_COUNT } from "./numberRoles";
 import { ADDITION_WORDS, MULTIPLICATION_WORDS, PAISE_WORDS } from "./numberWords";
 import { getWord, mergeTokens, skipKinds, type Token } from "./token";
 import { collectMatches, type Match } from "../categories/phraseIndex";
@@ -34,10 +34,12 @@ function createOperationMatcher(operators: ReadonlySet<string>, operation: "mul"
         // "500 + 18% GST" and "thali 120 + 2 roti" add no rupees.
         if (operation === "add" && isQuantity(tokens, rightIndex)) return undefined;
         const rest = matchOperation(tokens, rightIndex);
+        // The unit of "28 x 30 days" is part of an amount, unlike that of "2 x 500 ml".
+        const hasUnit = tokens[rightIndex + 1]?.kind === "unit" && left.gt(MAX_COUNT);
         return {
             value: Decimal[operation](left, rest?.value ?? right),
             start,
-            end: rest?.end ?? rightIndex + 1,
+            end: rest?.end ?? rightIndex + (hasUnit ? 2 : 1),
         };
     };
 }

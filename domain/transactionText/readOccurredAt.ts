@@ -10,7 +10,7 @@ import {
     PERIODS,
     PREVIOUS_WORDS,
 } from "./dateWords";
-import { isModifier, matchDate } from "./matchDate";
+import { type DateContext, isModifier, matchDate } from "./matchDate";
 import { matchNumber } from "./matchNumber";
 import { getWord, mergeTokens, type Token } from "./token";
 import { collectMatches, type Match } from "../categories/phraseIndex";
@@ -25,11 +25,6 @@ interface TimeFields {
     dayPartMinutes?: number;
 }
 
-interface LocalNow {
-    date: LocalDate;
-    minutes: number;
-}
-
 const HALF_DAY_MINUTES = 12 * 60;
 const MAX_PERIOD_COUNT = 366;
 
@@ -37,41 +32,38 @@ function isClauseEnd(token: Token | undefined): boolean {
     return token === undefined || token.kind === "punctuation" || token.kind === "filler";
 }
 
-function hasNumberOutside(tokens: readonly Token[], start: number, end: number): boolean {
-    return tokens.some((_token, index) => (index < start || index >= end) && matchNumber(tokens, index));
+/** True when a number other than the one that covers `start` lies outside the range. */
+function hasNumberOutside({ numbers }: DateContext, start: number, end: number): boolean {
+    return numbers.some((number) => number && (number.end <= start || number.start >= end));
 }
 
-/** Reads "3 days ago", "a week back", "do ghante pehle" or "last week". */
-function matchElapsedTime(
-    tokens: readonly Token[],
-    start: number,
-    now: LocalNow,
-): Match<TimeFields> | undefined {
+/** Reads "3 days ago", "half an hour back", "do ghante pehle" or "last week". */
+function matchElapsedTime(context: DateContext, start: number): Match<TimeFields> | undefined {
+    const { tokens, numbers, today, nowMinutes } = context;
     const word = getWord(tokens, start);
     const isPrevious = PREVIOUS_WORDS.has(word);
-    const number = matchNumber(tokens, start);
+    const number = numbers[start];
     const count = isPrevious || word === "a" || word === "an" ? 1 : number?.value.toNumber();
     if (!count || count > MAX_PERIOD_COUNT) return undefined;
-    const periodIndex = number?.end ?? start + 1;
-
+    const periodIndex = number ? number.end + Number(getWord(tokens, number.end) === "an") : start + 1;
     const [period] = PERIODS.find(([, words]) => words.has(getWord(tokens, periodIndex))) ?? [];
     if (!period || (!isPrevious && !AGO_WORDS.has(getWord(tokens, periodIndex + 1)))) return undefined;
     const end = periodIndex + (isPrevious ? 1 : 2);
     // "Last month rent" names the period that the payment covers.
     if (isPrevious && period !== "weeks" && !isClauseEnd(tokens[end])) return undefined;
     // In "auto eighty three days ago", which has no other number, only the last word is the count.
-    if (periodIndex > start + 1 && !hasNumberOutside(tokens, start, end)) return undefined;
+    if (number && number.end > start + 1 && !hasNumberOutside(context, start, end)) return undefined;
 
-    const time = moment.utc(now.date).add(now.minutes, "minutes").subtract(count, period);
+    const time = moment.utc(today).add(nowMinutes, "minutes").subtract(count, period);
     const minutes = time.hours() * 60 + time.minutes();
-    const value = { date: time.toISOString().slice(0, 10), ...(minutes !== now.minutes && { minutes }) };
+    const value = { date: time.toISOString().slice(0, 10), ...(minutes !== nowMinutes && { minutes }) };
     return { value, start, end };
 }
 
 /** Reads "21:15", "9.30 pm", "nine thirty am" or "saade paanch baje". */
-function matchClockTime(tokens: readonly Token[], start: number): Match<TimeFields> | undefined {
+function matchClockTime({ tokens, numbers }: DateContext, start: number): Match<TimeFields> | undefined {
     const [, hourText, separator, minuteText] = /^(\d\d?)([:.])(\d\d)$/.exec(getWord(tokens, start)) ?? [];
-    const number = separator ? undefined : matchNumber(tokens, start);
+    const number = separator ? undefined : numbers[start];
     const end = number?.end ?? start + 1;
     const meridiemHour = MERIDIEM_HOURS.get(getWord(tokens, end));
     const hasSuffix = meridiemHour !== undefined || CLOCK_WORDS.has(getWord(tokens, end));
@@ -93,40 +85,40 @@ function matchClockTime(tokens: readonly Token[], start: number): Match<TimeFiel
     };
 }
 
-function matchTimeFields(
-    tokens: readonly Token[],
-    start: number,
-    now: LocalNow,
-): Match<TimeFields> | undefined {
-    const date = matchDate(tokens, start, now.date);
+function matchTimeFields(context: DateContext, start: number): Match<TimeFields> | undefined {
+    const { tokens } = context;
+    const date = matchDate(context, start);
     if (date) return { ...date, value: { date: date.value } };
     const dayPartHour = DAY_PART_HOURS.get(getWord(tokens, start));
     if (dayPartHour) return { value: { dayPartMinutes: dayPartHour * 60 }, start, end: start + 1 };
-    return matchElapsedTime(tokens, start, now) ?? matchClockTime(tokens, start);
+    return matchElapsedTime(context, start) ?? matchClockTime(context, start);
 }
 
 /** False for "flight on 15 March" in January, "tickets for Sunday" and "night suit". */
 function isPaymentTime(
-    tokens: readonly Token[],
+    context: DateContext,
     { value, start, end }: Match<TimeFields>,
     previousEnd: number | undefined,
-    today: LocalDate,
 ): boolean {
-    if (value.dayPartMinutes) return previousEnd === start || !isModifier(tokens, start, end);
+    const { tokens, today } = context;
+    if (value.dayPartMinutes) return previousEnd === start || !isModifier(context, start, end);
     if (DAYS_AGO.has(getWord(tokens, start))) return true;
     return (value.date ?? today) <= today && !OTHER_DATE_PREFIXES.has(getWord(tokens, start - 1));
 }
 
-function resolveLocalTime(fields: TimeFields, now: LocalNow): LocalNow {
+function resolveLocalTime(
+    fields: TimeFields,
+    { today, nowMinutes }: DateContext,
+): { date: LocalDate; minutes: number } {
     const { ambiguousMinutes, dayPartMinutes } = fields;
-    let minutes = fields.minutes ?? ambiguousMinutes ?? dayPartMinutes ?? now.minutes;
+    let minutes = fields.minutes ?? ambiguousMinutes ?? dayPartMinutes ?? nowMinutes;
     if (minutes === ambiguousMinutes) {
         // The reading nearest to the part of the day, or else the latest that has passed.
-        const latestMinutes = dayPartMinutes ? dayPartMinutes + HALF_DAY_MINUTES / 2 : now.minutes;
+        const latestMinutes = dayPartMinutes ? dayPartMinutes + HALF_DAY_MINUTES / 2 : nowMinutes;
         if (minutes + HALF_DAY_MINUTES <= latestMinutes) minutes += HALF_DAY_MINUTES;
     }
     // "Dinner 9 pm" typed early in the morning was yesterday.
-    const defaultDate = minutes - now.minutes > HALF_DAY_MINUTES ? addDays(now.date, -1) : now.date;
+    const defaultDate = minutes - nowMinutes > HALF_DAY_MINUTES ? addDays(today, -1) : today;
     return { date: fields.date ?? defaultDate, minutes };
 }
 
@@ -137,19 +129,22 @@ export function readOccurredAt(
     timezone: string,
 ): { occurredAt: Timestamp; tokens: readonly Token[] } {
     const [today = "", timeText] = toLocalDateTime(now, timezone).split("T");
-    const localNow = { date: today, minutes: moment.duration(timeText).asMinutes() };
-    const matches = collectMatches(tokens.length, (start) => matchTimeFields(tokens, start, localNow));
+    const nowMinutes = moment.duration(timeText).asMinutes();
+    const numbers = tokens.map((_token, index) => matchNumber(tokens, index));
+    const context = { tokens, numbers, today, nowMinutes };
+    const matches = collectMatches(tokens.length, (start) => matchTimeFields(context, start));
 
     const fields: TimeFields = {};
-    const replacements = matches.map((match, index): Match<Pick<Token, "kind">> => {
-        const isUsed = isPaymentTime(tokens, match, matches[index - 1]?.end, today);
+    const replacements = matches.flatMap((match, index): Match<Pick<Token, "kind">>[] => {
+        const isUsed = isPaymentTime(context, match, matches[index - 1]?.end);
         if (isUsed) Object.assign(fields, match.value);
-        return { ...match, value: { kind: isUsed ? "filler" : "content" } };
+        else if (match.value.dayPartMinutes) return [];
+        return [{ ...match, value: { kind: isUsed ? "filler" : "content" } }];
     });
 
-    const { date, minutes } = resolveLocalTime(fields, localNow);
+    const { date, minutes } = resolveLocalTime(fields, context);
     const nowTimestamp = now.toISOString();
-    const isPast = date < today || minutes < localNow.minutes;
+    const isPast = date < today || minutes < nowMinutes;
     const timestamp = isPast
         ? toTimestamp(date, moment.utc(0).add(minutes, "minutes").format("HH:mm"), timezone)
         : nowTimestamp;

@@ -21,14 +21,16 @@ function getPrefix(tokens: readonly Token[], index: number): string {
     return getWord(tokens, skipKinds(tokens, index - 1, -1, ["currency"]));
 }
 
+/** True for the last number of "80, sorry, 90" and of "80 rupees, 80 rupees". */
+function isRestatement(tokens: readonly Token[], { index, value }: Candidate): boolean {
+    const gapStart = skipKinds(tokens, index - 1, -1, CORRECTION_GAP_KINDS) + 1;
+    const previousValue = tokens[skipKinds(tokens, index - 1, -1, ["punctuation", "currency"])]?.value;
+    return hasWord(tokens.slice(gapStart, index), CORRECTION_WORDS) || previousValue?.eq(value) === true;
+}
+
 /** Returns the values that the user withdrew: the 80 of "80, sorry, 90" and of "90, not 80". */
 function findCorrectedPrices(tokens: readonly Token[], prices: readonly Candidate[]): Candidate[] {
-    const corrections = prices.filter(({ index }) =>
-        hasWord(
-            tokens.slice(skipKinds(tokens, index - 1, -1, CORRECTION_GAP_KINDS) + 1, index),
-            CORRECTION_WORDS,
-        ),
-    );
+    const corrections = prices.filter((price) => isRestatement(tokens, price));
     const correctionIndex = corrections.at(-1)?.index ?? 0;
     return prices.filter(
         ({ index }) => index < correctionIndex || NEGATION_WORDS.has(getPrefix(tokens, index)),

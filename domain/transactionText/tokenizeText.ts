@@ -3,16 +3,17 @@ import * as dateWords from "./dateWords";
 import * as directionWords from "./directionWords";
 import { CONNECTORS, FILLERS, FIXED_PHRASES, NAME_HOMOGRAPHS, NAME_PREFIXES } from "./noteWords";
 import { MULTIPLICATION_WORDS } from "./numberWords";
-import { getWord, mergeTokens, type Token, type TokenKind } from "./token";
+import { getWord, hasLeadingSpace, mergeTokens, type Token, type TokenKind } from "./token";
 import { createPhraseIndex, findPhrases } from "../categories/phraseIndex";
 
 const LETTER = "[a-zà-öø-ɏ\\u0900-\\u0963\\u0971-\\u0dff]";
-const SPACED_PHONE_NUMBER = "[6-9]\\d{4} \\d{5}\\b";
 /** Digits keep their inner separators, so that "1,250.50", "9:30" and "28/12" are one token each. */
 const TOKEN_PATTERN = new RegExp(
-    ` ?(?:${SPACED_PHONE_NUMBER}|\\d+(?:[,.:/-]\\d+)*|(?<!\\S)\\.\\d+|${LETTER}+(?:['’]${LETTER}+)*|\\S)`,
+    ` ?(?:\\d+(?:[,.:/-]\\d+)*|(?<!\\S)\\.\\d+|${LETTER}+(?:['’]${LETTER}+)*|\\S)`,
     "gi",
 );
+/** Joined into one run, a mobile number is no amount and `normalizeMerchant` masks it. */
+const SPACED_PHONE_NUMBER_PATTERN = /\b([6-9]\d{4}) (\d{5})\b/g;
 const PUNCTUATION_PATTERN = /^[!-/:-@[-`{-~।\u2010-\u2027]$/;
 /** Each Indic script has its digits at the same offset of its Unicode block. */
 const INDIC_DIGIT_PATTERN = /[०-९০-৯੦-੯૦-૯୦-୯௦-௯౦-౯೦-೯൦-൯]/g;
@@ -42,18 +43,23 @@ function createToken(text: string): Token {
     return { kind: /\d/.test(word) ? "number" : "content", text, word: word.replace(/['’]/g, "") };
 }
 
-/** After an English preposition or verb, a Hindi verb is a person: "to Diya". */
+/** True for a table word that is part of a name here: the Hindi verb in "to Diya", the article in "A4". */
 function isName(tokens: readonly Token[], index: number): boolean {
-    return NAME_HOMOGRAPHS.has(getWord(tokens, index)) && NAME_PREFIXES.has(getWord(tokens, index - 1));
+    const word = getWord(tokens, index);
+    if (word === "a") return tokens[index + 1]?.kind === "number" && !hasLeadingSpace(tokens[index + 1]);
+    return NAME_HOMOGRAPHS.has(word) && NAME_PREFIXES.has(getWord(tokens, index - 1));
 }
 
 export function tokenizeText(text: string): Token[] {
     const normalizedText = text
         .normalize()
         .replace(INDIC_DIGIT_PATTERN, (digit) => String((digit.charCodeAt(0) - "०".charCodeAt(0)) % 16))
-        .replace(/\s+/g, " ");
+        .replace(/\s+/g, " ")
+        .replace(SPACED_PHONE_NUMBER_PATTERN, "$1$2");
     const tokens = (normalizedText.match(TOKEN_PATTERN) ?? []).map(createToken);
     const words = tokens.map(({ word }) => word);
-    const terms = findPhrases(TERM_INDEX, words).filter(({ start }) => !isName(tokens, start));
+    const terms = findPhrases(TERM_INDEX, words).filter(
+        ({ start, end }) => end > start + 1 || !isName(tokens, start),
+    );
     return mergeTokens(tokens, terms);
 }
