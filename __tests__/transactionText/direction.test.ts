@@ -35,6 +35,7 @@ describe("parseTransactionText direction", () => {
         "got fruits for 140",
         "got a haircut 250",
         "took an auto, paid 60",
+        "received shoes, paid 900",
         "got shoes from myntra 1500",
         "got 200 worth of petrol",
         "got charged 200 late fee",

@@ -92,11 +92,11 @@ const applyGiveVerb: DirectionRule = (tokens, amountIndex) => {
     const verbIndex = tokens.findIndex(
         ({ kind, word }) => kind !== "content" && (GIVE_VERBS.has(word) || PAY_VERBS.has(word)),
     );
-    // In "got the 500 I lent Ravi", the earlier verb is the main one.
-    const earlierTokens = tokens.slice(0, verbIndex);
-    if (verbIndex < 0 || hasWord(earlierTokens, RECEIVE_VERBS) || hasWord(earlierTokens, TAKE_VERBS)) {
-        return undefined;
-    }
+    if (verbIndex < 0) return undefined;
+    // In "got the 500 I lent Ravi", the amount is the object of the earlier verb.
+    const earlierTokens = amountIndex >= 0 && amountIndex < verbIndex ? tokens.slice(0, amountIndex) : [];
+    const isAmountReceived = hasWord(earlierTokens, RECEIVE_VERBS) || hasWord(earlierTokens, TAKE_VERBS);
+    if (isAmountReceived && GIVE_VERBS.has(getWord(tokens, verbIndex))) return undefined;
     // "me" is also Hindi for "in", so it counts only after the verb or "to".
     const isUserRecipient = tokens.some(
         ({ word }, index) =>
