@@ -1,6 +1,7 @@
 import { isChannelWord } from "./bankingWords";
-import { isIdentifier, listCounterparties } from "./counterparty";
-import { classifyOwnTransfer, classifyReturn, type PaymentKind } from "./paymentKind";
+import { extractCounterparty, isIdentifier } from "./extractCounterparty";
+import { IndexedText } from "./IndexedText";
+import { classifyOwnTransfer, classifyPayee, classifyReturn, type PaymentKind } from "./paymentKind";
 import { extractNarrationReference } from "./reference";
 import { normalizeMerchant } from "../text/merchant";
 import { toStorableLine } from "../text/storableText";
@@ -18,6 +19,7 @@ export interface ParsedNarration {
 const MAX_PARSED_LENGTH = 300;
 
 const TRANSFER_CHANNEL = /upi|imps|neft|rtgs/i;
+const UPI_ID = /(?<![\w.])[\w.]+@/;
 
 /** Readable names for entries that the bank itself makes. */
 const BANK_ENTRY_LABELS: readonly { pattern: RegExp; label: string }[] = [
@@ -39,25 +41,26 @@ function cleanDescription(text: string): string {
     return text.replace(/\(?\bref(?: ?no)?[ .:#]{1,3}[a-z]{0,6}\d\w*\)?|(?<![\w*])\d*[x*]{2,} ?\d+\b/gi, "");
 }
 
-function selectMerchant(text: string, counterparty: string | undefined, kind: PaymentKind): string {
+function selectMerchant(text: string, counterparty: string, kind: PaymentKind): string {
     if (kind === "cashWithdrawal") return "Cash withdrawal";
     if (kind === "cardBillPayment") return "Credit card bill";
-    const label = BANK_ENTRY_LABELS.find(({ pattern }) => pattern.test(text))?.label;
-    return label ?? counterparty ?? (isCodedNarration(text) && /\d/.test(text) ? "" : cleanDescription(text));
+    const name = BANK_ENTRY_LABELS.find(({ pattern }) => pattern.test(text))?.label ?? counterparty;
+    return name !== "" || (isCodedNarration(text) && /\d/.test(text)) ? name : cleanDescription(text);
 }
 
 /** Parses a UPI, NEFT, IMPS, RTGS, POS, ATM or ACH narration, or a plain description. */
 export function parseNarration(narration: string): ParsedNarration {
     const text = toStorableLine(narration, MAX_PARSED_LENGTH);
+    const wording = new IndexedText(text);
     const reference = extractNarrationReference(text);
-    const [counterparty, ...otherFields] = isCodedNarration(text) ? listCounterparties(text) : [];
+    const counterparty = isCodedNarration(text) ? extractCounterparty(text) : "";
+    const returnKind = classifyReturn(wording.excludePhrase(counterparty));
 
-    if (counterparty !== undefined && reference !== null && TRANSFER_CHANNEL.test(text)) {
+    if (counterparty !== "" && reference !== null && TRANSFER_CHANNEL.test(text)) {
         // The payer types the remark of a transfer, so only the payee shows that it is an own transfer.
-        const payees = [counterparty, ...otherFields.filter((field) => field.includes("@"))];
-        const kind = classifyReturn(text.replace(counterparty, "")) ?? classifyOwnTransfer("", payees);
+        const kind = returnKind ?? classifyPayee(counterparty) ?? classifyPayee(UPI_ID.exec(text)?.[0] ?? "");
         return { merchant: normalizeMerchant(counterparty), reference, kind: kind ?? "payment" };
     }
-    const kind = classifyReturn(text) ?? classifyOwnTransfer(text, [counterparty ?? text]) ?? "payment";
+    const kind = returnKind ?? classifyOwnTransfer(wording, counterparty || text) ?? "payment";
     return { merchant: normalizeMerchant(selectMerchant(text, counterparty, kind)), reference, kind };
 }

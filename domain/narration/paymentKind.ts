@@ -1,78 +1,112 @@
-import { combinePatterns, combineWordPatterns } from "./combinePatterns";
+import type { IndexedText } from "./IndexedText";
+import { type KeywordRule, KeywordTable } from "./KeywordTable";
 
 export type PaymentKind =
     "payment" | "refund" | "reversal" | "cashWithdrawal" | "walletTopUp" | "cardBillPayment";
 
-const REVERSAL = combineWordPatterns([
-    /(?:revers(?:al|ed)|rvsl|credited back|re-?credited|returned)\b/,
-    /(?:rev|ret)[-/: ]+(?:upi|imps|neft|pos|atm|ecom)/,
-    /(?:upi|imps|neft|rtgs|pos|atm)[-/_ ]?(?:rev|ret|rtn|return)\b/,
-    /(?:failed|declined) (?:\w+ )?(?:transaction|txn|payment|transfer)/,
+const REVERSAL = new KeywordTable([
+    { keywords: "reversal reversed rvsl recredited upiret upirev" },
+    { keywords: "back", before: /credited / },
+    { keywords: "re", after: /-credited/ },
+    { keywords: "returned", after: / (?:to|and)\b/ },
+    { keywords: "rev ret", after: /[-/: ]{1,3}(?:upi|imps|neft|pos|atm|ecom)/ },
+    { keywords: "rev ret rtn return", before: /\b(?:upi|imps|neft|rtgs|pos|atm)[-/_ ]/ },
+    { keywords: "failed declined", after: / (?:\w+ )?(?:transaction|txn|payment|transfer)/ },
 ]);
-const REFUND = /\brefund(?:ed)?\b|\bcrv pos\b/i;
+const REFUND = new KeywordTable([{ keywords: "refund refunded" }, { keywords: "crv", after: / pos\b/ }]);
 
 /** A fee for a withdrawal, card or wallet is an expense, not a movement of the user's own money. */
-const FEE = /\b(?:fees?|charges?|chr?gs?|amc|gst|penalty)\b(?![ :]{1,2}(?:rs|inr|₹|nil))/i;
+const FEE = new KeywordTable([
+    {
+        keywords: "fee fees charge charges chg chgs chrg chrgs amc gst penalty",
+        notAfter: /[ :]{1,2}(?:rs|inr|nil)/,
+    },
+]);
 
-/** `wording` describes the payment; `payee` matches the whole counterparty or its UPI id. */
-const OWN_TRANSFER_RULES: readonly { kind: PaymentKind; wording: RegExp; payee: RegExp }[] = [
+const WALLET = "wallet lite upilite fastag";
+const CARD = "card creditcard cc";
+const CARD_PAYMENT_PREFIX =
+    /\b(?:towards|(?:paid|payment|sent|transferred|transfer) to|(?:re)?payment (?:of|for))(?: (?!(?:using|via|with|from|on|by|through)\b)[a-z]+){0,6} (?:credit |(?=cc|credit))/;
+const NON_CASH_CHANNEL = String.raw`\b(?:upi|imps|neft|rtgs|pos|n?ach|ecs|transfer|trf|clearing|wallet)\b`;
+
+/** `wording` describes the payment; `payee` matches the counterparty's name or UPI id. */
+const OWN_TRANSFERS: readonly { kind: PaymentKind; wording: KeywordRule[]; payee: RegExp }[] = [
     {
         kind: "walletTopUp",
-        wording: combineWordPatterns([
-            /(?:added|(?:re)?loaded|top(?:ped)?[ -]?up)\b.{0,50}\b(?:wallet|upi ?lite|fastag|pay balance|(?:prepaid|forex) card)\b(?<!(?:from|using|via|with) .{0,30})/,
-            /(?:wallet|upi ?lite|fastag)\b.{0,50}\b(?:(?:re)?loaded|topped[ -]?up|recharged)/,
-            /(?:wallet|upi ?lite|fastag)[ -](?:top[ -]?up|(?:re)?load|recharge)/,
-            /recharge of .{0,30}\bfastag/,
-            /(?:to|towards) (?:your )?upi ?lite/,
-            /add(?:ing)?[ -]?money\b/,
-        ]),
-        payee: /^(?:upi[ -]?lite|add[ -]?money|[a-z]*wallet[ .-]?(?:top[ -]?up|load)|netc\.\w+@)|^(?:\w+ ){1,2}(?:wallet|add money|pay balance)(?: top[ -]?up| load)?$|fastag/i,
+        wording: [
+            { keywords: WALLET, after: /[ -](?:top[ -]?up|(?:re)?load|recharge)/ },
+            {
+                keywords: WALLET,
+                before: /\b(?:(?:added|(?:re)?load(?:ed|ing)|top(?:ped)?[ -]?up)\b.{0,50}|(?:to|towards) (?:your )?(?:\w+ )?|recharge of .{0,30}(?=fastag))/,
+                notBefore: /\b(?:from|using|via|with|thru|through|linked to) (?:[a-z]+ ){0,3}/,
+            },
+            { keywords: "add adding", after: /[ -]money\b/ },
+        ],
+        payee: /^(?:upi[ -]?lite|add[ -]?money|[a-z]*wallet[ .-]?(?:top[ -]?up|load)|netc\.\w+@|(?:\w+ ){0,3}fastag|(?:\w+ ){1,2}(?:wallet|add money|pay balance)(?: top[ -]?up| load)?$)/i,
     },
     {
         kind: "cardBillPayment",
-        wording: combineWordPatterns([
-            /(?:credit ?card|cc)[ -](?:bill|dues|(?:re)?payment|pymt|pmt)/,
-            /card (?:bill|dues|outstanding)\b/,
-            /(?:towards|(?:paid|payment|sent|transferred|transfer) to|(?:re)?payment (?:of|for))(?: (?!using|via|with|from|on|by|through)[a-z]+){0,6} (?:credit ?card|cc)\b/,
-            /cc [\dx*]{4,20} autopay/,
-            /billpay\b.{0,20}\d{4}x{4}/,
+        wording: [
+            { keywords: CARD, after: /[ -](?:bill|dues|outstanding)\b/ },
+            { keywords: CARD, before: /credit |(?=cc|credit)/, after: /[ -](?:(?:re)?payment|pymt|pmt)/ },
+            { keywords: CARD, before: CARD_PAYMENT_PREFIX },
+            {
+                keywords: "card cards sbicard bobcard",
+                before: /\b(?:to|towards) (?:sbi |(?=sbi|bob))/,
+                notAfter: /.{0,12}\d{4}/,
+            },
+            { keywords: "cc", after: / [\dx*]{4,22} autopay/ },
+            { keywords: "billpay", after: /.{0,20}\d{4}x{4}/ },
             // The credit on a card statement.
-            /(?:autopay|payment|received)[ ,-]{1,3}thank ?you/,
-            /(?:bbps|infinity|cc|online|upi|neft|imps) (?:payment|pmt) received\b(?! from)/,
-            /^(?:payment received\b(?! from| for)|bbps payment$|(?:tele|netbanking) transfer (?:credit|\())/,
-        ]),
-        payee: combinePatterns([
-            // CRED's other UPI ids, such as cred.rent and credpay.<shop>, collect ordinary payments.
-            /^(?:cred(?:[ .]?(?:club|ccbp|cc))?|cheq(?: digital.*)?|dreamplug.*|one ?card)(?:@|$)/,
-            /^(?:sbi ?cards?|bob ?card|amex|american express)\b/,
-            /^(?:ccpay|ccbill|billdk\w*card)/,
-            /credit ?card(?: bill| payment)*(?:@|$)/,
-        ]),
+            { keywords: "thank thankyou", before: /\b(?:autopay|payment|received)[ ,-]{1,3}/ },
+            {
+                keywords: "received",
+                before: /(?:^|\b(?:bbps|infinity|cc|online) )(?:payment|pmt) /,
+                notAfter: / (?:from|for)\b/,
+            },
+            { keywords: "tele netbanking", after: / transfer (?:credit|\()/ },
+        ],
+        // CRED's other UPI ids, such as cred.rent and credpay.<shop>, collect ordinary payments.
+        payee: /^(?:(?:cred(?:[ .]?(?:club|ccbp|cc))?|cheq(?: digital.*)?|dreamplug.*|one ?card|(?:\w+ ){0,3}credit ?card(?: bill)?(?: payment)?)(?:@|$)|(?:sbi ?cards?|bob ?card|amex|american express)\b|ccpay|ccbill|billdk\w*card)/i,
     },
     {
         kind: "cashWithdrawal",
-        wording: combineWordPatterns([
-            /^(?:atw|nwd|eaw|atl|cwdr|atm)\b(?![ /]?(?:card|pos))/,
-            /(?:cash|atm|aeps)[ -]?(?:wdl|wd\b|withdra|wdr)/,
-            /(?:at|from|via|by|thru|through|for|towards|info:?)(?: [a-z&]+){0,4} atm\b(?![ /]?(?:card|pos|debit))/,
-            /atm (?:txn|transaction|cash|id)\b/,
+        wording: [
+            { keywords: "atw nwd eaw atl cwdr", before: /^/, after: /[ /-]{1,2}\d/ },
+            {
+                keywords: "atm",
+                before: /^|\b(?:at|on|from|via|by|thru|through|for|towards|info:?)(?: [a-z&]+){0,4} /,
+                notAfter: /[ /]?(?:card|pos|debit|cum)/,
+            },
+            { keywords: "cash atm aeps", after: /[ -](?:wdl|wd\b|wdr|withdra|cash|txn)/ },
             // Some banks say "withdrawn" for every debit, and then name the channel.
-            /withdraw(?:n|al)\b(?<!\b(?:upi|imps|neft|rtgs|pos)\b.{0,120})(?!.{0,120}\b(?:upi|imps|neft|rtgs|pos|n?ach|ecs|transfer|trf|clearing|towards)\b)/,
-        ]),
+            {
+                keywords: "withdrawn withdrawal withdrew",
+                notBefore: new RegExp(`${NON_CASH_CHANNEL}.{0,120}`),
+                notAfter: new RegExp(`.{0,120}(?:${NON_CASH_CHANNEL}|towards)`),
+            },
+        ],
         payee: /^(?:[a-z]+ ){1,4}atm\b/i,
     },
 ];
+const OWN_TRANSFER_WORDING = new KeywordTable(
+    OWN_TRANSFERS.flatMap(({ kind, wording }) => wording.map((rule) => ({ ...rule, kind }))),
+);
 
-/** Classifies money that comes back to the user. `wording` must not include the counterparty's name. */
-export function classifyReturn(wording: string): "refund" | "reversal" | null {
-    if (REVERSAL.test(wording)) return "reversal";
-    return REFUND.test(wording) ? "refund" : null;
+/** Classifies money that comes back to the user. `wording` must exclude the counterparty's name. */
+export function classifyReturn(wording: IndexedText): "refund" | "reversal" | null {
+    if (REVERSAL.hasMatch(wording)) return "reversal";
+    return REFUND.hasMatch(wording) ? "refund" : null;
+}
+
+/** Returns the kind of a payment to a wallet, card issuer or ATM, or null for any other `payee`. */
+export function classifyPayee(payee: string): PaymentKind | null {
+    if (payee === "") return null;
+    return OWN_TRANSFERS.find((rule) => rule.payee.test(payee))?.kind ?? null;
 }
 
 /** Classifies money that moves between the user's own account, card, wallet and cash. */
-export function classifyOwnTransfer(wording: string, payees: readonly string[]): PaymentKind | null {
-    const rule = OWN_TRANSFER_RULES.find(
-        (candidate) => candidate.wording.test(wording) || payees.some((payee) => candidate.payee.test(payee)),
-    );
-    return rule && !FEE.test(wording) ? rule.kind : null;
+export function classifyOwnTransfer(wording: IndexedText, payee: string): PaymentKind | null {
+    const kind = OWN_TRANSFER_WORDING.findMatch(wording)?.rule.kind ?? classifyPayee(payee);
+    return kind === null || FEE.hasMatch(wording) ? null : kind;
 }

@@ -1,10 +1,11 @@
-/** Shorter values, such as cheque and ATM sequence numbers, repeat between unrelated payments. */
-const MIN_REFERENCE_LENGTH = 7;
-const MAX_REFERENCE_LENGTH = 40;
-
-const CHANNEL_PREFIX = /^(?:(?:UPI|IMPS|RRN|UTR|REF)[\s:#/-]*|[A-Z]{2,8}[:/-]\s?)(?=[A-Z]{0,6}\d)/;
-/** One alphanumeric token with at least 3 digits and no mask. */
-const REFERENCE_SHAPE = /^(?!.*XX)(?=(?:[A-Z]*\d){3})[A-Z\d]+$/;
+/** Spreadsheet quoting, a channel such as "UPI-", and padding zeros. */
+const REFERENCE_PREFIX = /(?:="|['_])?(?:(?:UPI|IMPS|RRN|UTR|REF)[ :#/-]{0,3}|[A-Z]{2,8}[:/-] ?)?0*/;
+/**
+ * An alphanumeric token with at least 3 digits and no mask. Values under 7 characters, such as cheque
+ * and ATM sequence numbers, repeat between unrelated payments.
+ */
+const REFERENCE_TOKEN = /(?!0|.*XX)(?=(?:[A-Z]*\d){3})[A-Z\d]{7,40}/;
+const REFERENCE = new RegExp(`^${REFERENCE_PREFIX.source}(${REFERENCE_TOKEN.source})"?$`);
 
 /** The identifier that each channel prints. ACH is absent: its mandate or folio number recurs monthly. */
 const CHANNEL_REFERENCES: readonly { channel: RegExp; reference: RegExp }[] = [
@@ -17,7 +18,7 @@ const CHANNEL_REFERENCES: readonly { channel: RegExp; reference: RegExp }[] = [
     {
         channel: /upi|imps|\b(?:nfs|atm|bil|vin|vps|inft?|pos|ecom)\b|(?:oth|sbi)(?:pos|pg)/i,
         reference:
-            /(?<=^|[\s/:*#-]|upi|imps|pos|pg|rrn)(?<!(?:a\/c|acct|account|mob|mobile)(?: no)?[ .:]{1,2})\d{12}(?!\d|[\w.]{0,20}(?:-\d)?@)/i,
+            /(?<=^|[\s/:*#-]|\/[cd]|upi|imps|pos|pg|rrn)(?<!(?:a\/c|acct|account|mob|mobile)(?: no)?[ .:]{1,2})\d{12}(?!\d|[\w.]{0,20}(?:-\d)?@)/i,
     },
     { channel: /ref/i, reference: /(?<=\bref(?: ?no)?[ .:#]{1,3})[a-z]{0,6}\d[a-z\d]+/i },
 ];
@@ -27,15 +28,7 @@ const CHANNEL_REFERENCES: readonly { channel: RegExp; reference: RegExp }[] = [
  * pad a reference with zeros or prefix it with the channel, and alerts do not.
  */
 export function normalizeReference(text: string): string | null {
-    const reference = text
-        .trim()
-        .toUpperCase()
-        .replace(/^(?:="|['_])|"$/g, "")
-        .replace(CHANNEL_PREFIX, "")
-        .replace(/^0+/, "");
-    const hasValidLength =
-        reference.length >= MIN_REFERENCE_LENGTH && reference.length <= MAX_REFERENCE_LENGTH;
-    return hasValidLength && REFERENCE_SHAPE.test(reference) ? reference : null;
+    return REFERENCE.exec(text.trim().toUpperCase())?.[1] ?? null;
 }
 
 export function extractNarrationReference(narration: string): string | null {

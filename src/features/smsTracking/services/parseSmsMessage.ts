@@ -1,5 +1,6 @@
 import { MAX_SMS_BODY_LENGTH } from "@dinkhata/domain/limits";
 import type { Amount } from "@dinkhata/domain/money/amount";
+import { IndexedText } from "@dinkhata/domain/narration/IndexedText";
 import type { ParsedNarration } from "@dinkhata/domain/narration/parseNarration";
 import type { SmsSenderRule } from "@dinkhata/domain/schemas/smsSenderRule";
 import type { Direction } from "@dinkhata/domain/schemas/transaction";
@@ -7,15 +8,14 @@ import { normalizeMerchant } from "@dinkhata/domain/text/merchant";
 
 import { containsOtp } from "./containsOtp";
 import { classifyKind } from "./parser/classifyKind";
-import { classifyNotice } from "./parser/classifyNotice";
+import { classifyNotice, classifyWording, type NoticeReason } from "./parser/classifyNotice";
 import { detectDirection } from "./parser/detectDirection";
 import { extractAmount } from "./parser/extractAmount";
 import { extractMerchant } from "./parser/extractMerchant";
 import { extractNarration } from "./parser/extractNarration";
 import { extractReference } from "./parser/extractReference";
 import { normalizeBody } from "./parser/normalizeBody";
-import type { NoticeReason } from "./parser/noticeRules";
-import { findSentenceEnd, removeFooter } from "./parser/segmentBody";
+import { removeFooter } from "./parser/segmentBody";
 import { resolveSender } from "./senders/resolveSender";
 
 export interface SmsTransaction extends ParsedNarration {
@@ -24,8 +24,7 @@ export interface SmsTransaction extends ParsedNarration {
     currency: string;
 }
 
-export type SmsSkipReason =
-    "senderNotAllowed" | "tooLong" | "otp" | "noAmount" | "noDirection" | NoticeReason;
+export type SmsSkipReason = "senderNotAllowed" | "tooLong" | "otp" | "noAmount" | NoticeReason;
 
 export type SmsParseResult =
     { status: "parsed"; transaction: SmsTransaction } | { status: "skipped"; reason: SmsSkipReason };
@@ -34,28 +33,19 @@ function skipMessage(reason: SmsSkipReason): SmsParseResult {
     return { status: "skipped", reason };
 }
 
-function parseAlert(fullText: string): SmsParseResult {
-    const text = removeFooter(fullText);
-    const verb = detectDirection(text);
-    const money = extractAmount(text, verb?.index ?? 0);
-    if (!verb || !money) {
-        const reason = classifyNotice({
-            lead: text,
-            remainder: "",
-            direction: verb?.direction,
-            kind: "payment",
-        });
-        return skipMessage(reason ?? (money ? "noDirection" : "noAmount"));
-    }
+function parseAlert(message: IndexedText): SmsParseResult {
+    const content = removeFooter(message);
+    const verb = detectDirection(content);
+    const money = extractAmount(content, verb?.index ?? 0);
+    if (!verb || !money) return skipMessage(classifyWording(content) ?? (money ? "unconfirmed" : "noAmount"));
 
     const { direction } = verb;
-    const lead = text.slice(0, findSentenceEnd(text, Math.max(verb.index, money.endIndex)));
-    const narration = extractNarration(text);
-    const merchant = extractMerchant({ text, lead, narration, direction });
-    // A name such as "OFFER ZONE" or "REFUND CORNER" must not classify the message.
-    const wording = lead.replace(merchant, "");
-    const kind = classifyKind({ wording, narration, merchant, direction });
-    const reason = classifyNotice({ lead: wording, remainder: text.slice(lead.length), direction, kind });
+    const lead = content.truncateAt(money.leadEndIndex);
+    const narration = extractNarration(content);
+    const merchant = extractMerchant({ content, lead, narration, direction });
+    const kind = classifyKind({ lead, narration, merchant, direction });
+    // A name such as "OFFER ZONE" must not classify the message.
+    const reason = classifyNotice({ message, content, lead: lead.excludePhrase(merchant), direction, kind });
     if (reason) return skipMessage(reason);
 
     return {
@@ -64,8 +54,9 @@ function parseAlert(fullText: string): SmsParseResult {
             amount: money.amount,
             direction,
             currency: money.currency,
-            merchant: normalizeMerchant(merchant),
-            reference: extractReference(fullText, narration),
+            // The name in a withdrawal alert is the location of the ATM.
+            merchant: kind === "cashWithdrawal" ? "" : merchant && normalizeMerchant(merchant),
+            reference: extractReference(message, narration),
             kind,
         },
     };
@@ -78,6 +69,6 @@ export function parseSmsMessage(
 ): SmsParseResult {
     if (!resolveSender(sender, senderRules)) return skipMessage("senderNotAllowed");
     if (body.length > MAX_SMS_BODY_LENGTH) return skipMessage("tooLong");
-    const text = normalizeBody(body);
-    return containsOtp(text) ? skipMessage("otp") : parseAlert(text);
+    const message = new IndexedText(normalizeBody(body));
+    return containsOtp(message) ? skipMessage("otp") : parseAlert(message);
 }

@@ -1,3 +1,5 @@
+import { IndexedText } from "@dinkhata/domain/narration/IndexedText";
+import { KeywordTable } from "@dinkhata/domain/narration/KeywordTable";
 import {
     classifyOwnTransfer,
     classifyReturn,
@@ -6,23 +8,29 @@ import {
 import type { Direction } from "@dinkhata/domain/schemas/transaction";
 
 interface KindInput {
-    /** The lead of the message without the merchant. */
-    wording: string;
+    /** The message up to the end of the sentence that reports the payment. */
+    lead: IndexedText;
     narration: string;
     merchant: string;
     direction: Direction;
 }
 
 /** A credit that names a wallet and no payer moves the user's own money into or out of it. */
-const WALLET = /\b(?:wallet|upi ?lite|fastag)\b/i;
+const WALLET = new KeywordTable([
+    { keywords: "wallet lite upilite fastag" },
+    { keywords: "balance", before: /pay / },
+    { keywords: "prepaid forex", after: / card/ },
+]);
 /** Money that another party adds to a wallet is income, not a top-up. */
-const THIRD_PARTY_CREDIT = /cash ?back|reward|bonus|gift|meal|employer|salary|interest/i;
+const THIRD_PARTY_CREDIT = /cash ?back|reward|bonus|gift|meal|reimburs|employer|salary|interest|received/i;
 
-export function classifyKind({ wording, narration, merchant, direction }: KindInput): PaymentKind {
-    const text = narration === "" ? wording : `${narration.replace(merchant, "")}\n${wording}`;
-    if (direction === "out") return classifyOwnTransfer(text, [merchant]) ?? "payment";
-    const returnKind = classifyReturn(text);
-    if (returnKind) return returnKind;
-    const isTopUp = classifyOwnTransfer(text, []) === "walletTopUp" || (merchant === "" && WALLET.test(text));
-    return isTopUp && !THIRD_PARTY_CREDIT.test(text) ? "walletTopUp" : "payment";
+export function classifyKind({ lead, narration, merchant, direction }: KindInput): PaymentKind {
+    const wording = lead.text.includes(narration) ? lead : new IndexedText(`${narration} ${lead.text}`);
+    if (direction === "out") {
+        // The payer types the remark that follows the payee in a narration, so it proves nothing.
+        const remark = merchant === "" ? "" : narration.slice(narration.indexOf(merchant) + merchant.length);
+        return classifyOwnTransfer(wording.excludePhrase(remark), merchant) ?? "payment";
+    }
+    const isTopUp = merchant === "" && WALLET.hasMatch(wording) && !THIRD_PARTY_CREDIT.test(wording.text);
+    return classifyReturn(wording.excludePhrase(merchant)) ?? (isTopUp ? "walletTopUp" : "payment");
 }

@@ -1,48 +1,61 @@
-import { combineWordPatterns } from "@dinkhata/domain/narration/combinePatterns";
+import type { IndexedText } from "@dinkhata/domain/narration/IndexedText";
+import { KeywordTable } from "@dinkhata/domain/narration/KeywordTable";
 import type { PaymentKind } from "@dinkhata/domain/narration/paymentKind";
 import type { Direction } from "@dinkhata/domain/schemas/transaction";
 
+import { NOTICE_RULES } from "./noticeRules";
 import {
     BANK_DEBIT,
     CARD_CREDIT,
+    COMPLETION,
     CREDIT_ACCOUNT,
     FAILURE,
     MARKETING,
-    NOTICE_RULES,
-    type NoticeReason,
     PAYMENT_EVIDENCE,
+    POSTED,
     REPAYMENT,
-} from "./noticeRules";
+} from "./outcomeRules";
+
+type WordingReason = keyof typeof NOTICE_RULES;
+export type NoticeReason = WordingReason | "failed" | "repaymentReceipt" | "unconfirmed";
 
 interface NoticeInput {
-    /** The message up to the end of the sentence that reports the payment, without the merchant. */
-    lead: string;
-    /** The text between `lead` and the footer. */
-    remainder: string;
-    direction: Direction | undefined;
+    message: IndexedText;
+    /** `message` without its footer. */
+    content: IndexedText;
+    /** `content` up to the end of the sentence that reports the payment. */
+    lead: IndexedText;
+    direction: Direction;
     kind: PaymentKind;
 }
 
-const COMPILED_RULES = NOTICE_RULES.map(({ reason, patterns }) => ({
-    reason,
-    pattern: combineWordPatterns(patterns),
-}));
-const ANY_RULE = combineWordPatterns(NOTICE_RULES.flatMap(({ patterns }) => patterns));
+const NOTICE_WORDING = new KeywordTable(
+    (Object.keys(NOTICE_RULES) as WordingReason[]).flatMap((reason) =>
+        NOTICE_RULES[reason].map((rule) => ({ ...rule, reason })),
+    ),
+);
 
 /** A lender's receipt for a repayment. The user's bank reports the same money as a debit. */
 function isRepaymentReceipt({ lead, direction, kind }: NoticeInput): boolean {
-    if (direction === "in" && CREDIT_ACCOUNT.test(lead)) return kind === "payment" && !CARD_CREDIT.test(lead);
-    return (kind === "cardBillPayment" || REPAYMENT.test(lead)) && !BANK_DEBIT.test(lead);
+    if (direction === "in" && CREDIT_ACCOUNT.hasMatch(lead))
+        return kind === "payment" && !CARD_CREDIT.hasMatch(lead);
+    return (kind === "cardBillPayment" || REPAYMENT.hasMatch(lead)) && !BANK_DEBIT.hasMatch(lead);
 }
 
-/** Returns why a message reports no completed payment, or null if it does report one. */
+export function classifyWording(text: IndexedText): WordingReason | null {
+    return NOTICE_WORDING.findMatch(text)?.rule.reason ?? null;
+}
+
+/** Returns why a message with an amount and a direction is no completed payment, or null if it is one. */
 export function classifyNotice(input: NoticeInput): NoticeReason | null {
-    const { lead, remainder, kind } = input;
-    const text = lead + remainder;
+    const { message, content, lead, kind } = input;
     const isReturn = kind === "refund" || kind === "reversal";
-    if (!isReturn && FAILURE.test(text)) return "failed";
-    const rule = ANY_RULE.test(lead) ? COMPILED_RULES.find(({ pattern }) => pattern.test(lead)) : undefined;
-    if (rule) return rule.reason;
+    const isPosted = POSTED.hasMatch(lead);
+    // The outcome can follow the lead, unless the lead says that the money has moved.
+    if (isPosted ? !isReturn && FAILURE.hasMatch(lead) : FAILURE.hasMatch(content)) return "failed";
+    const reason = classifyWording(lead);
+    if (reason) return reason;
     if (!isReturn && isRepaymentReceipt(input)) return "repaymentReceipt";
-    return !PAYMENT_EVIDENCE.test(text) && MARKETING.test(text) ? "promotion" : null;
+    if (MARKETING.hasMatch(content) && !PAYMENT_EVIDENCE.test(content.text)) return "promotion";
+    return isPosted || COMPLETION.hasMatch(message) ? null : "unconfirmed";
 }

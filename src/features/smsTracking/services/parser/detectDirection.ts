@@ -1,4 +1,5 @@
-import { combineWordPatterns } from "@dinkhata/domain/narration/combinePatterns";
+import type { IndexedText } from "@dinkhata/domain/narration/IndexedText";
+import { type KeywordRule, KeywordTable } from "@dinkhata/domain/narration/KeywordTable";
 import type { Direction } from "@dinkhata/domain/schemas/transaction";
 
 import { findSentenceEnd } from "./segmentBody";
@@ -9,62 +10,96 @@ export interface DirectionMatch {
     index: number;
 }
 
-const DEBIT_VERB = combineWordPatterns([
-    /(?:spent|withdrawn|withdrew|deducted|charged|levied|recovered|swiped)(?![a-qs-z])/,
-    /debit\b(?![ /-]?(?:card|cum|atm|mandate|freeze))/,
-    /dr\b(?=[ .:]{0,2}(?:rs|inr|with|from|for|by|to|\d))/,
-]);
-const CREDIT_VERB = combineWordPatterns([
-    /(?:received|recd|rcvd|deposited|disbursed|(?:re)?loaded|topped[ -]up)(?![a-qs-z])/,
-    /added\b(?! as| a | payee| beneficiary)/,
-    /credit\b(?=[ :]{1,2}(?:rs|inr|of|by|with|for|to|in|txn|transaction|amount|amt|alert|\d))(?<!later credit)/,
-    /cr\b(?=[ .:]{0,2}(?:rs|inr|with|to|for|by|in|\d))/,
-    /(?:cash|cheque|chq) deposit of\b/,
-]);
-/** These verbs mean money out unless `INCOMING_CONTEXT` matches. */
-const TRANSFER_VERB = /\b(?:paid|sent|transferred|trf|remitted|settled)\b/;
-/** "debited" and "credited" need no word boundary, because banks join them to a number. */
-const VERB = new RegExp(
-    `(debited|${DEBIT_VERB.source})|(credited|${CREDIT_VERB.source})|${TRANSFER_VERB.source}`,
-    "i",
-);
+/** A rule without `direction` means money out, unless its sentence matches `INCOMING_CONTEXT`. */
+interface DirectionRule extends KeywordRule {
+    direction?: Direction;
+}
 
-/** Alerts without a verb: "Txn of Rs 50 at …", "Thank you for using your card …". */
-const PAYMENT_NOUN = combineWordPatterns([
-    /(?:transaction|txn|trxn|tranx|(?:re)?payment|purchase|transfer|withdrawal|wdl|recharged?|top[ -]?up)\b/,
-    /(?:refund|reversal|cashback|auto-?pay|neft|imps|rtgs|toll)\b/,
-    /(?:for using .{0,40}card|for availing|(?:was|been|is) used)\b/,
-    /(?:at|on|from) .{2,60}\b(?:on|with|using|via) .{0,40}card\b/,
+const VERBS = new KeywordTable<DirectionRule>([
+    {
+        direction: "out",
+        keywords: "debited spent withdrawn withdrew deducted charged levied recovered swiped",
+    },
+    { direction: "out", keywords: "debit", notAfter: /[ /-]?(?:card|cum|atm|credit|mandate|freeze)/ },
+    {
+        direction: "out",
+        keywords: "dr",
+        notBefore: /\d/,
+        after: /[ .:]{1,2}(?:rs|inr|with|from|for|by|to|\d)/,
+    },
+    // The payee's side can come first: "credited to Asha and debited from your a/c".
+    {
+        direction: "out",
+        keywords: "credited",
+        notBefore: /\b(?:your?|ur)\b.{0,100}/,
+        after: /(?: to (?!your|ur)| (?:by|with|for) ).{0,90}\b(?:from your (?:\w+ ){0,3}(?:a\/c|ac)|your (?:a\/c|ac).{0,25} debited)/,
+    },
+    { direction: "in", keywords: "credited received recd rcvd deposited disbursed loaded reloaded topped" },
+    { direction: "in", keywords: "added", notAfter: / (?:as|a|payee|beneficiary)\b/ },
+    {
+        direction: "in",
+        keywords: "credit",
+        notBefore: /later /,
+        after: /[\s:]{1,2}(?:rs|inr|of|by|with|for|to|in|txn|transaction|amount|amt|alert|\d)/,
+    },
+    {
+        direction: "in",
+        keywords: "cr",
+        notBefore: /\d\.\d\d ?|\d/,
+        after: /[ .:]{1,2}(?:rs|inr|with|to|for|by|in|\d)/,
+    },
+    { direction: "in", keywords: "cr", after: /\.? (?:to|in) / },
+    { direction: "in", keywords: "deposit", before: /\b(?:cash|cheque|chq|a) /, after: / of\b/ },
+    { direction: "in", keywords: "recharged", before: /\b(?:fastag|wallet)\b.{0,60}/ },
+    { keywords: "paid sent transferred trf remitted settled" },
+]);
+
+/** For alerts without a verb: "Txn of Rs 50 at …", "Thank you for using your card …". */
+const PAYMENT_NOUNS = new KeywordTable<DirectionRule>([
+    {
+        keywords: `transaction txn trxn tranx payment repayment purchase transfer withdrawal wdl recharge recharged
+            topup refund reversal cashback interest autopay mandate neft imps rtgs toll cheque chq`,
+    },
+    { keywords: "top", after: /[ -]up/ },
+    { keywords: "using availing", before: /\bfor /, after: /.{0,40}(?:card|credit)/ },
+    { keywords: "used", after: / (?:at|for|on|to pay)\b/ },
+    { keywords: "rs inr", after: /.{1,16} (?:at|on|from) .{2,60}\b(?:on|with|using|via) .{0,40}card\b/ },
 ]);
 
 /** A completed return overrides the verb of the original payment, wherever it occurs. */
-const COMPLETED_RETURN =
-    /\b(?:reversed|refunded|credited back|re-?credited|returned to)\b(?<!\b(?:be|get|gets|being|not) (?:\w+[ -])?\w+(?: back| to)?)/i;
-
-const INCOMING_CONTEXT = combineWordPatterns([
-    /(?:refund|reversal|cashback|interest|dividend|salary|settlement)(?: amount)?(?::| of| for| from| rs| inr| has| is| was| paid| sent| processed)/,
-    /(?:sent|paid|transferred) you\b/,
-    /(?:to|into|in) (?:you\b|(?:your|ur) (?:(?!loan|card|ppf|rd|fd)\w+ ){0,4}(?:a\/c|ac|acct|account|wallet)\b)(?<!\bfrom (?:your|a\/c).{0,80})/,
+const NOT_COMPLETED = /\b(?:be|are|get|gets|being|not) (?:\w+[ -])?/;
+const COMPLETED_RETURN = new KeywordTable<DirectionRule>([
+    { direction: "in", keywords: "reversed refunded recredited", notBefore: NOT_COMPLETED },
+    {
+        direction: "in",
+        keywords: "credited returned",
+        after: / back|(?<=returned) to\b/,
+        notBefore: NOT_COMPLETED,
+    },
 ]);
-/** The payee's side is reported first: "credited to Asha and debited from your a/c". */
-const PAID_FROM_OWN_ACCOUNT =
-    /\b(?:from (?:your|ur) (?:\w+ ){0,3}(?:a\/c|ac|acct|account)\b|(?:your|ur) (?:a\/c|ac|acct|account) .{0,25}\bdebited)/i;
 
-function resolveDirection(text: string, match: RegExpExecArray): Direction {
-    const [, debitVerb, creditVerb] = match;
-    if (debitVerb) return "out";
-    const sentence = text.slice(0, findSentenceEnd(text, match.index));
-    if (!creditVerb) return INCOMING_CONTEXT.test(sentence) ? "in" : "out";
-    const sourceIndex = sentence.search(PAID_FROM_OWN_ACCOUNT);
-    const isPayeeCredit =
-        sourceIndex > match.index && !/\b(?:your?|ur)\b/i.test(sentence.slice(0, sourceIndex));
-    return isPayeeCredit ? "out" : "in";
-}
+const INCOMING_CONTEXT = new KeywordTable([
+    {
+        keywords: "refund reversal cashback interest dividend salary settlement",
+        notBefore: /\b(?:paid|sent|transferred|payment of|txn of) .{0,120}/,
+        after: /(?: amount)?(?::| (?:of|for|from|rs|inr|has|is|was|paid|sent|processed)\b)/,
+    },
+    { keywords: "you", before: /\b(?:sent|paid|transferred|to) / },
+    {
+        keywords: "your ur",
+        before: /\b(?:to|into|in) /,
+        notBefore: /\bfrom (?:your|a\/c).{0,80}/,
+        after: / (?:(?!loan|card|ppf|rd|fd)\w+ ){0,4}(?:a\/c|ac|acct|account|wallet)\b/,
+    },
+]);
 
 /** The first verb decides, because an alert reports the user's account before the other party's. */
-export function detectDirection(text: string): DirectionMatch | null {
-    const match = VERB.exec(text) ?? PAYMENT_NOUN.exec(text);
-    const returnIndex = text.search(COMPLETED_RETURN);
-    if (returnIndex !== -1) return { direction: "in", index: returnIndex };
-    return match && { direction: resolveDirection(text, match), index: match.index };
+export function detectDirection(content: IndexedText): DirectionMatch | null {
+    const match =
+        COMPLETED_RETURN.findMatch(content) ?? VERBS.findMatch(content) ?? PAYMENT_NOUNS.findMatch(content);
+    if (!match) return null;
+    const { rule, startIndex: index } = match;
+    if (rule.direction) return { direction: rule.direction, index };
+    const isIncoming = INCOMING_CONTEXT.hasMatch(content.truncateAt(findSentenceEnd(content.text, index)));
+    return { direction: isIncoming ? "in" : "out", index };
 }

@@ -1,93 +1,117 @@
 import { type Amount, parseAmount } from "@dinkhata/domain/money/amount";
+import type { IndexedText } from "@dinkhata/domain/narration/IndexedText";
+import { type KeywordMatch, type KeywordRule, KeywordTable } from "@dinkhata/domain/narration/KeywordTable";
 
+import { combinePatterns } from "./combinePatterns";
 import { findSentenceEnd } from "./segmentBody";
 
 export interface AmountMatch {
     amount: Amount;
     currency: string;
-    /** The index after the last digit. */
-    endIndex: number;
+    /** The end of the sentence that holds the amount or the verb, whichever is later. */
+    leadEndIndex: number;
 }
 
-/** ISO 4217 codes. Those that are English words, such as ALL and TOP, are left out. */
-const CURRENCY_CODES = `
-    INR AED AMD AUD AZN BDT BHD BRL BTN CAD CHF CNY CZK DKK EGP EUR GBP GEL HKD HUF IDR ILS ISK JOD JPY KES
-    KHR KRW KWD KZT LAK LKR MAD MOP MUR MVR MXN MYR NGN NOK NPR NZD OMR PHP PLN QAR RON RUB SAR SCR SEK SGD
-    THB TRY TWD TZS USD UZS VND ZAR`
-    .trim()
-    .split(/\s+/);
+type MarkedAmount = Omit<AmountMatch, "leadEndIndex"> & { endIndex: number };
 
-const CURRENCY_BY_MARKER = new Map([
-    ...CURRENCY_CODES.map((code) => [code, code] as const),
-    ...Object.entries({
-        $: "USD",
-        US$: "USD",
-        S$: "SGD",
-        A$: "AUD",
-        C$: "CAD",
-        "€": "EUR",
-        "£": "GBP",
-        "¥": "JPY",
-    }),
+interface MarkerRule extends KeywordRule {
+    isForeignCurrency?: boolean;
+}
+
+const RUPEE_MARKERS = "rs inr re rupee rupees";
+/** ISO 4217 codes. Those that are common English words, such as ALL and TOP, are left out. */
+const FOREIGN_CURRENCY_CODES = `
+    AED AMD AUD AZN BDT BHD BRL BTN CAD CHF CNY CZK DKK EGP EUR GBP GEL HKD HUF IDR ILS ISK JOD JPY KES
+    KHR KRW KWD KZT LAK LKR MAD MOP MUR MVR MXN MYR NGN NOK NPR NZD OMR PHP PLN QAR RON RUB SAR SCR SEK SGD
+    THB TRY TWD TZS USD UZS VND ZAR`;
+
+const NUMBER_FOLLOWS = /[ .:-]{0,3}?(?=\d|\.(?<=[ .]\.)\d\d?(?![\d,]|\.\d))/;
+const NUMBER_PRECEDES = /(?:^|\s)[\d,.]{1,18} ?/;
+/** A number that is no part of a date, time, percentage or identifier. */
+const PLAIN_NUMBER = String.raw`(?=(?!\d{8})\d[\d,]*(?:\.\d+)?(?![\w%@*]|[/:.,-]\d|-[a-z]{3}-))`;
+
+/** The number follows the keyword, except in a rule with `before`. */
+const AMOUNT_MARKERS = new KeywordTable<MarkerRule>([
+    { keywords: RUPEE_MARKERS, after: NUMBER_FOLLOWS },
+    { keywords: RUPEE_MARKERS, before: NUMBER_PRECEDES },
+    { keywords: FOREIGN_CURRENCY_CODES, after: NUMBER_FOLLOWS, notBefore: /\d/, isForeignCurrency: true },
+    { keywords: FOREIGN_CURRENCY_CODES, before: NUMBER_PRECEDES, isForeignCurrency: true },
+    // Amounts with no currency marker, as in "debited by 150.0".
+    {
+        keywords: "debited credited debit credit dr cr amt amount",
+        after: new RegExp(String.raw`\.?(?: (?:by|with|for|of))?[ :]{1,2}${PLAIN_NUMBER}`),
+    },
+    { keywords: "payment txn transaction", after: new RegExp(` of ${PLAIN_NUMBER}`) },
+    { keywords: "paid sent spent received", after: / (?=\d[\d,.]* (?:to|at|on|from|in|via|using)\b)/ },
+    {
+        keywords: "debited credited spent paid withdrawn deposited",
+        before: /(?:^|\s)[\d,]{1,14}(?:\.\d\d?|\/-) (?:is |was |has been )?/,
+    },
 ]);
 
-const MARKER = String.raw`\b(?:rs|re|rupees?|${CURRENCY_CODES.join("|")}|(?:us|[sac])\$)|[$€£¥]`;
-/** A verb marks an amount that has no currency marker, as in "debited by 150.0". */
-const VERB = String.raw`\b(?:(?:debited|credited|debit|credit|dr|cr)\.?(?: (?:by|with|for|of))?|(?:amt|amount|payment|txn|transaction) of|amt|amount|paid|sent|spent|received)`;
+const NUMBER_AFTER = /(\d+(?:(?:,\d{2,3})*,\d{3}(?!\d)|,\d+(?![\d/-]))?(?:\.\d+)?|\.\d+)/y;
+const NUMBER_BEFORE = /(?<=(\d[\d,]*(?:\.\d+)?)\D{0,12})/y;
 
-/** A number that is no part of a date, time, percentage or identifier. */
-const NUMBER = /(?:\d+(?:,\d+)*(?:\.\d+)?|\.(?<=[ .]\.)\d\d)/g;
-const NUMBER_CONTINUATION = /[/:-]\d|-[a-z]{3}-|%|@|[x*]{2}/iy;
+const BALANCE_LABEL = new KeywordTable([
+    {
+        keywords:
+            "bal balance avlbal avbal avblbal clrbal totalbal limit lmt outstanding avl avbl avlbl available",
+    },
+    { keywords: "due", notAfter: / to\b/ },
+]);
+/** A label does not reach past a sentence end, another amount or a word that reports a payment. */
+const LABEL_SCOPE_END = combinePatterns("i", [
+    /[!?;]|\. [a-z]{4}|\d\. $/,
+    /\d\.\d\d\b(?!\.\d)|(?:rs|inr)[ .:]{0,2}\d/,
+    /debit(?! card)|credit(?! card| limit)|paid|spent|used|deduct|added|charg|top|load|refund|receiv|for $/,
+]);
+const BALANCE_SUFFIX = / is (?:your|the)(?: \w+){0,3} (?:balance|limit)/iy;
+const MAX_LABEL_DISTANCE = 80;
 
-/** The remaining patterns are sticky: each is tested at the start or the end of one number. */
-const MARKER_BEFORE = new RegExp(
-    String.raw`(?<=(${MARKER}|(?<=by|for|with|of|ed)(?:rs|inr))[ .:-]{0,3})`,
-    "iy",
-);
-const MARKER_AFTER = new RegExp(
-    String.raw` ?(rs|rupees|${CURRENCY_CODES.join("|")})\b(?![ .:]{0,2}\d)|/-`,
-    "iy",
-);
-const VERB_BEFORE = new RegExp(String.raw`(?<=${VERB}[ :]{1,2})[\d,.]{1,13}(?![\w,])`, "iy");
-const VERB_AFTER =
-    /(?<=\.\d\d?) (?:is |was |has been )?(?:debited|credited|spent|paid|withdrawn|deposited)/iy;
-const BALANCE_BEFORE =
-    /(?<=\b(?:(?:av[ailb]*|clr|total)?bal|balance|limit|lmt|outstanding|o\/s|due(?! to)|avl|avbl|avlbl|available)\b(?:(?!debit(?! card)|credit(?! card| limit)|paid|spent|used|deduct|added|charg|top|load|refund|receiv|for (?:rs|inr)|\. [a-z]{4}|\d\.\d\d\b(?!\.\d)|(?:rs|inr)[ .:]{0,2}\d[\d,]*\W{1,3}(?:rs|inr))[^!?;]){0,70})/iy;
-const BALANCE_AFTER = / is (?:your|the)(?: \w+){0,3} (?:balance|limit)/iy;
-
-function matchAt(pattern: RegExp, text: string, index: number): RegExpExecArray | null {
-    pattern.lastIndex = index;
-    return pattern.exec(text);
+function hasBalanceLabel(content: IndexedText, amountIndex: number): boolean {
+    let label = BALANCE_LABEL.findMatch(content, amountIndex - MAX_LABEL_DISTANCE, amountIndex);
+    while (label && LABEL_SCOPE_END.test(content.text.slice(label.endIndex, amountIndex))) {
+        label = BALANCE_LABEL.findMatch(content, label.endIndex, amountIndex);
+    }
+    return label !== null;
 }
 
-function readAmount(text: string, startIndex: number, digits: string): AmountMatch | null {
-    const endIndex = startIndex + digits.length;
-    const marker = matchAt(MARKER_BEFORE, text, startIndex) ?? matchAt(MARKER_AFTER, text, endIndex);
-    if (!marker) {
-        const hasVerb = matchAt(VERB_BEFORE, text, startIndex) ?? matchAt(VERB_AFTER, text, endIndex);
-        if (!hasVerb || matchAt(NUMBER_CONTINUATION, text, endIndex)) return null;
-    }
-    if (matchAt(BALANCE_BEFORE, text, startIndex) || matchAt(BALANCE_AFTER, text, endIndex)) return null;
+function readAmount(content: IndexedText, marker: KeywordMatch<MarkerRule>): MarkedAmount | null {
+    const { text } = content;
+    const { before, isForeignCurrency } = marker.rule;
+    const numberPattern = before ? NUMBER_BEFORE : NUMBER_AFTER;
+    numberPattern.lastIndex = before ? marker.startIndex : marker.endIndex;
+    const digits = numberPattern.exec(text)?.[1] ?? "";
+    const startIndex = before ? text.lastIndexOf(digits, marker.startIndex) : marker.startIndex;
+    const endIndex = marker.endIndex + (before ? 0 : digits.length);
+    BALANCE_SUFFIX.lastIndex = endIndex;
+    if (hasBalanceLabel(content, startIndex) || BALANCE_SUFFIX.test(text)) return null;
+
     // Some banks print 3 decimals. An amount has 2, so a dinar amount loses its last digit.
-    const { amount } = parseAmount(digits.replace(/(\.\d\d)\d+$/, "$1"));
-    const currency = CURRENCY_BY_MARKER.get(marker?.[1]?.toUpperCase() ?? "") ?? "INR";
+    const pointIndex = digits.indexOf(".");
+    const { amount } = parseAmount(pointIndex === -1 ? digits : digits.slice(0, pointIndex + 3));
+    const currency = isForeignCurrency
+        ? text.slice(marker.startIndex, marker.startIndex + 3).toUpperCase()
+        : "INR";
     return amount === null ? null : { amount, currency, endIndex };
 }
 
 /**
  * Returns the first amount in the sentence of the verb at `verbIndex`, or else the first amount of
- * `text`. A balance, limit or amount due is never returned.
+ * `content`. A balance, limit or amount due is never returned.
  */
-export function extractAmount(text: string, verbIndex: number): AmountMatch | null {
+export function extractAmount(content: IndexedText, verbIndex: number): AmountMatch | null {
     let firstMatch: AmountMatch | null = null;
-    NUMBER.lastIndex = 0;
-    for (let number = NUMBER.exec(text); number; number = NUMBER.exec(text)) {
-        const match = readAmount(text, number.index, number[0]);
+    let marker = AMOUNT_MARKERS.findMatch(content);
+    for (; marker; marker = AMOUNT_MARKERS.findMatch(content, marker.endIndex)) {
+        const match = readAmount(content, marker);
         if (!match) continue;
-        const sentenceEnd = findSentenceEnd(text, Math.min(match.endIndex, verbIndex));
-        if (sentenceEnd >= Math.max(match.endIndex, verbIndex)) return match;
-        firstMatch ??= match;
-        if (match.endIndex > verbIndex) break;
+        const { amount, currency, endIndex } = match;
+        const laterIndex = Math.max(endIndex, verbIndex);
+        const sentenceEnd = findSentenceEnd(content.text, Math.min(endIndex, verbIndex));
+        if (sentenceEnd >= laterIndex) return { amount, currency, leadEndIndex: sentenceEnd };
+        firstMatch ??= { amount, currency, leadEndIndex: findSentenceEnd(content.text, laterIndex) };
+        if (endIndex > verbIndex) break;
     }
     return firstMatch;
 }

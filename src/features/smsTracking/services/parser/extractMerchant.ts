@@ -1,75 +1,132 @@
-import { listCounterparties } from "@dinkhata/domain/narration/counterparty";
+import { extractCounterparty } from "@dinkhata/domain/narration/extractCounterparty";
+import { IndexedText } from "@dinkhata/domain/narration/IndexedText";
+import { KeywordTable } from "@dinkhata/domain/narration/KeywordTable";
 import type { Direction } from "@dinkhata/domain/schemas/transaction";
 
 import { readName } from "./readName";
 
 interface MerchantInput {
     /** The message without its footer. */
-    text: string;
-    /** `text` up to the end of the sentence that reports the payment. */
-    lead: string;
+    content: IndexedText;
+    /** `content` up to the end of the sentence that reports the payment. */
+    lead: IndexedText;
     narration: string;
     direction: Direction;
 }
 
 /** Bounds the work for a message that repeats a preposition. */
-const MAX_CANDIDATES_PER_PATTERN = 6;
+const MAX_CANDIDATES_PER_TABLE = 8;
 
-// Each pattern matches the text before a name.
+// Each rule matches the text before a name. The tables of a list are tried in order.
 
-/** "A/c XX12/NAME", "A/c XX12 of NAME" and "A/c XX12 (NAME)", for an account that is not the user's. */
-const ACCOUNT_HOLDER = String.raw` (?:(?!your|ur)\w+ ){0,3}(?:a\/c|ac|acct|account)(?: linked to (?=\S+@)|(?: linked to mobile)?(?: no| number)?[ .]{0,2}[x*\d]{3,20}(?:\/| of | ?[(-]))`;
+/** "A/c XX12/NAME", "A/c XX12 of NAME" and the like, for an account that is not the user's. */
+const ACCOUNT_HOLDER =
+    / (?:(?!your|ur)\w+ ){0,3}(?:a\/c|ac|acct|account)(?: linked to (?=vpa|\S{1,60}@)|(?: linked to mobile)?(?: no| number)?[ .]{0,2}[x*\d]{3,20}(?:[/-]| of | ?\()(?!(?:\w+ )?\w*bank|[a-z]{2,5}$))/;
 
-const PREPOSITIONS: Record<Direction, readonly RegExp[]> = {
+const PREPOSITIONS: Record<Direction, readonly KeywordTable[]> = {
     out: [
-        /\b(?:to|at|towards|fvg|favou?ring|in favou?r of|payee)[ :]| @ ?/gi,
-        // "…; NAME credited"
-        /(?:;|\band|&|\.\d\d) (?=(?:(?!\.\d\d )[^;]){2,70} credited)/gi,
-        new RegExp(String.raw`\b(?:to|and)${ACCOUNT_HOLDER}`, "gi"),
+        new KeywordTable([
+            { keywords: "to at towards fvg favouring favoring payee", after: /[ :]/ },
+            { keywords: "favour favor", after: / of / },
+        ]),
+        new KeywordTable([
+            // "debited …; NAME credited"
+            {
+                keywords: "debited",
+                after: /(?=.{0,140} credited).{0,90}(?:;|\.\d\d) (?=[^;]{2,70} credited)/,
+            },
+            { keywords: "and", after: / (?=[^;]{2,70} credited)/ },
+            { keywords: "spent paid", after: /[^@]{0,60} @ ?/ },
+        ]),
+        new KeywordTable([{ keywords: "to and", after: ACCOUNT_HOLDER, notBefore: /debited / }]),
     ],
     in: [
-        /\b(?:from|frm|by)[ :.]|\blinked to (?=vpa)/gi,
-        new RegExp(String.raw`\b(?:from|by)${ACCOUNT_HOLDER}`, "gi"),
+        new KeywordTable([{ keywords: "from frm by", after: /[ :.]/ }]),
+        new KeywordTable([{ keywords: "from by", after: ACCOUNT_HOLDER }]),
     ],
 };
 
 /** Labels are unambiguous, so they count after the lead too. */
-const LABELS: Record<Direction, RegExp> = {
-    out: /\b(?:(?:payee|merchant|beneficiary|benef|biller|to|at)(?: name)? ?[:-]|(?:paid|sent|credited) to |fvg[ :.]|vpa[ :])/gi,
-    in: /\b(?:(?:sender|remitter|payer|merchant|from|by)(?: name)? ?[:.-]|(?:sent|paid) by |sender |vpa[ :])/gi,
+const LABELS: Record<Direction, readonly KeywordTable[]> = {
+    out: [
+        new KeywordTable([
+            { keywords: "payee merchant beneficiary benef biller to at", after: /(?: name)? ?[:-]/ },
+            { keywords: "paid sent credited transferred", after: / to / },
+            { keywords: "fvg vpa", after: /[ :.]/, notBefore: /\b(?:your|from) / },
+        ]),
+    ],
+    in: [
+        new KeywordTable([
+            { keywords: "sender remitter payer merchant from by", after: /(?: name)? ?[:.-]/ },
+            { keywords: "sent paid", after: / by / },
+            { keywords: "sender vpa", after: /[ :]/, notBefore: /\b(?:your|to) / },
+        ]),
+    ],
 };
 
 /** "for" and "on" mostly introduce a purpose or a date, so they are tried last. */
-const FALLBACKS: Record<Direction, readonly RegExp[]> = {
+const FALLBACKS: Record<Direction, readonly KeywordTable[]> = {
     out: [
-        /\b(?:paid(?= .{2,50} (?:rs|inr))|for|on) /gi,
-        // A name with no preposition, after the time or the amount.
-        /\d:\d\d(?: ?[ap]m)?(?: ist)?[ \n]|(?:rs|inr)[ .]{0,2}[\d,.]{1,16} (?=[^a-z\d]|[a-z]+ ?[a-z ]{0,40} bal)/gi,
+        new KeywordTable([
+            { keywords: "for on", after: / (?!\d\d|rs\b|inr\b)/ },
+            { keywords: "paid", after: / (?=.{2,50} (?:rs|inr))/ },
+        ]),
+        // A name with no preposition, between the time or the amount and the balance.
+        new KeywordTable([
+            {
+                keywords: "spent debit",
+                after: /.{0,90}(?:\d:\d\d(?: ?[ap]m)?(?: ist)?|(?:rs|inr)[ .]{0,2}[\d,.]{1,16})\s(?![ap]m\b|ist\b|hrs\b)(?=[^\n]{2,50}\s(?:av\w+ )?(?:bal|lmt|limit)\b)/,
+            },
+        ]),
     ],
     in: [
-        // The subject of the sentence: "NAME sent you …", "NAME refund of …".
-        /(?:^|[,!] )(?!dear|hi\b|hello|hey)(?=[^,!\n]{2,50} (?:(?:has )?(?:sent|paid|transferred) (?:you|rs|inr)|refund of))/gi,
-        /\b(?:at|for|towards|on|(?<=(?:paid|sent|payment|txn|transaction|transfer)\b.{0,30})to) /gi,
+        new KeywordTable([
+            {
+                keywords: "at for towards on",
+                after: / (?!\d\d|rs\b|inr\b)/,
+                notBefore: /\b(?:machine|cash|cdm|branch) /,
+            },
+            {
+                keywords: "to",
+                after: / /,
+                before: /\b(?:paid|sent|payment|txn|transaction|transfer)\b.{0,30}/,
+            },
+        ]),
     ],
 };
 
-function findName(text: string, patterns: readonly RegExp[]): string {
-    for (const pattern of patterns) {
-        pattern.lastIndex = 0;
-        for (let count = 0; count < MAX_CANDIDATES_PER_PATTERN && pattern.test(text); count += 1) {
-            const name = readName(text.slice(pattern.lastIndex));
+/** The payer as the subject of a clause: "NAME sent you …", "NAME refund of …". */
+const PAYER_VERB = new KeywordTable([
+    { keywords: "sent paid transferred", after: / (?:you|rs|inr)\b/ },
+    { keywords: "refund", after: / of\b/ },
+]);
+const LAST_CLAUSE = /(?:^|[,!:] )(?!dear|hi\b|hello|hey|an? )([^,!:\n]{2,50})$/i;
+
+function findName(text: IndexedText, tables: readonly KeywordTable[]): string {
+    for (const table of tables) {
+        let match = table.findMatch(text);
+        for (let count = 0; match && count < MAX_CANDIDATES_PER_TABLE; count += 1) {
+            const name = readName(text, match.endIndex);
             if (name !== "") return name;
+            match = table.findMatch(text, match.startIndex + 1);
         }
     }
     return "";
 }
 
+function findPayerSubject(lead: IndexedText): string {
+    const verb = PAYER_VERB.findMatch(lead);
+    const clause = verb && LAST_CLAUSE.exec(lead.text.slice(0, verb.startIndex))?.[1];
+    return clause ? readName(new IndexedText(clause), 0) : "";
+}
+
 /** Returns the other party of the payment as the message spells it, or "" if it names none. */
-export function extractMerchant({ text, lead, narration, direction }: MerchantInput): string {
+export function extractMerchant({ content, lead, narration, direction }: MerchantInput): string {
     return (
         findName(lead, PREPOSITIONS[direction]) ||
-        (narration && readName(listCounterparties(narration)[0] ?? "")) ||
-        findName(text, [LABELS[direction]]) ||
+        (narration && readName(new IndexedText(extractCounterparty(narration)), 0)) ||
+        findName(content, LABELS[direction]) ||
+        (direction === "in" && findPayerSubject(lead)) ||
         findName(lead, FALLBACKS[direction])
     );
 }

@@ -1,23 +1,31 @@
-import { combinePatterns, combineWordPatterns } from "@dinkhata/domain/narration/combinePatterns";
+import type { IndexedText } from "@dinkhata/domain/narration/IndexedText";
+import { type KeywordRule, KeywordTable } from "@dinkhata/domain/narration/KeywordTable";
 
-import { TRAILING_FIGURE } from "./readName";
+import { TRAILING_FIGURE_RULES } from "./findNameEnd";
 import { findSentenceEnd } from "./segmentBody";
 
-const NARRATION_START = combineWordPatterns([
-    /(?:infor?(?: ?[:-]| (?=\w+[/*-])|(?=[a-z]{3}\*))|(?:desc|narration|particulars) ?[:-]) ?/,
-    // A channel code and its separator, as in "UPI/", "NEFT Cr-" and "ACH DR INW PAY/".
-    /(?=(?:rev-)?(?:upi|imps|neft|rtgs|n?ach|ecs|mmt|pos|ecom|ft|bil|in[bf]|ift|vin|vps|nfs|clg|trf|mb|cms|apbs?)(?:inward|inw|[cd]r| (?:cr|dr|c|d|credit|debit|inw|pay|pur|trf|txn)\b){0,3}(?::? ?[/*]| ?-|:(?=[a-z]{3}))(?! ?(?:ref|mandate|rs|inr|neft|imps|rtgs)))/,
-    /(?=[nr]\/[a-z]{4}\w+\/|[\dx]{4,20}-tpt-|neftinward )/,
+/** A narration follows a label, or starts with a channel code. */
+const NARRATION_START = new KeywordTable<KeywordRule & { isLabel?: boolean }>([
+    { isLabel: true, keywords: "info infor desc narration particulars", after: / ?[:-] ?| (?=\w+[/*-])/ },
+    {
+        keywords: `rev upi imps neft rtgs ach achcr achdr achinwdr nach ecs mmt pos ecom ft bil inb inf ift vin vps nfs
+            clg trf mb cms apb apbs tpt infoach infobil infommt infovin infovps infoneft infoinf`,
+        after: /(?: (?:cr|dr|c|d|credit|debit|inw|inward|pay|pur|trf|txn)\b){0,3}(?::? ?[/*]| ?-|:(?=[a-z]{3}))(?! ?(?:ref|mandate|rs|inr|neft|rtgs)\b)/,
+    },
+    { keywords: "n r", after: /\/[a-z]{4}\w+\// },
+    { keywords: "neftinward" },
 ]);
-/** The last alternative is the bank's signature. */
-const NARRATION_END = combinePatterns([/[\n;("]/, TRAILING_FIGURE, / - ?(?:[a-z&]+ ){0,4}bank\b/]);
+const TRAILING_FIGURE = new KeywordTable(TRAILING_FIGURE_RULES);
+/** The last two alternatives are the bank's signature. */
+const NARRATION_END = /[\n;("]| - ?(?:[a-z&]+ ){0,4}bank\b| [a-z]+ bank$/i;
 
 /** Returns the statement narration that an alert quotes, such as "UPI/P2M/…/SHOP", or "". */
-export function extractNarration(text: string): string {
-    const start = NARRATION_START.exec(text);
+export function extractNarration(content: IndexedText): string {
+    const start = NARRATION_START.findMatch(content);
     if (!start) return "";
-    const startIndex = start.index + start[0].length;
-    const sentence = text.slice(startIndex, findSentenceEnd(text, startIndex));
-    const endIndex = sentence.search(NARRATION_END);
-    return endIndex === -1 ? sentence : sentence.slice(0, endIndex);
+    const startIndex = start.rule.isLabel ? start.endIndex : start.startIndex;
+    const sentenceEnd = findSentenceEnd(content.text, startIndex);
+    const figure = TRAILING_FIGURE.findMatch(content, startIndex, sentenceEnd);
+    const narration = content.text.slice(startIndex, figure?.startIndex ?? sentenceEnd);
+    return narration.slice(0, NARRATION_END.exec(narration)?.index);
 }

@@ -1,18 +1,55 @@
-const NON_ASCII = /[^\n -~]/;
-const INVISIBLE_CHARACTERS = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060\uFE0F\uFEFF]/g;
-const IRREGULAR_SPACING = /[ \n]{2,}/g;
+/** Any character but a line break and printable ASCII, and also "$" and "~". Most messages have none. */
+const REPLACEABLE_CHARACTER = /[^\n -#%-}]/;
 
-/** Maps styled letters and typographic punctuation to ASCII, and "₹" to "Rs". Line breaks are kept. */
+/** Keyed by the NFKC form, in which styled letters and digits are already ASCII. */
+const REPLACEMENTS: Readonly<Record<string, string>> = {
+    "₹": " Rs ",
+    $: " USD ",
+    US$: " USD ",
+    S$: " SGD ",
+    A$: " AUD ",
+    C$: " CAD ",
+    "€": " EUR ",
+    "£": " GBP ",
+    "¥": " JPY ",
+    "‘": "'",
+    "’": "'",
+    "\u2010": "-",
+    "–": "-",
+    "—": "-",
+    "\r": "\n",
+    // Some banks separate fields with "~".
+    "~": "\n",
+};
+/** The keys of `REPLACEMENTS`, other white space and invisible characters. */
+const SYMBOL =
+    /(?:\b(?:US|[SAC]))?\$(?= ?\d)|[₹€£¥‘’\u2010–—~\u00AD\u200B-\u200F\u202A-\u202E\u2060]|[^\S\n ]/g;
+
+const HINDI_PAST_TENSE = "(?:(?:किया|किए|किये|की|हो) (?:गया|गए|गये|गई)|हुआ|हुए|हुई)";
+/** The key terms of an alert in Hindi. */
+const HINDI_TERMS: readonly (readonly [RegExp, string])[] = [
+    [/र[ुू]\.?(?= ?\d)/g, " Rs "],
+    [new RegExp(`(?:डेबिट|नामे|आहरित) ${HINDI_PAST_TENSE}`, "g"), "debited"],
+    [new RegExp(`(?:क्रेडिट|जमा) ${HINDI_PAST_TENSE}`, "g"), "credited"],
+    [/शेष|बैलेंस/g, "Bal"],
+    [/ओटीपी/g, " OTP "],
+    [/।/g, ". "],
+];
+const DEVANAGARI = /[\u0900-\u097F]/;
+
+const REPEATED_SPACING = /[ \n][ \n]+/g;
+
+function replaceCharacters(body: string): string {
+    const text = body
+        .normalize("NFKC")
+        .replace(SYMBOL, (symbol) => REPLACEMENTS[symbol] ?? (/[^\S\uFEFF]/.test(symbol) ? " " : ""));
+    if (!DEVANAGARI.test(text)) return text;
+    return HINDI_TERMS.reduce((result, [pattern, term]) => result.replace(pattern, term), text);
+}
+
+/** Returns `body` with plain letters and punctuation, currency codes for symbols, and single spaces. */
 export function normalizeBody(body: string): string {
-    const text = NON_ASCII.test(body)
-        ? body
-              .normalize("NFKC")
-              .replace(INVISIBLE_CHARACTERS, "")
-              .replace(/[‘’]/g, "'")
-              .replace(/[\u2010-\u2015]/g, "-")
-              .replace(/₹/g, " Rs ")
-              .replace(/\r/g, "\n")
-              .replace(/[^\S\n ]/g, " ")
-        : body;
-    return text.replace(IRREGULAR_SPACING, (spaces) => (spaces.includes("\n") ? "\n" : " ")).trim();
+    const text = (REPLACEABLE_CHARACTER.test(body) ? replaceCharacters(body) : body).trim();
+    if (text.search(REPEATED_SPACING) === -1) return text;
+    return text.replace(REPEATED_SPACING, (spacing) => (spacing.includes("\n") ? "\n" : " "));
 }

@@ -1,141 +1,197 @@
-import { combineWordPatterns } from "@dinkhata/domain/narration/combinePatterns";
+import type { KeywordRule } from "@dinkhata/domain/narration/KeywordTable";
 
-export type NoticeReason =
-    | "failed"
-    | "collectRequest"
-    | "statement"
-    | "dueReminder"
-    | "mandate"
-    | "promotion"
-    | "futurePayment"
-    | "beneficiaryConfirmation"
-    | "serviceNotice"
-    | "repaymentReceipt";
+/** The payment is reported before or after the keyword, which then only qualifies it. */
+const POSTED_BEFORE =
+    /\b(?:debited|credited|spent|deducted|refunded|reversed|processed|executed)\b(?<! be (?:\w+.)?\w+).{0,160}/;
+const POSTED_AFTER =
+    /.{0,100}\b(?:been|is|was) (?:\w+ly )?(?:debited|credited|deducted|paid|processed|executed)/;
+const AMOUNT = / (?:rs|inr)/;
+const MANDATE = String.raw`\b(?:e?mandate|auto[ -]?(?:pay|debit)|standing instruction|si|sip|e?nach|subscription)\b`;
 
 /**
- * Tested in order against the lead of a message only, so that a later sentence, such as an EMI offer,
- * cannot discard a payment. Each pattern starts at a word boundary and ignores letter case.
+ * Wording that marks a message as no completed payment, by skip reason. The rules see only the lead of
+ * a message, so that a later sentence, such as an EMI offer, cannot discard a payment.
  */
-export const NOTICE_RULES: readonly { reason: NoticeReason; patterns: readonly RegExp[] }[] = [
-    {
-        reason: "collectRequest",
-        patterns: [
-            /(?:has|have|is) request(?:ed|ing)\b/,
-            /request(?:ed|s|ing) (?:money|payment|rs|inr)/,
-            /(?:collect|payment|money|mandate|autopay) request\b(?<!(?:via|for|against|by) (?:upi )?\w+ request)/,
-            /to (?:approve|authori[sz]e|authenticate|confirm|complete)\b/,
-        ],
-    },
-    {
-        reason: "statement",
-        patterns: [
-            /e?-?(?:statement|stmt)(?::| for| of| is| has| dated| generated)/,
-            /bill\b.{0,60}\b(?:generated|is ready)/,
-            /(?:mini ?statement|last \d+ (?:transactions|txns))/,
-            /(?:total|monthly|weekly) spends?\b/,
-            /spent\b.{0,80}\b(?:this|last) (?:week|month|quarter|year)/,
-        ],
-    },
-    {
-        reason: "dueReminder",
-        patterns: [
-            /(?:is|are|was|falls?|falling|now) (?:over)?due\b(?! to)/,
-            /(?:(?:over)?due|unpaid|payable)\b(?! to)(?<!\b(?:debited|deducted|credited|spent|paid)\b.{0,160})(?!.{0,80}\b(?:has been|is|was) (?:debited|deducted|paid))/,
-            /(?:reminder|pay (?:by|before|now|immediately))\b/,
-            /(?:please|pls|kindly) (?:pay|maintain|ensure|keep|clear|deposit|fund|recharge)\b/,
-        ],
-    },
-    {
-        reason: "mandate",
-        patterns: [
-            /(?:e?-?mandate|auto[ -]?(?:pay|debit)|standing instruction|si|sip|e?-?nach|subscription)\b[^]{0,140}\b(?:created|registered(?! (?:on|with|mobile))|set ?up|set|revoked|cancell?ed|paused|resumed|modified|activated|enabled|approved|accepted|lodged|expired)\b(?<!\b(?:debited|deducted)\b.{0,160})/,
-            /(?:created|registered|set ?up|revoked|cancell?ed|paused|activated|received)\b.{0,30}\b(?:e?-?mandate|auto[ -]?pay|standing instruction)\b(?<!(?:via|through|by) .{0,30})/,
-            /mandate\b.{0,120}\breceived/,
-        ],
-    },
-    {
-        reason: "promotion",
-        patterns: [
-            /(?:pre-?(?:approved|qualified)|eligible|up ?to (?:rs|inr|\d)|offers?\b|apply\b|hurry|chance to|vouchers? worth|worth (?:rs|inr)|lifetime free)/,
-            /(?:get|win|earn|enjoy|grab|claim|unlock|save|convert|refer|invest|redeem|upgrade|avail(?![ .]{1,2}(?:bal|lim|lmt)))\b/,
-            /(?:spend|pay|send|add|deposit|transfer|shop for|flat|just|starting(?: at| from)?|above|over|min(?:imum)?\.?(?: \w+){0,2}) (?:rs|inr)(?<!(?:money|funds?|cash|upi|imps|neft|by|via|amazon|google|auto) \w+ \w+)/,
-            /\d+%? off\b/,
-            /(?:or more|you(?: have|'ve)? won|(?:your|on) (?:next|first \d*) ?(?:order|purchase|payment|transaction|txn|recharge|upi))/,
-            /on (?:every|all)\b/,
-        ],
-    },
-    {
-        reason: "futurePayment",
-        patterns: [
-            // The lookbehind keeps "debited …, and the payee's account will be credited".
-            /(?:will|shall|would|can|may|to|'ll)(?: \w+)? (?:be|get) (?:auto[ -]?|\w+ly )?[a-z]+(?:ed|paid|ent|wn)\b(?<!\b(?:debited|credited|spent|refunded|reversed)\b.{10,160})/,
-            /(?:will|shall) (?:be paid|debit|credit|deduct|charge|receive|reflect|expire|mature|renew)\b(?<!\b(?:debited|credited|spent|refunded|reversed)\b.{10,160})/,
-            /(?:upcoming|(?:is|been) scheduled|scheduled (?:for|on)|about to)\b/,
-            /(?:refund|reversal)\b.{0,120}\binitiated|initiated (?:a |the |your )?(?:refund|reversal)/,
-            /(?:is|are) (?:pending|in pro(?:cess|gress)|under process|being processed|processing|awaiting)/,
-            /(?:sent|presented|received|lodged|deposited) (?:for|in) (?:clearing|collection|payment\b(?! of))/,
-        ],
-    },
-    {
-        reason: "beneficiaryConfirmation",
-        patterns: [
-            /credited (?:in)?to (?:the |your )?beneficiary(?<!\bdebited\b.{0,160})/,
-            /beneficiary\b(?<!\b(?:debited|from)\b.{0,160}).{0,60}\b(?:credited|received)/,
-            /has received\b.{0,30}\bfrom your (?:a\/c|account)/,
-            /your (?:neft|rtgs|imps)\b.{0,120}\bcredited (?:in)?to (?!your)/,
-        ],
-    },
-    {
-        reason: "serviceNotice",
-        patterns: [
-            /limit\b.{0,80}\b(?:increased|enhanced|reduced|decreased|changed|modified|updated|revised|set|exceeded|reached)\b/,
-            /(?:is|been|was|amount) (?:un)?blocked\b|blocked (?:in|for|from)\b/,
-            /(?:lien|on hold|hold of|pre-?auth)/,
-            /(?:fixed deposit|recurring deposit|fd|rd)\b.{0,80}\b(?:created|opened|booked|renewed|matures|maturing)\b(?<!\bdebited\b.{0,160})/,
-            /(?:points|coins|neucoins|miles|supercash)\b(?<!\b(?:debited|spent|paid|credited|successful)\b.{0,160}).{0,60}\b(?:credited|added|earned|expir)/,
-            /(?:request|application|complaint|dispute)\b.{0,100}\b(?:received|registered|submitted|accepted|raised|logged)\b/,
-            /received (?:your|a) (?:request|application|complaint)/,
-            /loan\b.{0,60}\b(?:approved|sanctioned)/,
-            /converted (?:in)?to\b.{0,20}emi/,
-            /(?:is|fallen|gone|dropped) (?:below|low)\b/,
-            /(?:w\.e\.f|wef\b|with effect from|effective\b|revised to)/,
-            /(?:code|pin|password|passcode) (?:is|for)\b/,
-        ],
-    },
-];
-
-/** Tested against the whole message before its footer, since the outcome can follow the amount. */
-export const FAILURE = combineWordPatterns([
-    /(?:failed|declined|unsuccessful|rejected|denied|bounced|dishonou?red|timed out)\b(?! (?:\w+ )?(?:charges?|fees?)\b)/,
-    /(?:not|n't) (?:be |been )?(?:processed|completed|successful|debited|credited|approved|honou?red|executed|go through)/,
-    /(?:couldn't|didn't|unable to) (?:be|go|process|complete|debit)\b/,
-    /(?:due to|of|reason:?) ?insufficient/,
-    /(?:cheque|chq|ecs|n?ach|emi)\b.{0,100}\b(?:returned|stopped)\b/,
-    /(?:transaction|txn|payment|transfer)\b.{0,100}\b(?:is|was|been) cancell?ed/,
-    /attempt(?:ed)?\b/,
-]);
-
-/** An account on which the user owes money. */
-export const CREDIT_ACCOUNT = combineWordPatterns([
-    /(?:bob|one)?card\b(?<!(?:debit|atm|prepaid|meal|food|forex|gift|pluxee|sodexo|travel) card)/,
-    /(?:towards|against|for|to|in) (?:your |the )?(?:\w+ ){0,3}(?:loan|emi|pay ?later|postpaid)\b(?! disb)/,
-]);
-/** Credits to a card that are not the user's own payment. */
-export const CARD_CREDIT = /cash ?back|waive|surcharge|reward|wallet|prepaid|disburs/i;
-
-export const REPAYMENT = combineWordPatterns([
-    /(?:re)?payment\b.{0,60}\b(?:towards|against|for|to) (?:your |the )?(?:(?!on|using|via|with|from|through|by)[a-z]+ ){0,5}(?:card|statement|dues|loan|pay ?later|postpaid)\b/,
-    /(?:thank you|thanks) for (?:your |the |making (?:the |a )?)?(?:re)?payment\b(?!.{0,40}\b(?:at|to) )/,
-    /received (?:your|the) (?:re)?payment/,
-    /repayment of\b/,
-]);
-export const BANK_DEBIT =
-    /\b(?:debit(?:ed)?|deducted|dr|spent|from (?:[a-z]+ ){0,4}(?:a\/c|ac|acct|account|x+\d+))\b/i;
-
-/** A masked account, a reference or a balance. A message without one is tested against `MARKETING`. */
-export const PAYMENT_EVIDENCE = /[x*]\d{2}|\d{9}|\b(?:ending|bal|balance)\b/i;
-export const MARKETING = combineWordPatterns([
-    /(?:use|promo|coupon) ?code\b/,
-    /(?:valid (?:till|until|for)|expir(?:es|ing)|limited (?:period|time)|hurry|claim)\b/,
-    /(?:shop|order|book|apply|use(?: it)?|redeem|avail|play|activate|recharge) (?:now|today|before)\b/,
-]);
+export const NOTICE_RULES = {
+    collectRequest: [
+        { keywords: "requested requesting", before: /\b(?:has|have|is) / },
+        { keywords: "requested requesting requests", after: / (?:money|payment|rs|inr)/ },
+        {
+            keywords: "request",
+            before: /\b(?:collect|payment|money|mandate|autopay) /,
+            notBefore: POSTED_BEFORE,
+        },
+        {
+            keywords: "approve authorise authorize authenticate confirm complete",
+            before: /\bto /,
+            notAfter: / that\b/,
+        },
+        { keywords: "did", after: / you\b/ },
+    ],
+    statement: [
+        {
+            keywords: "statement estatement stmt",
+            after: /:| (?:for|of|is|has|dated|generated)\b/,
+            notBefore: POSTED_BEFORE,
+        },
+        { keywords: "generated ready", before: /\bbill\b.{0,80}/ },
+        { keywords: "mini last", after: / (?:statement|\d+ (?:transactions|txns))/ },
+        { keywords: "spend spends", before: /\b(?:total|monthly|weekly) /, notBefore: POSTED_BEFORE },
+        { keywords: "week month quarter year", before: /\bspent\b.{0,80}\b(?:this|last) / },
+    ],
+    dueReminder: [
+        { keywords: "due overdue", before: /\b(?:is|are|falls?|falling|now) /, notAfter: / to\b/ },
+        {
+            keywords: "due overdue unpaid payable",
+            after: /(?! to\b)/,
+            notBefore: POSTED_BEFORE,
+            notAfter: POSTED_AFTER,
+        },
+        { keywords: "reminder" },
+        { keywords: "pay", after: / (?:by|before|now|immediately)\b/, notBefore: POSTED_BEFORE },
+        { keywords: "must last", after: / (?:be paid|day|date)\b/ },
+        { keywords: "not", after: / (?:yet )?(?:been )?(?:received|paid)\b/ },
+        {
+            keywords: "please pls kindly",
+            after: / (?:pay|maintain|ensure|keep|clear|deposit|fund|recharge)\b/,
+            notBefore: POSTED_BEFORE,
+        },
+    ],
+    mandate: [
+        {
+            keywords: `created registered registration set setup revoked cancelled canceled paused resumed modified
+                activated active enabled approved accepted lodged expired`,
+            before: new RegExp(`${MANDATE}.{0,140}`),
+            notBefore: POSTED_BEFORE,
+            notAfter: POSTED_AFTER,
+        },
+        {
+            keywords: "created registered set setup revoked cancelled canceled paused activated",
+            after: new RegExp(`.{0,30}${MANDATE}`),
+            notBefore: POSTED_BEFORE,
+        },
+        { keywords: "mandate", after: /.{0,120}\breceived/, notBefore: POSTED_BEFORE },
+    ],
+    promotion: [
+        { keywords: "eligible preapproved hurry assured voucher vouchers" },
+        { keywords: "offer offers apply", notBefore: POSTED_BEFORE, notAfter: POSTED_AFTER },
+        { keywords: "pre", after: /[ -](?:approved|qualified)/ },
+        { keywords: "up upto", after: /(?: to)? (?:rs|inr|\d)/, notBefore: /(?:top|topped|ed)[ -]/ },
+        { keywords: "chance lifetime", after: / (?:to|free)\b/ },
+        // An imperative, except in a greeting such as "Enjoy your meal!".
+        {
+            keywords: "get win earn enjoy grab claim unlock save convert refer invest redeem upgrade avail",
+            notBefore: /\b(?:debited|credited)\b.{0,160}/,
+            notAfter: /[ .]{1,2}(?:bal|lim|lmt)|(?<!\d.{0,200})[^\d!.]{0,40}(?:!|\.(?! ?\d))/,
+        },
+        {
+            keywords: "pay use make recharge insure open book link transfer activate complete",
+            before: /^|[.!?,] /,
+            after: / (?:your|an?|any|\d+) /,
+        },
+        {
+            keywords: "spend pay send add deposit transfer",
+            before: /^|[.!?,] |\b(?:you|can|and|to|just) /,
+            after: AMOUNT,
+        },
+        { keywords: "flat above starting", after: /(?: at| from)? (?:rs|inr)/ },
+        { keywords: "off", before: /\d%? / },
+        { keywords: "more", before: /\bor / },
+        { keywords: "won", before: /\byou(?: have|'ve)? /, notAfter: POSTED_AFTER },
+        {
+            keywords: "next first every",
+            before: /\bon (?:your )?/,
+            after: / (?:\d+ )?(?:order|purchase|payment|transaction|txn|recharge|spend|upi)/,
+        },
+    ],
+    futurePayment: [
+        // `POSTED_BEFORE` keeps "debited …, and the payee's account will be credited".
+        {
+            keywords: "be get",
+            before: /\b(?:will|shall|would|can|may|to|ll)(?: \w+)? /,
+            notBefore: POSTED_BEFORE,
+        },
+        {
+            keywords: "will shall ll",
+            after: / (?:auto|debit|credit|deposit|deduct|charge|receive|reflect|expire|mature|renew)\b/,
+            notBefore: POSTED_BEFORE,
+        },
+        { keywords: "upcoming predebit" },
+        { keywords: "pre", after: /[ -]debit/ },
+        { keywords: "scheduled", notBefore: POSTED_BEFORE, notAfter: POSTED_AFTER },
+        { keywords: "way", before: /\bon (?:its|the) / },
+        {
+            keywords: "initiated",
+            before: /\b(?:refund|reversal)\b.{0,120}/,
+            notBefore: POSTED_BEFORE,
+            notAfter: POSTED_AFTER,
+        },
+        { keywords: "initiated", after: / (?:a |the |your )?(?:refund|reversal)/ },
+        {
+            keywords: "pending processing awaiting progress process being",
+            before: /\b(?:is|are|status:) (?:still |currently )?(?:in |under )?/,
+        },
+        {
+            keywords: "clearing collection",
+            before: /\b(?:sent|presented|received|lodged|deposited) (?:for|in) /,
+        },
+        { keywords: "presented", notBefore: POSTED_BEFORE, notAfter: POSTED_AFTER },
+    ],
+    beneficiaryConfirmation: [
+        {
+            keywords: "beneficiary",
+            before: /\b(?:credited|deposited|received)\b.{0,40}\b(?:to|into|in) (?:the |your )?/,
+            notBefore: /\bdebited\b.{0,160}/,
+        },
+        {
+            keywords: "beneficiary",
+            after: /.{0,60}\b(?:credited|received)/,
+            notBefore: /\b(?:debited|from)\b.{0,160}/,
+        },
+        { keywords: "received", before: /\bhas /, after: /.{0,30}\bfrom your (?:a\/c|account)/ },
+        { keywords: "neft rtgs imps", before: /\byour /, after: /.{0,120}\bcredited (?:in)?to (?!your)/ },
+        {
+            keywords: "neft rtgs imps",
+            notBefore: POSTED_BEFORE,
+            after: /.{0,120}\b(?:credited|deposited)\b.{0,24}\bto (?!your?\b|ur\b|.{0,24}(?:a\/c|\bac|[x*]\d))/,
+            notAfter: /.{0,160}\bdebited/,
+        },
+    ],
+    serviceNotice: [
+        {
+            keywords:
+                "increased enhanced reduced decreased changed modified updated revised set exceeded reached",
+            before: /\blimit\b.{0,80}/,
+            notBefore: POSTED_BEFORE,
+        },
+        { keywords: "blocked unblocked lien", notBefore: POSTED_BEFORE },
+        { keywords: "hold", before: /\b(?:on|a) / },
+        {
+            keywords: "created opened booked renewed matures maturing",
+            before: /\b(?:deposit|fd|rd)\b.{0,80}/,
+            notBefore: POSTED_BEFORE,
+        },
+        {
+            keywords: "points coins neucoins miles supercash",
+            after: /.{0,60}\b(?:credited|added|earned|expir)/,
+            notBefore: POSTED_BEFORE,
+        },
+        {
+            keywords: "request application complaint dispute",
+            after: /.{0,100}\b(?:received|registered|submitted|accepted|raised|logged)\b/,
+            notBefore: POSTED_BEFORE,
+        },
+        { keywords: "request application complaint", before: /\breceived (?:your|an?) / },
+        { keywords: "approved sanctioned", before: /\bloan\b.{0,60}/, notAfter: POSTED_AFTER },
+        { keywords: "converted", after: / (?:in)?to\b.{0,20}emi/ },
+        { keywords: "below low", before: /\b(?:is|fallen|gone|dropped|running) / },
+        { keywords: "wef effective", notBefore: POSTED_BEFORE },
+        { keywords: "w effect", after: /\.e\.f| from\b/ },
+        { keywords: "beware fraudster fraudsters scam", notBefore: POSTED_BEFORE },
+        {
+            keywords: "dispatched delivered courier post",
+            before: /\b(?:card|book|kit)\b.{0,40}\b(?:been|is|was) (?:sent .{0,12})?/,
+        },
+        { keywords: "code pin password passcode", after: / (?:is|for)\b/, notBefore: POSTED_BEFORE },
+    ],
+} satisfies Record<string, KeywordRule[]>;

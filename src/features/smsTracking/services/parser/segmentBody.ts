@@ -1,35 +1,46 @@
-import { combineWordPatterns } from "@dinkhata/domain/narration/combinePatterns";
+import type { IndexedText } from "@dinkhata/domain/narration/IndexedText";
+import { KeywordTable } from "@dinkhata/domain/narration/KeywordTable";
 
-const FOOTER_START = combineWordPatterns([
-    // Dispute instructions
-    /not (?:you|u|yours)\b/,
-    /(?:(?:trxn|txn)\.? )?not (?:done|made|initiated|authori[sz]ed) by/,
-    /if (?:not|this|the|it|you|u|ur|txn|transaction|unauthori[sz]ed)\b/,
-    /in case\b/,
-    /(?:to|for) (?:dispute|report|raise|stop|know|view|check|unsubscribe|any|more|details|quer|help\b(?! [a-z]+ on)|assistance)(?![a-z]{4})/,
-    /to block (?:your|ur|the|card|upi|a\/c|debit|credit|it|sms|call|send)\b/,
-    /(?:fraud\?|dispute\b|helpline|toll[ -]?free|block a\/c|sms (?:block|blk))/,
-    /(?:call|dial|contact|whatsapp)(?: us| bal)?(?: on| at| to)?[ :]{0,2}\+?\d/,
+const FOOTER_START = new KeywordTable([
+    // Dispute instructions and conditions
+    { keywords: "not", after: / (?:yours?|you|u|(?:done|made|initiated|authori[sz]ed) by)\b/ },
+    { keywords: "if ignore", after: / [a-z]/ },
+    { keywords: "case", before: /\bin / },
+    {
+        keywords: "to",
+        after: / (?:dispute|report|raise an?|stop (?:further|all|this)|know|(?:view|check) your)\b/,
+    },
+    {
+        keywords: "for",
+        after: / (?:disputes?|any|more (?:details|info\w*)|details|quer(?:y|ies)|help|assistance)\b/,
+    },
+    { keywords: "fraud", after: /\?/ },
+    { keywords: "dispute helpline tollfree" },
+    { keywords: "block", after: / a\/c/ },
+    { keywords: "sms", after: / (?:block|blk)/ },
+    { keywords: "call dial contact whatsapp", after: /(?: us| bal)?(?: on| at| to)?[ :]{0,2}\+?\d/ },
     // Safety advice
-    /(?:never|do not|don't) (?:share|disclose)/,
+    { keywords: "never do don", after: /(?: not|'t)? (?:share|disclose)/ },
+    // An advertisement on its own line, and loyalty points
+    { keywords: "get convert enjoy earn use download apply", before: /\n/ },
+    { keywords: "reward", before: /(?:[.!\d]|earned|some) /, after: / point/ },
     // Links
-    /https?:/,
-    /(?:click|tap|visit)(?: here| on| to| www|:)/,
+    { keywords: "http https", after: /:/ },
+    { keywords: "click tap visit", after: / here| on| to| www|:/ },
 ]);
 
 /** A full stop ends a sentence unless it follows an abbreviation or initial, or lies inside a word. */
 const SENTENCE_END =
-    /[!?]|\.(?<!\b(?:rs|inr|no|ac|acct|amt|ref|txn|trxn|avl|min|dt|dr|cr|mrs?|ms|smt|shri|pvt|co|st|[a-z])\.)(?:\s|$|(?<=\d\.)(?=[a-z]+\b(?!@)))/gi;
+    /[!?.](?=\s|$|(?<!\.)|(?<=\d\.)[a-z]+\b(?!@))(?<!\b(?:rs|inr|no|ac|acct|amt|ref|txn|trxn|av[ailb]{1,3}|min|dt|dr|cr|mrs?|ms|smt|shri|pvt|co|st|[a-z])\.)/gi;
 
-/** Returns `text` without its footer. Advice that precedes every digit is a preamble and is kept. */
-export function removeFooter(text: string): string {
-    const contentIndex = Math.max(text.search(/\d/), 0);
-    const footerOffset = text.slice(contentIndex).search(FOOTER_START);
-    return footerOffset === -1 ? text : text.slice(0, contentIndex + footerOffset);
+/** Returns `message` without its footer. Advice that precedes every digit is a preamble and is kept. */
+export function removeFooter(message: IndexedText): IndexedText {
+    const footer = FOOTER_START.findMatch(message, message.text.search(/\d/));
+    return footer ? message.truncateAt(footer.startIndex) : message;
 }
 
-/** Returns the index of the first sentence end at or after `startIndex`, or `text.length`. */
-export function findSentenceEnd(text: string, startIndex: number): number {
-    SENTENCE_END.lastIndex = startIndex;
-    return SENTENCE_END.exec(text)?.index ?? text.length;
+/** Returns the index of the first sentence end at or after `fromIndex`, or `text.length`. */
+export function findSentenceEnd(text: string, fromIndex: number): number {
+    SENTENCE_END.lastIndex = fromIndex;
+    return SENTENCE_END.test(text) ? SENTENCE_END.lastIndex - 1 : text.length;
 }

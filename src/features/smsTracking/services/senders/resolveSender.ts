@@ -34,6 +34,7 @@ const LISTED_SENDERS = new Map([
 export function extractSenderHeader(sender: string): string | null {
     const header = SENDER_PATTERN.exec(sender.trim().toUpperCase())?.[1];
     if (header === undefined) return null;
+    if (LISTED_SENDERS.has(header)) return header;
     const unprefixedHeader = header.replace(UNHYPHENATED_PREFIX, "");
     if (!/[A-Z]/.test(unprefixedHeader)) return null;
     return LISTED_SENDERS.has(unprefixedHeader) ? unprefixedHeader : header;

@@ -11,27 +11,30 @@ const REORDERED_LAYOUTS: readonly RegExp[] = [
     // INF/INFT/<id>/<remark>/<name>
     /^(?:inf|bil)\/inft\/\w+\/[^/]*\/([^/]+)/i,
     // <account>-TPT-<remark>-<name> and FT-<holder>-<account>-<name>
-    /^(?:[\dx]+-tpt|ft ?)-.*-([^-]+)$/i,
+    /^(?:(?:[\dx]+-)?tpt|ft ?)-.*-([^-]+)$/i,
 ];
 
 /** An RRN printed with no separator between the channel and the name. */
-const JOINED_REFERENCE = /(imps|upi|pos|pg)(\d{12})(?=[a-z]{2})/i;
+const JOINED_REFERENCE = /\d{12}(?=[a-z]{2})(?<=(?:imps|upi|pos|pg)\d+)/i;
+const ABBREVIATION_WITH_SLASH = /\b(?:m\/s|a\/c)\b\.?/gi;
 /** A reference, IFSC, account, card or terminal number, date or time. */
 const IDENTIFIER = /(?:\d\D{0,3}){3}\d|[x*]{2}\d|^[x*]{2,}$/i;
-const UPI_ID = /(?<![\w.-])[\w.-]+@[a-z]\w*/i;
 /** The counterparty's bank, often truncated, and the default remarks of UPI apps. */
 const BOILERPLATE_FIELD = /\bbank?(?: of \w+| l\w*)?(?: ybs)?$|^(?:pay(?:ment)? (?:from|to)|via|using)\b/i;
 
+/** In a layout that is separated by "/" or "*", a hyphen after the first field is part of a name. */
+const SLASH_LAYOUT = /^[^/*]*[/*][^/*]*[/*]/;
+const SLASH_FIELD = /(?:[^/*:-]|-(?!-)(?<=[/*].*[^-]-))+/g;
+const HYPHEN_FIELD = /(?:[^/*:-]|-(?=\d\d?@))+/g;
+
 function splitFields(narration: string): string[] {
-    const text = narration.replace(JOINED_REFERENCE, "$1 $2 ").replace(/\b(?:m\/s\.?|a\/c)/gi, " ");
-    // In a layout that is separated by "/" or "*", a hyphen can be part of a name or UPI id.
-    if (!/\/.*\/|\*.*\*/.test(text)) return text.split(/[/*:]|-(?!\d{1,2}@)/);
-    const [channel = "", ...fields] = text.split(/[/*:]|--/);
-    return [...channel.split("-"), ...fields];
+    const text = narration.replace(JOINED_REFERENCE, " ").replace(ABBREVIATION_WITH_SLASH, " ");
+    return text.match(SLASH_LAYOUT.test(text) ? SLASH_FIELD : HYPHEN_FIELD) ?? [];
 }
 
 /** Drops the channel words and identifiers before the name in `field`, and any identifier after it. */
 function extractFieldName(field: string): string {
+    if (!field.includes(" ")) return isChannelWord(field) || isIdentifier(field) ? "" : field;
     const words = field.trim().split(" ");
     const startIndex = words.findIndex((word) => !isChannelWord(word) && !isIdentifier(word));
     if (startIndex === -1) return "";
@@ -43,14 +46,13 @@ export function isIdentifier(word: string): boolean {
     return IDENTIFIER.test(word) && !word.includes("@");
 }
 
-export function extractUpiId(text: string): string | undefined {
-    return text.includes("@") ? UPI_ID.exec(text)?.[0] : undefined;
-}
-
-/** Returns the fields of `narration` that can name the counterparty, the most likely one first. */
-export function listCounterparties(narration: string): string[] {
+/** Returns the first field of `narration` that is a name or a UPI id, or "" if there is none. */
+export function extractCounterparty(narration: string): string {
     const reorderedField = REORDERED_LAYOUTS.find((layout) => layout.test(narration))?.exec(narration)?.[1];
-    return [reorderedField ?? "", ...splitFields(narration)]
-        .map(extractFieldName)
-        .filter((name) => name !== "" && hasDistinctiveWord(name) && !BOILERPLATE_FIELD.test(name));
+    const fields = splitFields(narration);
+    for (const field of reorderedField === undefined ? fields : [reorderedField, ...fields]) {
+        const name = extractFieldName(field);
+        if (name !== "" && hasDistinctiveWord(name) && !BOILERPLATE_FIELD.test(name)) return name;
+    }
+    return "";
 }

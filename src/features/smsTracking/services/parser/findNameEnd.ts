@@ -1,0 +1,79 @@
+import type { IndexedText } from "@dinkhata/domain/narration/IndexedText";
+import { type KeywordRule, KeywordTable } from "@dinkhata/domain/narration/KeywordTable";
+
+import { combinePatterns } from "./combinePatterns";
+import { findSentenceEnd } from "./segmentBody";
+
+const MONTHS = `jan january feb february mar march apr april may jun june jul july aug august sep sept september
+    oct october nov november dec december`;
+const BALANCE = String.raw`(?:bal\b|lmt\b|(?:balance|limit|amt)[ :.=-]{0,3}(?:is\b|of\b|in\b|rs|inr|\d|$))`;
+
+/** Figures that follow a name or a narration: a balance, amount, date or reference. */
+export const TRAILING_FIGURE_RULES: readonly KeywordRule[] = [
+    { keywords: "bal lmt avl avb avbl avlbl avlbal available ref refno reference rrn utr umn umrn" },
+    { keywords: "balance limit amt amount", after: /[ :.=-]{0,3}(?:is\b|of\b|in\b|rs|inr|\d)/ },
+    {
+        keywords:
+            "total new final clear clr current updated remaining closing ledger net your aval avail wallet",
+        after: new RegExp(String.raw`[ .]{1,2}(?:[a-z/]+[ .]{1,2}){0,2}${BALANCE}`),
+    },
+    { keywords: "a", after: new RegExp(String.raw`\/c ${BALANCE}`) },
+    { keywords: "rs inr usd eur gbp aed", after: /[ .:]{0,3}\d/ },
+    {
+        keywords: "on at dt dtd dated date value",
+        after: /[ .:]{1,2}(?:\d{1,4}[-/.: ]|\d\d?[a-z]{2,3}(?![a-z])|date)/,
+    },
+];
+
+/** Template words that end a name in any letter case. */
+const NAME_END_WORDS = new KeywordTable([
+    ...TRAILING_FIGURE_RULES,
+    {
+        keywords: `acct account ending upi imps neft rtgs txn trxn txnid transaction via thru through using vide remark
+            remarks debited credited deducted spent sent paid failed declined reversed refunded successful
+            successfully dear thank thanks please pls kindly regards`,
+    },
+    { keywords: MONTHS, after: /[ '-]{1,2}(?:\d\d?(?:st|nd|rd|th)?\b|20\d\d)/ },
+    { keywords: "on", after: / [a-z]{3,9} \d\d?\b/ },
+    { keywords: "mon tue wed thu fri sat sun", after: /,? (?:[a-z]{3} )?\d/ },
+    { keywords: "a", after: /\/c/ },
+    { keywords: "ac acc card", after: /[ .:]{0,2}(?:no\b|ending|[x*\d])/ },
+    { keywords: "info infor", after: / ?[:-]/ },
+    { keywords: "order", after: / (?:id|no)\b/ },
+    { keywords: "has will is was did could", after: / (?:been|be|due|not|suc\w+|\w+ed)\b/ },
+    { keywords: "for of with", after: / (?:rs|inr|ref|upi|amount|amt)(?![a-z])/ },
+    {
+        keywords: "on from to in with for by",
+        after: / (?:your|ur|(?:(?!on |from |with |using |via )\w+ ){0,4}(?:a\/c|acc(?:oun)?t|card))\b/,
+    },
+]);
+
+/** Punctuation, numbers and changes of letter case that end a name. */
+const NAME_END = combinePatterns("g", [
+    /[\n;(|"[<!?]| -|- |\.{2}/,
+    // A comma is part of a name only before a legal form or a city, as in "Shop, Pune on card".
+    /,(?! ?(?:INC|Inc|LLC|LTD|Ltd|PBC)\b|(?: ?[A-Z][A-Za-z]*\b){1,3} (?:on|with|using|via|has|is|was) )/,
+    // A date or time.
+    /\b\d(?:\d{0,3}[-/.](?:\d\d?|[A-Za-z]{3})[-/.]\d|\d?:\d\d|\d?(?:st|nd|rd|th)?[ -]?[JFMASOND][a-zA-Z]{2}(?:\d|[a-z]{0,6}[ ',-]{1,2}\d))/,
+    // A masked number or a UPI id.
+    /\b\d*[Xx]{2,}\d|\b[Xx]\d{3}|\*{1,12} ?\d{3,4}\b|[ -][\w.]{1,40}@[A-Za-z]/,
+    // Banks print a name in capitals or title case, and their own words in lower case.
+    / (?:on|at|for|to|from|by|in|into|is|was|has|have|had|will|with|as|towards|against|under|that|which|done|made|mandate|order|today|yesterday)(?![\w'@-]|\.\w)/,
+    / (?:(?:and|&) [a-z]|of(?= [a-z\d]|$)|(?!limited|united|fried)[a-z]{3,20}[a-df-z]ed\b)/,
+    / (?<=[A-Z]{3} )(?!(?:and|of) [A-Z])[a-z]{2}/,
+    // A sentence that starts with no space after the full stop.
+    /\.(?=[A-Z][a-z])(?<=[A-Za-z]{3}\.)(?<!(?:Mrs|Smt|Pvt|www|WWW)\.)(?!(?:Com|In|Ltd)\b)/,
+]);
+
+/** Returns the index at which the name that starts at `startIndex` ends. */
+export function findNameEnd(content: IndexedText, startIndex: number): number {
+    const { text } = content;
+    const wordIndex = NAME_END_WORDS.findMatch(content, startIndex)?.startIndex ?? text.length;
+    if (wordIndex === startIndex) return startIndex;
+    NAME_END.lastIndex = startIndex;
+    const endIndex = Math.min(wordIndex, NAME_END.exec(text)?.index ?? text.length);
+    const stopIndex = text.indexOf(".", startIndex);
+    return stopIndex === -1 || stopIndex >= endIndex
+        ? endIndex
+        : Math.min(endIndex, findSentenceEnd(text, stopIndex));
+}

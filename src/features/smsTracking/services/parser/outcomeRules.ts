@@ -1,0 +1,94 @@
+import { KeywordTable } from "@dinkhata/domain/narration/KeywordTable";
+
+/** The money has left or reached the account. */
+export const POSTED = new KeywordTable([{ keywords: "debited credited spent refunded reversed" }]);
+
+export const FAILURE = new KeywordTable([
+    {
+        keywords:
+            "failed failure declined unsuccessful rejected denied bounced dishonoured dishonored attempt attempted",
+        notAfter: / (?:\w+ )?(?:charges?|fees?)\b/,
+    },
+    {
+        keywords: "not t cannot",
+        after: / (?:be |been )?(?:processed|completed|successful|debited|credited|approved|honou?red|executed|permitted|allowed|go through)/,
+    },
+    { keywords: "couldn unable", after: /(?:'t| to) (?:process|complete|debit)/ },
+    { keywords: "timed", after: / out/ },
+    { keywords: "insufficient", notBefore: /\b(?:charges?|fees?|penalty)\b.{0,60}/ },
+    {
+        keywords: "returned stopped",
+        before: /\b(?:cheque|chq|ecs|n?ach|emi)\b.{0,100}/,
+        notAfter: / (?:charge|fee)/,
+    },
+    {
+        keywords: "cancelled canceled",
+        before: /\b(?:transaction|txn|payment|transfer)\b.{0,100}\b(?:is|was|been) /,
+    },
+]);
+
+/** Every real alert has a past participle, a date, a reference, a balance or a dispute footer. */
+export const COMPLETION = new KeywordTable([
+    {
+        keywords: `paid sent received recd rcvd withdrawn withdrew deducted deposited transferred charged levied added
+            loaded reloaded topped recharged disbursed recovered swiped settled remitted cleared executed earned
+            success successful sucessful successfully succeeded completed processed confirmed approved done made
+            used dr cr bal balance avl dispute ref rrn utr`,
+    },
+    { keywords: "for", after: / (?:using|availing)/ },
+    { keywords: "you", after: /'ve|(?<=not you)/ },
+    { keywords: "if", after: / not\b/ },
+    { keywords: "txn transaction purchase debit credit", after: /.{0,120}(?:\b(?:on|dt|dated) \d|\d:\d\d)/ },
+    { keywords: "txn transaction purchase", after: /.{0,80}\bat / },
+]);
+
+/** An account on which the user owes money. */
+export const CREDIT_ACCOUNT = new KeywordTable([
+    {
+        keywords: "card creditcard bobcard onecard",
+        notBefore: /\b(?:debit|atm|prepaid|meal|food|forex|gift|pluxee|sodexo|travel|linked to) /,
+    },
+    {
+        keywords: "loan emi later paylater postpaid",
+        before: /\b(?:towards|against|for|to|in) (?:your |the )?(?:\w+ ){0,3}/,
+        notAfter: / disb/,
+    },
+]);
+/** Credits to a card that are not the user's own payment. */
+export const CARD_CREDIT = new KeywordTable([
+    { keywords: "cashback waiver waived surcharge reward rewards wallet prepaid excess disbursed" },
+    { keywords: "cash", after: / back/ },
+]);
+
+export const REPAYMENT = new KeywordTable([
+    {
+        keywords: "payment repayment",
+        after: /.{0,60}\b(?:towards|against|for|to) (?:your |the )?(?:(?!(?:on|using|via|with|from|through|by)\b)[a-z]+ ){0,6}(?:(?:bob|one)?card|statement|dues|loan|pay ?later)\b/,
+        notAfter: /.{0,120}\b(?:standing instruction|merchant)/,
+    },
+    {
+        keywords: "thank thanks",
+        after: /(?: you)? for (?:your |the |making (?:the |a )?)?(?:re)?payment\b(?!.{0,40}\b(?:at|to) )/,
+    },
+    { keywords: "received", after: / (?:your|the) (?:re)?payment/ },
+    { keywords: "we", after: /(?: have|'ve)? received (?:a )?(?:re)?payment/ },
+    { keywords: "repayment", after: / of\b/ },
+]);
+export const BANK_DEBIT = new KeywordTable([
+    { keywords: "debit debited deducted dr spent" },
+    { keywords: "from", after: / (?:[a-z]+ ){0,4}(?:a\/c|ac|acct|account|x+\d+)\b/ },
+]);
+
+/** Marks a promotion anywhere in a message that has no `PAYMENT_EVIDENCE`. */
+export const MARKETING = new KeywordTable([
+    { keywords: "promo promocode coupon expires expiring hurry claim" },
+    { keywords: "code", before: /\buse / },
+    { keywords: "valid", after: / (?:till|until|for)\b/ },
+    { keywords: "period time", before: /\blimited / },
+    {
+        keywords: "now today before",
+        before: /\b(?:shop|order|book|apply|use(?: it)?|redeem|avail|play|activate|recharge) /,
+    },
+]);
+/** A masked account, a reference or a balance. */
+export const PAYMENT_EVIDENCE = /[x*]\d{2}|\d{9}|\b(?:ending|bal|balance)\b/i;
