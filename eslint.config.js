@@ -103,6 +103,8 @@ module.exports = defineConfig([
                 "error",
                 { allowExpressions: true, allowedNames: ["createStyles"] },
             ],
+            "@typescript-eslint/no-empty-object-type": ["error", { allowInterfaces: "with-single-extends" }],
+            "@typescript-eslint/no-namespace": ["error", { allowDeclarations: true }],
             "@typescript-eslint/no-unused-vars": [
                 "error",
                 { ignoreRestSiblings: true, argsIgnorePattern: "^_" },
@@ -150,5 +152,7 @@ module.exports = defineConfig([
         files: ["src/features/*/services/**", "src/{api,state,storage,sync}/**", "domain/**/*.ts"],
         rules: { "@typescript-eslint/no-restricted-imports": ["error", { paths: REACT_PACKAGES }] },
     },
+    // A Playwright fixture must destructure its first parameter, even when it needs nothing from it.
+    { files: ["e2e/**"], rules: { "no-empty-pattern": "off" } },
     { files: ["__tests__/**"], languageOptions: { globals: globals.jest } },
 ]);

@@ -15,3 +15,9 @@ export const CATEGORY_LABELS: Readonly<Record<Category, string>> = {
 export function getTransactionTitle(transaction: { merchant: string; category: Category }): string {
     return transaction.merchant || CATEGORY_LABELS[transaction.category];
 }
+
+/** The categories that a user can choose for each direction. */
+export const CATEGORIES_BY_DIRECTION: Readonly<Record<"out" | "in", readonly Category[]>> = {
+    out: CATEGORIES.filter((category) => category !== "income"),
+    in: ["income", "other"],
+};

@@ -17,7 +17,8 @@ export type SyncRecord = z.infer<typeof syncRecordSchema>;
 /** Describes one kind of synced record to the app and the server. */
 export interface Collection<Row extends SyncRecord> {
     name: CollectionName;
-    schema: z.ZodType<Row> & { shape: object };
+    /** Strict: it rejects unknown fields. `strip()` gives the variant that drops them. */
+    schema: z.ZodType<Row> & { shape: object; strip(): z.ZodType<Row> };
     /** Values that replace the free text of a tombstone. */
     erasedFields: Partial<Row>;
     /** Limit on an account's records that are not tombstones. */

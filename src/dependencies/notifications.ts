@@ -1,0 +1,3 @@
+export interface Notifications {
+    cancelAll(): Promise<void>;
+}

@@ -1,0 +1,110 @@
+import type { z } from "zod";
+import { createStore } from "zustand/vanilla";
+
+import { type Collection, eraseTombstoneText, type SyncRecord } from "@dinkhata/domain/schemas/sync";
+import type { TimeRange, Timestamp } from "@dinkhata/domain/time/localDay";
+
+import { createKeyIndex, type KeyIndex, type KeySelector } from "./keyIndex";
+import type { PreparedWrite } from "./preparedWrite";
+import { loadShardSet } from "./shardSet";
+import type { StoredRecord } from "./storedRecord";
+import { createTimeIndex } from "./timeIndex";
+import type { ReadableStore } from "./valueStore";
+import type { KeyValueStore } from "../dependencies/platform";
+
+export interface RecordDefinition<Row extends StoredRecord, IndexName extends string = never> {
+    collection: Collection<SyncRecord>;
+    schema: z.ZodType<Row>;
+    getTimestamp: (row: Row) => Timestamp;
+    indexes: Record<IndexName, KeySelector<Row>>;
+}
+
+/**
+ * Queries over the current rows. A write replaces this object without copying the rows, so it serves
+ * as a `useMemo` dependency and a write's cost does not depend on the row count.
+ */
+export interface RecordQueries<Row, IndexName extends string = never> {
+    /** The rows of the write that produced this object. */
+    lastWrittenRows: readonly Row[];
+    /** Includes tombstones. */
+    findById(id: string): Row | undefined;
+    /** Includes tombstones. */
+    findByKey(indexName: IndexName, key: string): Row[];
+    /** Includes tombstones. */
+    findUnsynced(syncState: "pending" | "failed"): ReadonlySet<Row>;
+    /** Oldest first, with tombstones. Without `range`, it returns every row. */
+    listWithTombstones(range?: TimeRange): Row[];
+    /** Oldest first, without tombstones. */
+    listRange(range: TimeRange): Row[];
+    /** Newest first, without tombstones. It stops at `limit` matches. */
+    listNewest(limit?: number, isMatch?: (row: Row) => boolean): Row[];
+}
+
+/** A persisted, synced collection. It is written through `WriteBatch.putRecords`. */
+export interface RecordStore<
+    Row extends StoredRecord,
+    IndexName extends string = never,
+> extends ReadableStore<RecordQueries<Row, IndexName>> {
+    collection: Collection<SyncRecord>;
+    unreadableKeys: string[];
+    prepareWrite(rows: readonly Row[]): PreparedWrite;
+}
+
+export async function loadRecordStore<Row extends StoredRecord, IndexName extends string>(
+    keyValueStore: KeyValueStore,
+    { collection, schema, getTimestamp, indexes }: RecordDefinition<Row, IndexName>,
+): Promise<RecordStore<Row, IndexName>> {
+    const shardSet = await loadShardSet(keyValueStore, collection.name, schema);
+    const rowsById = new Map(shardSet.loadedRows.map((row) => [row.id, row]));
+    const timeIndex = createTimeIndex(shardSet.loadedRows, getTimestamp);
+    const unsyncedIndex = createKeyIndex(shardSet.loadedRows, (row) =>
+        row.syncState === "synced" ? [] : [row.syncState],
+    );
+    // Built on first use, because Home needs none of them at start.
+    const keyIndexes = new Map<IndexName, KeyIndex<Row>>();
+
+    const { setState, ...store } = createStore<RecordQueries<Row, IndexName>>(() => ({
+        lastWrittenRows: [],
+        findById: (id) => rowsById.get(id),
+        findByKey(indexName, key) {
+            const index = keyIndexes.get(indexName) ?? createKeyIndex(rowsById.values(), indexes[indexName]);
+            keyIndexes.set(indexName, index);
+            return [...index.findRows(key)];
+        },
+        findUnsynced: (syncState) => unsyncedIndex.findRows(syncState),
+        listWithTombstones: (range) => (range ? timeIndex.listRange(range) : [...timeIndex.rows]),
+        listRange: (range) => timeIndex.listRange(range).filter((row) => row.deletedAt === null),
+        listNewest(limit = Infinity, isMatch = () => true) {
+            const matches: Row[] = [];
+            for (let index = timeIndex.rows.length - 1; index >= 0 && matches.length < limit; index -= 1) {
+                const row = timeIndex.rows[index];
+                if (row?.deletedAt === null && isMatch(row)) matches.push(row);
+            }
+            return matches;
+        },
+    }));
+
+    function replaceRow(row: Row): void {
+        const previousRow = rowsById.get(row.id);
+        rowsById.set(row.id, row);
+        for (const index of [timeIndex, unsyncedIndex, ...keyIndexes.values()]) {
+            if (previousRow) index.removeRow(previousRow);
+            index.insertRow(row);
+        }
+    }
+
+    function prepareWrite(inputRows: readonly Row[]): PreparedWrite {
+        const rows = inputRows.map((row) => eraseTombstoneText(collection, row));
+        const shardWrite = shardSet.prepareWrite(rows);
+        return {
+            entries: shardWrite.entries,
+            applyToMemory() {
+                shardWrite.applyToMemory();
+                rows.forEach(replaceRow);
+                setState({ lastWrittenRows: rows });
+            },
+        };
+    }
+
+    return { ...store, collection, unreadableKeys: shardSet.unreadableKeys, prepareWrite };
+}

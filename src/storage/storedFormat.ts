@@ -1,0 +1,18 @@
+import type { z } from "zod";
+
+/** Raise it, with a migration in `decodeEntry`, when stored data no longer fits its schema. */
+const FORMAT_VERSION = 1;
+
+export function encodeEntry(data: unknown): string {
+    return JSON.stringify({ version: FORMAT_VERSION, data });
+}
+
+/** Returns undefined when `text` is not JSON, has another version or fails `schema`. */
+export function decodeEntry<Data>(text: string, schema: z.ZodType<Data>): Data | undefined {
+    try {
+        const { version, data } = JSON.parse(text) as { version: unknown; data: unknown };
+        return version === FORMAT_VERSION ? schema.parse(data) : undefined;
+    } catch {
+        return undefined;
+    }
+}
