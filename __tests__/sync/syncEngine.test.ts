@@ -1,0 +1,149 @@
+import { loadAppRuntime } from "../../src/runtime/appRuntime";
+import { setOnboardingStep, updateSettings } from "../../src/state/accountActions";
+import { addTransaction, editTransaction } from "../../src/state/transactionActions";
+import { getRetryDelayMs } from "../../src/sync/retryDelay";
+import { buildMemory, buildTransaction } from "../support/records";
+import { buildNewTransaction, createTestDevice, startTestRuntime } from "../support/testDevice";
+import { startTestServer } from "../support/testServer";
+
+let server;
+let device;
+let runtime;
+beforeEach(async () => {
+    server = await startTestServer();
+    device = createTestDevice(server.url);
+    runtime = await startTestRuntime(device);
+});
+afterEach(() => server.close());
+
+const getAccountState = () => runtime.stores.account.getState();
+const findRow = ({ id }) => runtime.stores.transactions.getState().findById(id);
+const addRow = (overrides) => addTransaction(runtime, buildNewTransaction(overrides));
+
+async function listServerRows() {
+    const changes = await server.repositories.transactions.listChanges(
+        getAccountState().accountId,
+        0,
+        10_000,
+    );
+    return changes.map(({ record }) => record);
+}
+
+function interceptNextPush(interceptor) {
+    const { transactions } = server.repositories;
+    const { putRecords } = transactions;
+    jest.spyOn(transactions, "putRecords").mockImplementationOnce((...args) =>
+        interceptor(() => putRecords(...args)),
+    );
+}
+
+it("uploads rows in batches and keeps device-only fields on the device", async () => {
+    const rows = Array.from({ length: 1200 }, () => ({
+        ...buildTransaction(),
+        syncState: "pending",
+        senderHeader: "HDFCBK",
+    }));
+    await runtime.stores.writer.runBatch((batch) => batch.putRecords(runtime.stores.transactions, rows));
+    expect(await Promise.all([runtime.syncEngine.syncNow(), runtime.syncEngine.syncNow()])).toEqual([
+        true,
+        true,
+    ]);
+
+    const serverRows = await listServerRows();
+    const { syncState, senderHeader, ...expectedRecord } = rows[0];
+    expect(serverRows).toHaveLength(rows.length);
+    expect(serverRows).toContainEqual(expectedRecord);
+    expect(findRow(rows[0])).toEqual({ ...rows[0], syncState: "synced" });
+    expect(server.logLines.filter((line) => line.includes('"PUT"'))).toHaveLength(3);
+});
+
+it("uploads an edit that was made while the row's push was in flight", async () => {
+    const row = await addRow();
+    interceptNextPush(async (storeRecords) => {
+        await editTransaction(runtime, row.id, { amount: "25.00" });
+        return storeRecords();
+    });
+    await runtime.syncEngine.syncNow();
+    expect(findRow(row)).toMatchObject({ amount: "25.00", syncState: "synced" });
+    expect(await listServerRows()).toMatchObject([{ amount: "25.00" }]);
+});
+
+it("keeps a row pending after a 5xx, and stores it once on retry", async () => {
+    const row = await addRow();
+    interceptNextPush((storeRecords) => storeRecords().then(() => Promise.reject(new Error("ECONNRESET"))));
+    expect(await runtime.syncEngine.syncNow()).toBe(false);
+    expect([findRow(row).syncState, runtime.syncEngine.status.getState().isOffline]).toEqual([
+        "pending",
+        true,
+    ]);
+
+    expect(await runtime.syncEngine.syncNow()).toBe(true);
+    expect(await listServerRows()).toHaveLength(1);
+});
+
+it("marks a rejected row as failed without blocking the queue, and retries it after an edit", async () => {
+    const rows = [await addRow({ currency: "??" }), await addRow()];
+    await runtime.syncEngine.syncNow();
+    expect(rows.map((row) => findRow(row).syncState)).toEqual(["failed", "synced"]);
+
+    await editTransaction(runtime, rows[0].id, { currency: "INR" });
+    await runtime.syncEngine.syncNow();
+    expect(findRow(rows[0]).syncState).toBe("synced");
+});
+
+it("pulls records that the server created", async () => {
+    await runtime.syncEngine.syncNow();
+    const memory = buildMemory();
+    await server.repositories.memories.putRecords(getAccountState().accountId, [memory]);
+    await runtime.syncEngine.syncNow();
+    expect(runtime.stores.memories.getState().listNewest()).toEqual([{ ...memory, syncState: "synced" }]);
+});
+
+it("uploads changed settings and the device's timezone", async () => {
+    await runtime.syncEngine.syncNow();
+    await updateSettings(runtime.stores, { briefTime: "06:45" });
+    device.clock.setTimezone("Europe/London");
+    await runtime.syncEngine.syncNow();
+    const response = await server.anonymousClient
+        .get("/accounts/me")
+        .auth(await device.tokenStore.getToken(), { type: "bearer" });
+    expect(response.body).toMatchObject({ briefTime: "06:45", timezone: "Europe/London" });
+});
+
+it("returns to Welcome after a 401 and uploads every row to the next account", async () => {
+    const row = await addRow();
+    await runtime.syncEngine.syncNow();
+    await server.repositories.accounts.deleteAccount(getAccountState().accountId);
+    await runtime.syncEngine.syncNow();
+    expect(getAccountState()).toMatchObject({ accountId: null, onboardingStep: "welcome" });
+    expect(await runtime.syncEngine.syncNow()).toBe(false);
+
+    await setOnboardingStep(runtime.stores, "complete");
+    await runtime.syncEngine.syncNow();
+    expect(await listServerRows()).toMatchObject([{ id: row.id }]);
+});
+
+it("restores the synced rows of an unreadable shard from the server", async () => {
+    const row = await addRow();
+    await runtime.syncEngine.syncNow();
+    device.keyValueStore.values.set("transactions:0", "corrupt");
+    await (await loadAppRuntime(device)).syncEngine.syncNow();
+
+    runtime = await loadAppRuntime(device);
+    expect(findRow(row)).toEqual({ ...row, syncState: "synced" });
+    expect(runtime.stores.unreadableKeys).toEqual([]);
+});
+
+it.each([
+    [1, undefined, 1000, 2000],
+    [3, undefined, 4000, 8000],
+    [5000, undefined, 30_000, 60_000],
+    [1, 90_000, 90_000, 90_000],
+])(
+    "delays retry %d with retryAfterMs=%s by %d to %d ms",
+    (failureCount, retryAfterMs, minimumMs, maximumMs) => {
+        const delayMs = getRetryDelayMs(failureCount, retryAfterMs);
+        expect(delayMs).toBeGreaterThanOrEqual(minimumMs);
+        expect(delayMs).toBeLessThanOrEqual(maximumMs);
+    },
+);

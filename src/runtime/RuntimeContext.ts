@@ -1,0 +1,21 @@
+import { useStore } from "zustand";
+
+import type { AccountSettings } from "@dinkhata/domain/schemas/account";
+
+import type { AppRuntime } from "./appRuntime";
+import { createRequiredContext } from "../dependencies/createRequiredContext";
+import type { TransactionQueries } from "../state/transactionRecords";
+
+export const [RuntimeContext, useRuntime] = createRequiredContext<AppRuntime>("Runtime");
+
+export function useSettings(): AccountSettings {
+    return useStore(useRuntime().stores.account, (state) => state.settings);
+}
+
+export function useTransactions(): TransactionQueries {
+    return useStore(useRuntime().stores.transactions);
+}
+
+export function useIsOffline(): boolean {
+    return useStore(useRuntime().syncEngine.status, (status) => status.isOffline);
+}

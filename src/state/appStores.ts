@@ -1,0 +1,48 @@
+import { ACCOUNT_STATE, type AccountState } from "./accountState";
+import { BRIEF_STATE, type BriefState } from "./briefState";
+import { CATEGORY_CORRECTIONS, type CategoryCorrections } from "./categoryCorrections";
+import { CHAT_STATE, type ChatState } from "./chatState";
+import { MEAL_RECORDS, type StoredMeal } from "./mealRecords";
+import { MEMORY_RECORDS, type StoredMemory } from "./memoryRecords";
+import { SMS_TRACKING_STATE, type SmsTrackingState } from "./smsTrackingState";
+import { SYNC_PROGRESS, type SyncProgress } from "./syncProgress";
+import { TRANSACTION_RECORDS, type TransactionStore } from "./transactionRecords";
+import type { KeyValueStore } from "../dependencies/platform";
+import { loadRecordStore, type RecordStore } from "../storage/recordStore";
+import { createStorageWriter, type StorageWriter } from "../storage/storageWriter";
+import { loadValueStore, type ValueStore } from "../storage/valueStore";
+
+/** Everything that the app persists, except the token. */
+export interface AppStores {
+    writer: StorageWriter;
+    /** Keys that were found unreadable at this start and have not been recovered from before. */
+    unreadableKeys: string[];
+    transactions: TransactionStore;
+    meals: RecordStore<StoredMeal>;
+    memories: RecordStore<StoredMemory>;
+    account: ValueStore<AccountState>;
+    syncProgress: ValueStore<SyncProgress>;
+    categoryCorrections: ValueStore<CategoryCorrections>;
+    smsTracking: ValueStore<SmsTrackingState>;
+    brief: ValueStore<BriefState>;
+    chat: ValueStore<ChatState>;
+}
+
+export async function loadAppStores(keyValueStore: KeyValueStore): Promise<AppStores> {
+    const stores = {
+        transactions: await loadRecordStore(keyValueStore, TRANSACTION_RECORDS),
+        meals: await loadRecordStore(keyValueStore, MEAL_RECORDS),
+        memories: await loadRecordStore(keyValueStore, MEMORY_RECORDS),
+        account: await loadValueStore(keyValueStore, ACCOUNT_STATE),
+        syncProgress: await loadValueStore(keyValueStore, SYNC_PROGRESS),
+        categoryCorrections: await loadValueStore(keyValueStore, CATEGORY_CORRECTIONS),
+        smsTracking: await loadValueStore(keyValueStore, SMS_TRACKING_STATE),
+        brief: await loadValueStore(keyValueStore, BRIEF_STATE),
+        chat: await loadValueStore(keyValueStore, CHAT_STATE),
+    };
+    const { recoveredKeys } = stores.syncProgress.getState();
+    const unreadableKeys = Object.values(stores)
+        .flatMap((store) => store.unreadableKeys)
+        .filter((key) => !recoveredKeys.includes(key));
+    return { ...stores, unreadableKeys, writer: createStorageWriter(keyValueStore) };
+}
