@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "./AppText";
+
+interface FormFieldProps {
+    label?: string;
+    error?: string;
+    children: ReactNode;
+}
+
+/** Puts a label above a control or card, and an error below it. */
+export function FormField({ label, error, children }: FormFieldProps): ReactElement {
+    return (
+        <View style={styles.field}>
+            {label !== undefined && (
+                <AppText variant="label" color="textSecondary">
+                    {label}
+                </AppText>
+            )}
+            {children}
+            {error !== undefined && (
+                <AppText role="alert" aria-live="polite" variant="metadataStrong" color="error">
+                    {error}
+                </AppText>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({ field: { gap: 6 } });

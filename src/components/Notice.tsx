@@ -1,0 +1,78 @@
+import type { LucideIcon } from "lucide-react-native";
+import X from "lucide-react-native/icons/x";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+import { Touchable } from "./Touchable";
+import type { ColorRole } from "../theme/colors";
+import { type Theme, useStyles, useTheme } from "../theme/theme";
+
+const TONE_COLORS = {
+    neutral: { foreground: "textSecondary", background: "input" },
+    info: { foreground: "primary", background: "primaryContainer" },
+    attention: { foreground: "attention", background: "attentionContainer" },
+    error: { foreground: "error", background: "errorContainer" },
+} satisfies Record<string, Record<"foreground" | "background", ColorRole>>;
+
+interface NoticeProps {
+    tone?: keyof typeof TONE_COLORS;
+    icon: LucideIcon;
+    action?: { label: string; onPress: () => void };
+    onDismiss?: () => void;
+    /** Text. */
+    children: ReactNode;
+}
+
+/** An inline banner for offline, attention and error states. */
+export function Notice({ tone = "neutral", icon, action, onDismiss, children }: NoticeProps): ReactElement {
+    const { colors } = useTheme();
+    const styles = useStyles(createStyles);
+    const { foreground, background } = TONE_COLORS[tone];
+    return (
+        <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[background] }]}>
+            <Icon icon={icon} color={foreground} />
+            <AppText color={foreground} style={styles.text}>
+                {children}
+            </AppText>
+            {action && (
+                <Touchable label={action.label} onPress={() => action.onPress()} style={styles.action}>
+                    <AppText color={foreground} align="center" style={styles.actionLabel}>
+                        {action.label}
+                    </AppText>
+                </Touchable>
+            )}
+            {onDismiss && (
+                <Touchable
+                    label="Dismiss"
+                    onPress={() => onDismiss()}
+                    style={[styles.action, styles.dismiss]}
+                >
+                    <Icon icon={X} color={foreground} isSmall />
+                </Touchable>
+            )}
+        </View>
+    );
+}
+
+const createStyles = ({ fonts, spacing, radius, size }: Theme) =>
+    StyleSheet.create({
+        notice: {
+            flexDirection: "row",
+            alignItems: "center",
+            gap: spacing.m,
+            paddingHorizontal: spacing.m + 2,
+            borderRadius: radius.input,
+        },
+        text: { flex: 1, paddingVertical: spacing.m - 1 },
+        action: {
+            minHeight: size.touchTarget,
+            minWidth: size.touchTarget,
+            maxWidth: "35%",
+            alignItems: "center",
+            justifyContent: "center",
+        },
+        actionLabel: { fontFamily: fonts.bold },
+        dismiss: { marginHorizontal: -spacing.m },
+    });

@@ -1,0 +1,54 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "./AppText";
+import type { SelectProps } from "./selectProps";
+import { Touchable } from "./Touchable";
+import { type Theme, useStyles } from "../theme/theme";
+
+export function SegmentedControl<Value extends string>({
+    label,
+    options,
+    value,
+    onChange,
+}: SelectProps<Value>): ReactElement {
+    const styles = useStyles(createStyles);
+    return (
+        <View role="radiogroup" aria-label={label} style={styles.group}>
+            {options.map((option) => {
+                const isSelected = option.value === value;
+                return (
+                    <Touchable
+                        key={option.value}
+                        role="radio"
+                        label={option.label}
+                        aria-checked={isSelected}
+                        onPress={() => onChange(option.value)}
+                        style={[styles.segment, isSelected && styles.selected]}
+                    >
+                        <AppText
+                            variant="bodyStrong"
+                            color={isSelected ? "onInverse" : "text"}
+                            align="center"
+                        >
+                            {option.label}
+                        </AppText>
+                    </Touchable>
+                );
+            })}
+        </View>
+    );
+}
+
+const createStyles = ({ colors, spacing, radius, size }: Theme) =>
+    StyleSheet.create({
+        group: { flexDirection: "row", gap: spacing.s },
+        segment: {
+            flex: 1,
+            minHeight: size.touchTarget,
+            justifyContent: "center",
+            borderRadius: radius.input,
+            backgroundColor: colors.input,
+        },
+        selected: { backgroundColor: colors.inverseSurface },
+    });

@@ -1,0 +1,59 @@
+import { useIsFocused } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+
+import { AppText } from "./AppText";
+import { type SnackbarMessage, useSnackbarStore } from "./SnackbarProvider";
+import { Touchable } from "./Touchable";
+import { SAVE_FAILURE_TEXT } from "./useAsyncAction";
+import { type Theme, useStyles } from "../theme/theme";
+
+interface SnackbarHostProps {
+    /** Takes up layout space, as in a sheet, and omits a message that was showing before it mounted. */
+    isInline?: boolean;
+}
+
+/** Shows the current message in the focused screen, above that screen's footer. */
+export function SnackbarHost({ isInline }: SnackbarHostProps): ReactElement | null {
+    const styles = useStyles(createStyles);
+    const { message, showMessage, dismissMessage } = useStore(useSnackbarStore());
+    const [omittedMessage] = useState(isInline ? message : undefined);
+    const isFocused = useIsFocused();
+    if (!message || message === omittedMessage || !isFocused) return null;
+
+    const { text, onUndo } = message;
+    function undoAction(current: SnackbarMessage): void {
+        dismissMessage(current);
+        onUndo?.().catch(() => showMessage({ text: SAVE_FAILURE_TEXT, onUndo }));
+    }
+
+    return (
+        <View role="status" style={[styles.snackbar, !isInline && styles.floating]}>
+            <AppText color="onInverse" numberOfLines={3} style={styles.text}>
+                {text}
+            </AppText>
+            {onUndo && (
+                <Touchable label="Undo" onPress={() => undoAction(message)} style={styles.action}>
+                    <AppText variant="bodyStrong" color="inversePrimary">
+                        Undo
+                    </AppText>
+                </Touchable>
+            )}
+        </View>
+    );
+}
+
+const createStyles = ({ colors, spacing, radius, size }: Theme) =>
+    StyleSheet.create({
+        snackbar: {
+            flexDirection: "row",
+            alignItems: "center",
+            marginHorizontal: spacing.gutter,
+            borderRadius: radius.input,
+            backgroundColor: colors.inverseSurface,
+        },
+        floating: { position: "absolute", left: 0, right: 0, bottom: spacing.s },
+        text: { flex: 1, paddingHorizontal: spacing.l, paddingVertical: spacing.m },
+        action: { minHeight: size.touchTarget, justifyContent: "center", paddingHorizontal: spacing.l },
+    });

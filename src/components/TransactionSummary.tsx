@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { getTransactionTitle } from "@dinkhata/domain/categories/category";
+import type { Transaction, TransactionDraft } from "@dinkhata/domain/schemas/transaction";
+
+import { AppText } from "./AppText";
+import { CategoryBadge } from "./CategoryBadge";
+import { SignedAmount } from "./SignedAmount";
+import { type Theme, useStyles } from "../theme/theme";
+
+/** From this system text size on, the amount goes below the title, which it would otherwise crowd out. */
+const STACKED_FONT_SCALE = 1.5;
+
+interface TransactionSummaryProps {
+    transaction: TransactionDraft & Pick<Transaction, "currency" | "source">;
+    /** The second line. */
+    details: string;
+}
+
+/** The content of a transaction row, for saved transactions and previews alike. */
+export function TransactionSummary({ transaction, details }: TransactionSummaryProps): ReactElement {
+    const styles = useStyles(createStyles);
+    const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+    const amount = transaction.amount !== null && (
+        <SignedAmount transaction={{ ...transaction, amount: transaction.amount }} />
+    );
+    return (
+        <View style={styles.row}>
+            <CategoryBadge category={transaction.category} isFromSms={transaction.source === "sms"} />
+            <View style={styles.text}>
+                <AppText variant="bodyStrong" numberOfLines={1}>
+                    {getTransactionTitle(transaction)}
+                </AppText>
+                {isStacked && amount}
+                <AppText variant="metadata" color="textSecondary">
+                    {details}
+                </AppText>
+            </View>
+            {!isStacked && amount}
+        </View>
+    );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+    StyleSheet.create({
+        row: { flexDirection: "row", alignItems: "center", gap: spacing.m, paddingVertical: spacing.s },
+        text: { flex: 1 },
+    });

@@ -1,0 +1,33 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
+import { type ReactElement, useEffect, useState } from "react";
+
+import { Dialog } from "./Dialog";
+
+interface UnsavedChangesGuardProps {
+    hasChanges: boolean;
+    /** Closes the route without a question. */
+    isSaved: boolean;
+}
+
+/** Asks before a back gesture, a close button or a tap outside discards a form's input. */
+export function UnsavedChangesGuard({ hasChanges, isSaved }: UnsavedChangesGuardProps): ReactElement | null {
+    const navigation = useNavigation();
+    const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+    usePreventRemove(hasChanges && !isSaved, ({ data }) => setBlockedAction(data.action));
+
+    useEffect(() => {
+        if (isSaved) navigation.goBack();
+    }, [isSaved, navigation]);
+
+    if (!blockedAction) return null;
+    return (
+        <Dialog
+            title="Discard what you entered?"
+            actions={[
+                { label: "Discard", variant: "danger", onPress: () => navigation.dispatch(blockedAction) },
+            ]}
+            closeLabel="Keep editing"
+            onClose={() => setBlockedAction(undefined)}
+        />
+    );
+}

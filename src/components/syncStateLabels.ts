@@ -1,0 +1,1 @@
+export const SYNC_STATE_LABELS = { pending: "Pending", synced: "Synced", failed: "Failed" } as const;

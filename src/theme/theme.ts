@@ -1,0 +1,31 @@
+import { useColorScheme } from "react-native";
+
+import { DARK_COLORS, LIGHT_COLORS } from "./colors";
+import { FONTS, TYPOGRAPHY } from "./typography";
+
+const LIGHT_THEME = {
+    scheme: "light" as "light" | "dark",
+    colors: LIGHT_COLORS,
+    fonts: FONTS,
+    typography: TYPOGRAPHY,
+    spacing: { xs: 4, s: 8, m: 12, l: 16, gutter: 20, xl: 24, xxl: 32 },
+    radius: { input: 12, card: 16, sheet: 20, full: 999 },
+    size: { touchTarget: 44, control: 50, icon: 20, smallIcon: 16 },
+};
+export type Theme = typeof LIGHT_THEME;
+
+const DARK_THEME: Theme = { ...LIGHT_THEME, scheme: "dark", colors: DARK_COLORS };
+
+export function useTheme(): Theme {
+    return useColorScheme() === "dark" ? DARK_THEME : LIGHT_THEME;
+}
+
+const styleCaches = { light: new WeakMap<object, unknown>(), dark: new WeakMap<object, unknown>() };
+
+/** Calls `createStyles` once per colour scheme, however many components use it. */
+export function useStyles<Styles>(createStyles: (theme: Theme) => Styles): Styles {
+    const theme = useTheme();
+    const cache = styleCaches[theme.scheme];
+    if (!cache.has(createStyles)) cache.set(createStyles, createStyles(theme));
+    return cache.get(createStyles) as Styles;
+}
