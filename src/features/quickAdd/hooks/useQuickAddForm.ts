@@ -1,0 +1,97 @@
+import { useState } from "react";
+
+import { CATEGORIES_BY_DIRECTION, type Category } from "@dinkhata/domain/categories/category";
+import { type AmountError, parseAmount, trimZeroFraction } from "@dinkhata/domain/money/amount";
+import type { TransactionDraft } from "@dinkhata/domain/schemas/transaction";
+
+import { useSaveEntry } from "./useSaveEntry";
+import { getFutureDateError } from "../../../components/DateTimeField";
+import { useRuntime } from "../../../runtime/RuntimeContext";
+import { applyCategoryCorrection, guessCategory } from "../../../state/categoryCorrections";
+
+export interface QuickAddInput {
+    draft?: Partial<TransactionDraft>;
+    /** The user chose `draft.category`. Otherwise it is a guess, which follows the merchant. */
+    isCategoryChosen?: boolean;
+    /** The draft holds text that the user typed elsewhere, which closing the form would lose. */
+    isTyped?: boolean;
+    /** What the speech recognizer heard. It makes the source "voice". */
+    transcript?: string;
+}
+
+interface FormValues extends Pick<TransactionDraft, "direction" | "merchant" | "occurredAt"> {
+    amountText: string;
+    chosenCategory?: Category;
+}
+
+interface QuickAddForm {
+    values: FormValues;
+    category: Category;
+    amountError?: AmountError;
+    dateError?: string;
+    hasChanges: boolean;
+    isSaved: boolean;
+    changeValues: (changes: Partial<FormValues>) => void;
+    /** Resolves to the first invalid field, if validation blocked the save. */
+    submitForm: () => Promise<"amount" | "date" | undefined>;
+}
+
+export function useQuickAddForm({
+    draft = {},
+    isCategoryChosen,
+    isTyped = false,
+    transcript,
+}: QuickAddInput): QuickAddForm {
+    const { stores, dependencies } = useRuntime();
+    const saveEntry = useSaveEntry();
+    const now = dependencies.clock.getNow();
+    const [initialValues] = useState<FormValues>(() => ({
+        amountText: trimZeroFraction(draft.amount ?? ""),
+        direction: draft.direction ?? "out",
+        merchant: draft.merchant ?? "",
+        // A voice draft carries the server's time, which can be ahead of the phone's.
+        occurredAt:
+            draft.occurredAt && draft.occurredAt < now.toISOString() ? draft.occurredAt : now.toISOString(),
+        chosenCategory: isCategoryChosen ? draft.category : undefined,
+    }));
+    const [values, setValues] = useState(initialValues);
+    const [isAmountErrorShown, setIsAmountErrorShown] = useState(transcript !== undefined);
+    const [isSaved, setIsSaved] = useState(false);
+    const { amountText, direction, merchant, occurredAt, chosenCategory } = values;
+
+    const corrections = stores.categoryCorrections.getState();
+    const guessedCategory =
+        draft.category && merchant === initialValues.merchant && direction === initialValues.direction
+            ? applyCategoryCorrection(corrections, { merchant, direction, category: draft.category }).category
+            : guessCategory(corrections, merchant, direction);
+    const isChoiceValid =
+        chosenCategory !== undefined && CATEGORIES_BY_DIRECTION[direction].includes(chosenCategory);
+    const category = isChoiceValid ? chosenCategory : guessedCategory;
+    const { amount, error: amountError } = parseAmount(amountText);
+    const dateError = getFutureDateError(occurredAt, now);
+
+    return {
+        values,
+        category,
+        amountError: isAmountErrorShown ? amountError : undefined,
+        dateError,
+        hasChanges: isTyped || amountText !== initialValues.amountText || merchant !== initialValues.merchant,
+        isSaved,
+        changeValues(changes) {
+            setValues((current) => ({ ...current, ...changes }));
+            if (changes.amountText !== undefined) setIsAmountErrorShown(false);
+        },
+        async submitForm() {
+            setIsAmountErrorShown(true);
+            if (amount === null) return "amount";
+            if (dateError) return "date";
+            if (isSaved) return;
+            const source = transcript === undefined ? "manual" : "voice";
+            await saveEntry(
+                { amount, direction, merchant, category, occurredAt, source },
+                { isCategoryCorrection: isChoiceValid },
+            );
+            setIsSaved(true);
+        },
+    };
+}

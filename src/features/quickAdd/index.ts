@@ -1,0 +1,2 @@
+export { QuickAddBar } from "./components/QuickAddBar";
+export { type QuickAddParams, QuickAddScreen } from "./screens/QuickAddScreen";
