@@ -1,0 +1,86 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import SearchX from "lucide-react-native/icons/search-x";
+import { memo, type ReactElement, useEffect, useMemo, useRef, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { ZERO_AMOUNT } from "@dinkhata/domain/money/amount";
+import { formatMoney } from "@dinkhata/domain/money/formatMoney";
+import { DIRECTIONS } from "@dinkhata/domain/schemas/transaction";
+import { formatRelativeDate } from "@dinkhata/domain/time/formatTime";
+
+import { NoTransactions } from "./NoTransactions";
+import { TransactionRow } from "./TransactionRow";
+import { DayHeading } from "../../../components/DayHeading";
+import { EmptyState } from "../../../components/EmptyState";
+import { useLocalDay } from "../../../dependencies/useLocalDay";
+import { useSettings, useTransactions } from "../../../runtime/RuntimeContext";
+import { type Theme, useStyles } from "../../../theme/theme";
+import { type ActivityItem, type ActivityQuery, listActivity } from "../services/listActivity";
+
+const FIRST_PAGE_ROW_COUNT = 60;
+
+export const ActivityList = memo(function ActivityList({
+    filter,
+    searchText,
+}: Pick<ActivityQuery, "filter" | "searchText">): ReactElement {
+    const styles = useStyles(createStyles);
+    const transactions = useTransactions();
+    const { currency } = useSettings();
+    const { today, timezone } = useLocalDay();
+    const listRef = useRef<FlashListRef<ActivityItem>>(null);
+
+    const queryKey = `${filter}:${searchText}`;
+    const [paging, setPaging] = useState({ queryKey, rowCount: FIRST_PAGE_ROW_COUNT });
+    const minRowCount = paging.queryKey === queryKey ? paging.rowCount : FIRST_PAGE_ROW_COUNT;
+    const { items, hasMore } = useMemo(
+        () => listActivity(transactions, { filter, searchText, minRowCount, currency, timezone }),
+        [transactions, filter, searchText, minRowCount, currency, timezone],
+    );
+    useEffect(() => listRef.current?.scrollToTop(), [queryKey]);
+
+    if (items.length === 0) {
+        if (searchText.trim() === "" && filter === "all") return <NoTransactions />;
+        if (searchText.trim() === "" && filter === "hidden") {
+            return (
+                <EmptyState
+                    icon={EyeOff}
+                    title="Nothing hidden"
+                    message="Transfers between your own accounts, and anything you leave out of totals, show up here."
+                />
+            );
+        }
+        return (
+            <EmptyState icon={SearchX} title="Nothing found" message="Try another name, amount or filter." />
+        );
+    }
+
+    function renderItem({ item }: { item: ActivityItem }): ReactElement {
+        if (item.kind === "transaction")
+            return <TransactionRow transaction={item.transaction} timezone={timezone} />;
+        const summary = DIRECTIONS.filter((direction) => item.totals[direction] !== ZERO_AMOUNT)
+            .map((direction) => `${formatMoney(item.totals[direction], currency)} ${direction}`)
+            .join(" · ");
+        return <DayHeading title={formatRelativeDate(item.key, today)} summary={summary} />;
+    }
+
+    return (
+        <FlashList
+            ref={listRef}
+            data={items}
+            renderItem={renderItem}
+            keyExtractor={(item) => item.key}
+            getItemType={(item) => item.kind}
+            // Doubling keeps the total work of scrolling to the end linear in the row count.
+            onEndReached={() => hasMore && setPaging({ queryKey, rowCount: items.length * 2 })}
+            onEndReachedThreshold={2}
+            // Otherwise a new transaction would be inserted out of view, above the first row.
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+        />
+    );
+});
+
+const createStyles = ({ spacing }: Theme) =>
+    StyleSheet.create({ content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.l } });
