@@ -1,0 +1,5 @@
+import type { AudioRecorder } from "../dependencies/audioRecorder";
+
+export function createAudioRecorder(): AudioRecorder {
+    return {};
+}

@@ -1,0 +1,40 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import Constants from "expo-constants";
+import { Linking, Platform } from "react-native";
+
+import { AndroidDateTimePicker } from "./AndroidDateTimePicker";
+import { readApiBaseUrl } from "./apiBaseUrl";
+import { createAudioRecorder } from "./audioRecorder";
+import { deviceClock } from "./clock";
+import { deviceConnectivity } from "./connectivity";
+import { generateId, hashText } from "./crypto";
+import { createFilePicker } from "./filePicker";
+import { playHaptic } from "./haptics";
+import { IosDateTimePicker } from "./IosDateTimePicker";
+import { deviceLifecycle } from "./lifecycle";
+import { createNotifications } from "./notifications";
+import { createSmsInbox } from "./smsInbox";
+import { secureTokenStore } from "./tokenStore";
+import type { AppDependencies } from "../dependencies/appDependencies";
+
+export function createDeviceDependencies(): AppDependencies {
+    const isAndroid = Platform.OS === "android";
+    return {
+        apiBaseUrl: readApiBaseUrl(Constants.expoConfig?.extra),
+        appVersion: Constants.expoConfig?.version ?? "",
+        keyValueStore: AsyncStorage,
+        tokenStore: secureTokenStore,
+        connectivity: deviceConnectivity,
+        lifecycle: deviceLifecycle,
+        clock: deviceClock,
+        generateId,
+        hashText,
+        playHaptic,
+        openSystemSettings: () => void Linking.openSettings(),
+        smsInbox: isAndroid ? createSmsInbox() : undefined,
+        notifications: createNotifications(),
+        audioRecorder: createAudioRecorder(),
+        filePicker: createFilePicker(),
+        DateTimePicker: isAndroid ? AndroidDateTimePicker : IosDateTimePicker,
+    };
+}

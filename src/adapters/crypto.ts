@@ -1,0 +1,9 @@
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from "expo-crypto";
+
+export function generateId(): string {
+    return randomUUID().toLowerCase();
+}
+
+export function hashText(text: string): Promise<string> {
+    return digestStringAsync(CryptoDigestAlgorithm.SHA256, text);
+}

@@ -1,0 +1,5 @@
+import type { FilePicker } from "../dependencies/filePicker";
+
+export function createFilePicker(): FilePicker {
+    return {};
+}

@@ -1,0 +1,5 @@
+import type { SmsInbox } from "../dependencies/smsInbox";
+
+export function createSmsInbox(): SmsInbox {
+    return {};
+}

@@ -1,0 +1,7 @@
+export function ChatScreen(): null {
+    return null;
+}
+
+export function MemoriesScreen(): null {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function CsvImportScreen(): null {
+    return null;
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from "@react-navigation/native";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { type ReactElement, useState } from "react";
+import { useStore } from "zustand";
+
+import { formatCount } from "@dinkhata/domain/text/formatCount";
+
+import { Notice } from "../../../components/Notice";
+import { useRuntime, useTransactions } from "../../../runtime/RuntimeContext";
+
+/** Reports storage and sync faults, including those of background work that has no screen of its own. */
+export function DataNotices(): ReactElement {
+    const navigation = useNavigation();
+    const { stores } = useRuntime();
+    const hasWriteFailed = useStore(stores.writer.status, (status) => status.hasWriteFailed);
+    const failedCount = [...useTransactions().findUnsynced("failed")].filter(
+        (row) => row.deletedAt === null,
+    ).length;
+    const [hasUnreadableData, setHasUnreadableData] = useState(stores.unreadableKeys.length > 0);
+
+    function openFailedTransactions(): void {
+        navigation.navigate("Tabs", { screen: "Activity", params: { filter: "failed" } });
+    }
+
+    return (
+        <>
+            {hasWriteFailed && (
+                <Notice tone="error" icon={TriangleAlert}>
+                    {"The last change wasn't saved. This phone may be out of space."}
+                </Notice>
+            )}
+            {hasUnreadableData && (
+                <Notice tone="error" icon={TriangleAlert} onDismiss={() => setHasUnreadableData(false)}>
+                    {
+                        "Some data on this phone couldn't be read. Entries that were synced come back when you're online."
+                    }
+                </Notice>
+            )}
+            {failedCount > 0 && (
+                <Notice
+                    tone="error"
+                    icon={TriangleAlert}
+                    action={{ label: "Review", onPress: openFailedTransactions }}
+                >
+                    {`${formatCount(failedCount, "transaction")} couldn't be synced.`}
+                </Notice>
+            )}
+        </>
+    );
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from "@react-navigation/native";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import type { ReactElement } from "react";
+
+import { formatLongDate } from "@dinkhata/domain/time/formatTime";
+import { toLocalTime } from "@dinkhata/domain/time/localDay";
+
+import { Chip } from "../../../components/Chip";
+import { Screen } from "../../../components/Screen";
+import { useClockValue, useLocalDay } from "../../../dependencies/useLocalDay";
+import { BriefSection } from "../../brief";
+import { QuickAddBar } from "../../quickAdd";
+import { TrackingNotice, useScanInbox } from "../../smsTracking";
+import { RecentTransactions } from "../../transactions";
+import { VoiceAddButton } from "../../voiceAdd";
+import { DataNotices } from "../components/DataNotices";
+
+function getGreeting(now: Date, timezone: string): string {
+    const time = toLocalTime(now, timezone);
+    if (time < "04:00" || time >= "17:00") return "Good evening";
+    return time < "12:00" ? "Good morning" : "Good afternoon";
+}
+
+export function HomeScreen(): ReactElement {
+    const navigation = useNavigation();
+    const { today } = useLocalDay();
+    const greeting = useClockValue(getGreeting);
+    const scanInbox = useScanInbox();
+    return (
+        <Screen
+            title={greeting}
+            subtitle={formatLongDate(today)}
+            headerAction={
+                <Chip icon={MessageCircle} label="Chat" onPress={() => navigation.navigate("Chat")} />
+            }
+            footer={<QuickAddBar VoiceButton={VoiceAddButton} />}
+            hasFooterDivider
+        >
+            <DataNotices />
+            <BriefSection scanInbox={scanInbox} />
+            <TrackingNotice />
+            <RecentTransactions />
+        </Screen>
+    );
+}

@@ -1,0 +1,2 @@
+export { SmsPermissionScreen } from "./screens/SmsPermissionScreen";
+export { WelcomeScreen } from "./screens/WelcomeScreen";

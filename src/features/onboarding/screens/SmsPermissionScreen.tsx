@@ -1,0 +1,12 @@
+import type { ReactElement } from "react";
+
+import { useAsyncAction } from "../../../components/useAsyncAction";
+import { useRuntime } from "../../../runtime/RuntimeContext";
+import { setOnboardingStep } from "../../../state/accountActions";
+import { TrackingSetupScreen } from "../../smsTracking";
+
+export function SmsPermissionScreen(): ReactElement {
+    const { stores } = useRuntime();
+    const [completeOnboarding] = useAsyncAction(() => setOnboardingStep(stores, "complete"));
+    return <TrackingSetupScreen onDone={completeOnboarding} />;
+}

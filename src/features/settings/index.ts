@@ -1,0 +1,7 @@
+export function SettingsScreen(): null {
+    return null;
+}
+
+export function PrivacyScreen(): null {
+    return null;
+}

@@ -1,0 +1,82 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator, type NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+import { useStore } from "zustand";
+
+import type { RootStackParamList } from "./routes";
+import { TabNavigator } from "./TabNavigator";
+import { ChatScreen, MemoriesScreen } from "../features/chat";
+import { CsvImportScreen } from "../features/csvImport";
+import { MealFormScreen } from "../features/meals";
+import { SmsPermissionScreen, WelcomeScreen } from "../features/onboarding";
+import { QuickAddScreen } from "../features/quickAdd";
+import { PrivacyScreen } from "../features/settings";
+import {
+    getInstitutionName,
+    SenderListScreen,
+    SmsTrackingProvider,
+    SmsTransactionActions,
+    TrackingSetupScreen,
+} from "../features/smsTracking";
+import { TransactionDetailScreen } from "../features/transactions";
+import { VoiceAddProvider } from "../features/voiceAdd";
+import { useRuntime } from "../runtime/RuntimeContext";
+import { useTheme } from "../theme/theme";
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const MAIN_ROUTES = (
+    <>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="TransactionDetail">
+            {({ route }) => (
+                <TransactionDetailScreen
+                    {...route.params}
+                    getSenderName={getInstitutionName}
+                    SmsActions={SmsTransactionActions}
+                />
+            )}
+        </Stack.Screen>
+        <Stack.Screen name="TrackingSetup">
+            {({ navigation }: NativeStackScreenProps<RootStackParamList>) => (
+                <TrackingSetupScreen onDone={() => navigation.goBack()} />
+            )}
+        </Stack.Screen>
+        <Stack.Screen name="SenderList" component={SenderListScreen} />
+        <Stack.Screen name="Chat" component={ChatScreen} />
+        <Stack.Screen name="Memories" component={MemoriesScreen} />
+        <Stack.Screen name="CsvImport" component={CsvImportScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Group screenOptions={{ presentation: "transparentModal", animation: "fade" }}>
+            <Stack.Screen name="QuickAdd" component={QuickAddScreen} />
+            <Stack.Screen name="MealForm" component={MealFormScreen} />
+        </Stack.Group>
+    </>
+);
+
+const ROUTES_BY_ONBOARDING_STEP = {
+    welcome: <Stack.Screen name="Welcome" component={WelcomeScreen} />,
+    smsPermission: <Stack.Screen name="SmsPermission" component={SmsPermissionScreen} />,
+    complete: MAIN_ROUTES,
+};
+
+export function RootNavigator(): ReactElement {
+    const onboardingStep = useStore(useRuntime().stores.account, (state) => state.onboardingStep);
+    const { colors, scheme } = useTheme();
+    const navigationTheme = {
+        ...DefaultTheme,
+        dark: scheme === "dark",
+        colors: { ...DefaultTheme.colors, ...colors },
+    };
+    return (
+        <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+            <SmsTrackingProvider>
+                <VoiceAddProvider>
+                    <Stack.Navigator screenOptions={{ headerShown: false }}>
+                        {ROUTES_BY_ONBOARDING_STEP[onboardingStep]}
+                    </Stack.Navigator>
+                </VoiceAddProvider>
+            </SmsTrackingProvider>
+        </NavigationContainer>
+    );
+}
