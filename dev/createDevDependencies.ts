@@ -1,0 +1,34 @@
+import { version } from "../package.json";
+import { DEV_API_URL, type DevControls } from "./controls";
+import { devNotifications } from "./notifications/devNotifications";
+import { devSmsInbox } from "./sms/devSmsInbox";
+import { browserAudioRecorder } from "./standIns/browserAudioRecorder";
+import { BrowserDateTimePicker } from "./standIns/BrowserDateTimePicker";
+import { browserFilePicker } from "./standIns/browserFilePicker";
+import { indexedDbKeyValueStore, localStorageTokenStore } from "./standIns/browserStorage";
+import { controlledClock, controlledConnectivity, controlledLifecycle } from "./standIns/controlledDevice";
+import { generateId, hashText } from "../src/adapters/crypto";
+import { playHaptic } from "../src/adapters/haptics";
+import type { AppDependencies } from "../src/dependencies/appDependencies";
+
+export function createDevDependencies(platform: DevControls["platform"]): AppDependencies {
+    return {
+        apiBaseUrl: DEV_API_URL,
+        appVersion: version,
+        keyValueStore: indexedDbKeyValueStore,
+        tokenStore: localStorageTokenStore,
+        connectivity: controlledConnectivity,
+        lifecycle: controlledLifecycle,
+        clock: controlledClock,
+        generateId,
+        hashText,
+        playHaptic,
+        // The control panel holds the permissions that the system settings hold on a phone.
+        openSystemSettings: () => document.querySelector(".panel")?.setAttribute("open", ""),
+        smsInbox: platform === "android" ? devSmsInbox : undefined,
+        notifications: devNotifications,
+        audioRecorder: browserAudioRecorder,
+        filePicker: browserFilePicker,
+        DateTimePicker: BrowserDateTimePicker,
+    };
+}

@@ -1,0 +1,3 @@
+export function NotificationControls(): null {
+    return null;
+}

@@ -1,0 +1,3 @@
+export function SmsControls(): null {
+    return null;
+}

@@ -1,0 +1,3 @@
+import type { SmsInbox } from "../../src/dependencies/smsInbox";
+
+export const devSmsInbox: SmsInbox = {};

@@ -1,0 +1,3 @@
+import type { AudioRecorder } from "../../src/dependencies/audioRecorder";
+
+export const browserAudioRecorder: AudioRecorder = {};

@@ -1,0 +1,3 @@
+import type { FilePicker } from "../../src/dependencies/filePicker";
+
+export const browserFilePicker: FilePicker = {};
