@@ -1,0 +1,64 @@
+import { expect, test } from "./support/fixtures";
+
+const SELECT_TRANSACTIONS = "SELECT amount, merchant FROM transactions";
+
+test("acceptance check 6: an offline expense is pending, then synced", async ({ app, backend }) => {
+    await app.openHome({ platform: "ios" });
+    await app.setControls({ isOffline: true });
+    await app.pressButton("Add transaction");
+    await app.getField("Amount").fill("120");
+    await app.pressButton("Save");
+    await expect(app.getTransactionRows("Other, ₹120 out")).toContainText("Pending");
+
+    await app.page.reload();
+    await app.getTransactionRows("Other, ₹120 out").click();
+    await expect(app.getText("Pending")).toBeVisible();
+    expect(await backend.queryRows(SELECT_TRANSACTIONS)).toEqual([]);
+
+    await app.setControls({ isOffline: false });
+    await expect(app.getText("Synced")).toBeVisible();
+    expect(await backend.queryRows(SELECT_TRANSACTIONS)).toEqual([{ amount: "120.00", merchant: "" }]);
+});
+
+test("starts without the server and uploads the queue once it answers", async ({ app, backend }) => {
+    await app.openApp({ platform: "ios", isUnreachable: true });
+    await app.pressButton("Start");
+    await expect(app.getText("Can't reach server, retry")).toBeVisible();
+    await app.checkScreen("welcome-unreachable");
+    await app.pressButton("Continue offline");
+    await app.addTypedTransaction("chai 20");
+
+    await app.setControls({ isUnreachable: false });
+    await expect
+        .poll(() => backend.queryRows(SELECT_TRANSACTIONS))
+        .toEqual([{ amount: "20.00", merchant: "Chai" }]);
+});
+
+test("returns to Welcome after a 401 and uploads local data to the new account", async ({ app, backend }) => {
+    await app.openHome({ platform: "ios" });
+    await app.addTypedTransaction("chai 20");
+    await expect.poll(() => backend.queryRows(SELECT_TRANSACTIONS)).toHaveLength(1);
+    await backend.queryRows("DELETE FROM accounts");
+
+    await app.page.reload();
+    await expect(app.getText(/Your entries are still here/)).toBeVisible();
+    await app.checkScreen("welcome-signed-out");
+    await app.pressButton("Start");
+    await expect(app.getTransactionRows("Chai")).toBeVisible();
+    await expect
+        .poll(() => backend.queryRows(SELECT_TRANSACTIONS))
+        .toEqual([{ amount: "20.00", merchant: "Chai" }]);
+});
+
+test("shows a rejected transaction as Failed and syncs it on retry", async ({ app, backend }) => {
+    await app.openHome({ platform: "ios" });
+    await backend.queryRows("UPDATE accounts SET record_count = 200000");
+    await app.addTypedTransaction("chai 20");
+    await app.pressButton("Review");
+    await app.getButton(/^Chai, ₹20 out.*Failed$/).click();
+    await app.checkScreen("transaction-failed");
+
+    await backend.queryRows("UPDATE accounts SET record_count = 0");
+    await app.pressButton("Try again");
+    await expect(app.getText("Synced")).toBeVisible();
+});

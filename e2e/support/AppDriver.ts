@@ -1,0 +1,155 @@
+import { join } from "node:path";
+
+import { AxeBuilder } from "@axe-core/playwright";
+import { expect, type Page } from "@playwright/test";
+
+import { TEST_NOW } from "../../__tests__/support/testClock";
+import type { DevControls } from "../../dev/controls";
+import type {} from "../../dev/devApi";
+import { SERVER_CONTROLS_PATH } from "../../dev/serverControls";
+
+const SCREENSHOT_SIZES = [
+    { width: 390, height: 844 },
+    { width: 320, height: 568 },
+];
+
+/** Drives the dev entry as a user would, and reaches its stand-ins through `window.dinkhataDev`. */
+export class AppDriver {
+    constructor(
+        readonly page: Page,
+        private readonly url: string,
+    ) {}
+
+    /** Opens a fresh install. The clocks of the app and the server start at TEST_NOW and keep running. */
+    async openApp(overrides: Partial<DevControls> = {}) {
+        const controls = { clockOffsetMs: Date.parse(TEST_NOW) - Date.now(), ...overrides };
+        await this.page.request.put(this.url + SERVER_CONTROLS_PATH, { data: controls });
+        await this.page.addInitScript((state) => {
+            localStorage["dev:controls"] ??= JSON.stringify({ state, version: 0 });
+        }, controls);
+        await this.page.goto(this.url);
+    }
+
+    /** Opens a fresh install and goes to Home with tracking off. */
+    async openHome(overrides: Partial<DevControls> = {}) {
+        await this.openApp(overrides);
+        await this.pressButton("Start");
+        if (overrides.platform !== "ios") await this.pressButton("Not now");
+        await expect(this.getButton("Chat")).toBeVisible();
+    }
+
+    setControls(changes: Partial<DevControls>) {
+        return this.page.evaluate((value) => window.dinkhataDev.setControls(value), changes);
+    }
+
+    /** Moves both clocks. The app treats it as a return to the foreground. */
+    setTime(isoTime: string) {
+        return this.setControls({ clockOffsetMs: Date.parse(isoTime) - Date.now() });
+    }
+
+    getButton(name: string | RegExp) {
+        return this.page.getByRole("button", { name, exact: true });
+    }
+
+    getField(name: string) {
+        return this.page.getByRole("textbox", { name, exact: true });
+    }
+
+    /** Ignores screens that are mounted behind the focused one. */
+    getText(text: string | RegExp) {
+        const exposedElements = this.page.locator(":not([aria-hidden=true] *)");
+        return this.page.getByText(text, { exact: true }).and(exposedElements).filter({ visible: true });
+    }
+
+    /** `labelStart` is the start of a row's label, such as "Chai, ₹20 out". */
+    getTransactionRows(labelStart: string) {
+        return this.page
+            .getByRole("button")
+            .and(this.page.locator(`[aria-label^=${JSON.stringify(labelStart)}]`));
+    }
+
+    pressButton(name: string | RegExp) {
+        return this.getButton(name).click();
+    }
+
+    selectRadio(name: string) {
+        return this.page.getByRole("radio", { name, exact: true }).click();
+    }
+
+    openTab(name: "Home" | "Activity" | "Meals" | "Settings") {
+        return this.page.getByRole("tab", { name }).click();
+    }
+
+    /** Fills the open date or time picker with "YYYY-MM-DDTHH:mm" or "HH:mm". */
+    async pickDateTime(value: string) {
+        await this.page.locator("input[type=datetime-local], input[type=time]").fill(value);
+        await this.pressButton("Done");
+    }
+
+    async addTypedTransaction(text: string) {
+        const field = this.getField("Type a transaction");
+        await field.fill(text);
+        await field.press("Enter");
+        await expect(field).toHaveValue("");
+    }
+
+    /** Returns every stored key and value. */
+    readDeviceStorage() {
+        return this.page.evaluate(async () => {
+            const { keyValueStore } = window.dinkhataDev;
+            const values: Record<string, string | null> = {};
+            for (const key of await keyValueStore.getAllKeys())
+                values[key] = await keyValueStore.getItem(key);
+            return values;
+        });
+    }
+
+    /**
+     * Fails on a serious axe violation in light or dark. With SCREENSHOT_DIRECTORY set, it also saves
+     * the screen in both schemes and at both phone sizes.
+     */
+    async checkScreen(name: string) {
+        for (const colorScheme of ["dark", "light"] as const) {
+            await this.page.emulateMedia({ colorScheme });
+            await this.waitForRender();
+            if (process.env.SCREENSHOT_DIRECTORY)
+                await this.saveScreenshots(join(process.env.SCREENSHOT_DIRECTORY, name), colorScheme);
+            const { violations } = await new AxeBuilder({ page: this.page })
+                .setLegacyMode()
+                // Covered screens are hidden from screen readers, and on a phone they cannot take focus.
+                .exclude("#control-panel, [aria-hidden=true]")
+                .options({ resultTypes: ["violations"] })
+                .analyze();
+            const findings = violations
+                .filter(({ impact }) => impact === "serious" || impact === "critical")
+                .flatMap(({ id, nodes }) =>
+                    nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),
+                );
+            expect(findings, `screen=${name} colorScheme=${colorScheme}`).toEqual([]);
+        }
+    }
+
+    private async waitForRender() {
+        await this.page.evaluate(async () => {
+            for (let frameIndex = 0; frameIndex < 3; frameIndex += 1)
+                await new Promise(requestAnimationFrame);
+            const finiteAnimations = document
+                .getAnimations()
+                .filter(({ effect }) => effect?.getTiming().iterations !== Infinity);
+            await Promise.allSettled(finiteAnimations.map(({ finished }) => finished));
+        });
+    }
+
+    private async saveScreenshots(pathPrefix: string, colorScheme: string) {
+        const originalSize = this.page.viewportSize();
+        for (const size of SCREENSHOT_SIZES) {
+            await this.page.setViewportSize(size);
+            await this.waitForRender();
+            await this.page.screenshot({
+                path: `${pathPrefix}.${size.width}.${colorScheme}.png`,
+                style: "#control-panel { display: none }",
+            });
+        }
+        if (originalSize) await this.page.setViewportSize(originalSize);
+    }
+}
