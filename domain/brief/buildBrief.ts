@@ -4,11 +4,21 @@ import { formatMoney } from "../money/formatMoney";
 import type { Account } from "../schemas/account";
 import type { BriefContent } from "../schemas/brief";
 import type { Transaction } from "../schemas/transaction";
-import { addDays, getDayRange, type LocalDate, type TimeRange } from "../time/localDay";
+import {
+    addDays,
+    getDateRange,
+    getDayRange,
+    isInRange,
+    type LocalDate,
+    type TimeRange,
+} from "../time/localDay";
+
+/** Covers three monthly cycles of a payment that is due on the brief's date. */
+const HISTORY_DAY_COUNT = 100;
 
 /** The range of transactions that `buildBrief` needs for `date`. */
 export function getBriefInputRange(date: LocalDate, timezone: string): TimeRange {
-    return getDayRange(addDays(date, -1), timezone);
+    return getDateRange(addDays(date, -HISTORY_DAY_COUNT), date, timezone);
 }
 
 function describeYesterday({ spentTotal, receivedTotal }: DaySummary, currency: string): string {
@@ -19,8 +29,12 @@ function describeYesterday({ spentTotal, receivedTotal }: DaySummary, currency: 
 export function buildBrief(
     transactions: readonly Transaction[],
     date: LocalDate,
-    { currency }: Account,
+    { currency, timezone }: Account,
 ): BriefContent {
-    const summary = summarizeDay(transactions, currency);
+    const yesterday = getDayRange(addDays(date, -1), timezone);
+    const summary = summarizeDay(
+        transactions.filter((row) => isInRange(row.occurredAt, yesterday)),
+        currency,
+    );
     return { ...summary, date, currency, attentionItems: [], text: describeYesterday(summary, currency) };
 }

@@ -1,0 +1,112 @@
+import { findRecurringPayments } from "@dinkhata/domain/brief/findRecurringPayments";
+import { addDays } from "@dinkhata/domain/time/localDay";
+
+import { ACCOUNT, buildPayment } from "./briefFixtures";
+
+const TODAY = "2027-01-07";
+const PRIOR_DATES = ["2026-11-07", "2026-12-07"];
+
+function buildSeries(dates, amount = "649.00", overrides = {}) {
+    return dates.map((date) =>
+        buildPayment(date, amount, { merchant: "Netflix", category: "bills", ...overrides }),
+    );
+}
+
+function listExpectedDates(transactions, date = TODAY) {
+    return findRecurringPayments(transactions, date, ACCOUNT).map((payment) => payment.nextExpectedDate);
+}
+
+describe("findRecurringPayments", () => {
+    it("describes a series by its latest payment, whatever the letter case and input order", () => {
+        const [earlier] = buildSeries(["2026-11-07"], "599.00", { merchant: "NETFLIX", category: "other" });
+        const [latest] = buildSeries(["2026-12-07"]);
+        const expectedPayment = {
+            merchant: "Netflix",
+            category: "bills",
+            typicalAmount: "649.00",
+            nextExpectedDate: TODAY,
+            transactionIds: [latest.id, earlier.id],
+        };
+        expect(findRecurringPayments([earlier, latest], TODAY, ACCOUNT)).toEqual([expectedPayment]);
+        expect(findRecurringPayments([latest, earlier], TODAY, ACCOUNT)).toEqual([expectedPayment]);
+    });
+
+    it.each([
+        ["the earlier of two days", ["2026-11-10", "2026-12-07"], TODAY],
+        ["the median of three days", ["2026-10-07", "2026-11-05", "2026-12-08"], TODAY],
+        ["the usual day after one late payment", ["2026-10-07", "2026-11-16", "2026-12-07"], TODAY],
+        ["the last day of February", ["2026-12-31", "2027-01-31"], "2027-02-28"],
+        ["the last day of a leap February", ["2027-12-30", "2028-01-30"], "2028-02-29"],
+        ["the 31st again after February", ["2027-01-31", "2027-02-28"], "2027-03-31"],
+        ["the 30th again after February", ["2027-01-30", "2027-02-28"], "2027-03-30"],
+        ["the 28th after February", ["2027-01-28", "2027-02-28"], "2027-03-28"],
+        ["a day across the month boundary", ["2026-11-01", "2026-11-30", "2027-01-01"], "2027-02-01"],
+    ])("predicts %s", (_name, dates, expectedDate) => {
+        expect(listExpectedDates(buildSeries(dates), expectedDate)).toEqual([expectedDate]);
+    });
+
+    it.each(["2026-12-28", "2027-01-05", TODAY])("moves to the next cycle after a payment on %s", (date) => {
+        expect(listExpectedDates(buildSeries([...PRIOR_DATES, date]))).toEqual(["2027-02-07"]);
+    });
+
+    it("ends a series when this cycle was paid with a different amount", () => {
+        expect(
+            listExpectedDates([...buildSeries(PRIOR_DATES), ...buildSeries(["2027-01-04"], "899.00")]),
+        ).toEqual([]);
+    });
+
+    it("keeps a late payment for 3 days", () => {
+        expect(listExpectedDates(buildSeries(PRIOR_DATES), "2027-01-10")).toEqual([TODAY]);
+        expect(listExpectedDates(buildSeries(PRIOR_DATES), "2027-01-11")).toEqual([]);
+    });
+
+    it.each([
+        ["900.00", [TODAY]],
+        ["899.99", []],
+    ])("applies the 10%% tolerance to %s and 1000.00", (amount, expectedDates) => {
+        const transactions = [
+            ...buildSeries(["2026-11-07"], amount),
+            ...buildSeries(["2026-12-07"], "1000.00"),
+        ];
+        expect(listExpectedDates(transactions)).toEqual(expectedDates);
+    });
+
+    it("separates two plans of one merchant", () => {
+        const transactions = [
+            ...buildSeries(["2026-11-20", "2026-12-20"], "199.00"),
+            ...buildSeries(PRIOR_DATES),
+        ];
+        expect(listExpectedDates(transactions)).toEqual([TODAY, "2027-01-20"]);
+    });
+
+    it("names rent without a merchant by its category", () => {
+        const transactions = buildSeries(PRIOR_DATES, "18000.00", { merchant: "", category: "rent" });
+        expect(findRecurringPayments(transactions, TODAY, ACCOUNT)).toMatchObject([{ merchant: "Rent" }]);
+    });
+
+    it.each([1, 7, 14, 21, 61])("rejects an interval of %i days", (intervalDays) => {
+        const dates = Array.from({ length: Math.ceil(99 / intervalDays) }, (_, index) =>
+            addDays(TODAY, -1 - index * intervalDays),
+        );
+        expect(listExpectedDates(buildSeries(dates))).toEqual([]);
+    });
+
+    it.each([
+        ["a single payment", buildSeries(["2026-12-07"])],
+        ["days of month 4 apart", buildSeries(["2026-11-11", "2026-12-07"])],
+        ["money in", buildSeries(PRIOR_DATES, "649.00", { direction: "in" })],
+        ["hidden rows", buildSeries(PRIOR_DATES, "649.00", { hidden: true })],
+        ["another currency", buildSeries(PRIOR_DATES, "649.00", { currency: "USD" })],
+        ["cash without a merchant", buildSeries(PRIOR_DATES, "500.00", { merchant: "", category: "other" })],
+        [
+            "a coincidence among irregular payments",
+            [
+                ...buildSeries(PRIOR_DATES),
+                ...buildSeries(["2026-10-12", "2026-10-19"], "120.00"),
+                ...buildSeries(["2026-12-15"], "2300.00"),
+            ],
+        ],
+    ])("rejects %s", (_name, transactions) => {
+        expect(listExpectedDates(transactions)).toEqual([]);
+    });
+});
