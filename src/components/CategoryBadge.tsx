@@ -1,3 +1,4 @@
+import type { LucideIcon } from "lucide-react-native";
 import Zap from "lucide-react-native/icons/zap";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -9,18 +10,22 @@ import { IconBadge } from "./IconBadge";
 import { CATEGORY_COLORS } from "../theme/colors";
 import { type Theme, useStyles, useTheme } from "../theme/theme";
 
+interface CategoryBadgeProps {
+    category: Category;
+    icon?: LucideIcon;
+    isFromSms: boolean;
+}
+
 export function CategoryBadge({
     category,
+    icon = CATEGORY_ICONS[category],
     isFromSms,
-}: {
-    category: Category;
-    isFromSms?: boolean;
-}): ReactElement {
+}: CategoryBadgeProps): ReactElement {
     const { colors, scheme } = useTheme();
     const styles = useStyles(createStyles);
     return (
         <View aria-hidden>
-            <IconBadge icon={CATEGORY_ICONS[category]} tint={CATEGORY_COLORS[category][scheme]} />
+            <IconBadge icon={icon} tint={CATEGORY_COLORS[category][scheme]} />
             {isFromSms && (
                 <View style={styles.smsMarker}>
                     <Zap size={9} color={colors.onPrimary} fill={colors.onPrimary} />

@@ -1,8 +1,9 @@
+import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { getTransactionTitle } from "@dinkhata/domain/categories/category";
-import type { Transaction, TransactionDraft } from "@dinkhata/domain/schemas/transaction";
+import type { TransactionDraft, TransactionSource } from "@dinkhata/domain/schemas/transaction";
 
 import { AppText } from "./AppText";
 import { CategoryBadge } from "./CategoryBadge";
@@ -13,13 +14,15 @@ import { type Theme, useStyles } from "../theme/theme";
 const STACKED_FONT_SCALE = 1.5;
 
 interface TransactionSummaryProps {
-    transaction: TransactionDraft & Pick<Transaction, "currency" | "source">;
+    transaction: Omit<TransactionDraft, "occurredAt"> & { currency: string; source?: TransactionSource };
+    /** Replaces the category's icon. */
+    icon?: LucideIcon;
     /** The second line. */
     details: string;
 }
 
 /** The content of a transaction row, for saved transactions and previews alike. */
-export function TransactionSummary({ transaction, details }: TransactionSummaryProps): ReactElement {
+export function TransactionSummary({ transaction, icon, details }: TransactionSummaryProps): ReactElement {
     const styles = useStyles(createStyles);
     const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
     const amount = transaction.amount !== null && (
@@ -27,7 +30,11 @@ export function TransactionSummary({ transaction, details }: TransactionSummaryP
     );
     return (
         <View style={styles.row}>
-            <CategoryBadge category={transaction.category} isFromSms={transaction.source === "sms"} />
+            <CategoryBadge
+                icon={icon}
+                category={transaction.category}
+                isFromSms={transaction.source === "sms"}
+            />
             <View style={styles.text}>
                 <AppText variant="bodyStrong" numberOfLines={1}>
                     {getTransactionTitle(transaction)}

@@ -1,16 +1,38 @@
 import type { StoreContext } from "./storeContext";
-import type { StoredTransaction } from "./transactionRecords";
+import type { StoredTransaction, TransactionQueries } from "./transactionRecords";
 import type { WriteBatch } from "../storage/storageWriter";
 import { reviseRecord } from "../storage/storedRecord";
 
-/** Stages the change that keeps a meal's cost equal to the new version of its linked expense. */
+export function findLinkedExpense(
+    transactions: TransactionQueries,
+    mealId: string,
+): StoredTransaction | undefined {
+    return transactions.findByKey("mealId", mealId).find((row) => row.deletedAt === null);
+}
+
+/** An expense that its meal created shares the meal's time and lifetime. A linked SMS payment has its own. */
+export function isOwnedByMeal(expense: StoredTransaction): boolean {
+    return expense.source === "manual";
+}
+
+/**
+ * Stages the meal change that follows from a new version of a transaction. Returns the version to
+ * store, which is unlinked if it can no longer be the meal's cost.
+ */
 export function stageLinkedMeal(
     { stores, dependencies }: StoreContext,
     batch: WriteBatch,
     expense: StoredTransaction,
-): void {
-    const meal = expense.mealId === null ? undefined : stores.meals.getState().findById(expense.mealId);
-    const cost = expense.deletedAt === null ? expense.amount : null;
-    if (meal?.deletedAt !== null || meal.cost === cost) return;
-    batch.putRecords(stores.meals, [reviseRecord(meal, { cost }, dependencies.clock.getNow())]);
+): StoredTransaction {
+    if (expense.mealId === null) return expense;
+    const meal = stores.meals.getState().findById(expense.mealId);
+    const currentExpense = findLinkedExpense(stores.transactions.getState(), expense.mealId) ?? expense;
+    if (meal?.deletedAt !== null || currentExpense.id !== expense.id) return { ...expense, mealId: null };
+
+    const cost = expense.deletedAt === null && expense.direction === "out" ? expense.amount : null;
+    const eatenAt = isOwnedByMeal(expense) ? expense.occurredAt : meal.eatenAt;
+    if (cost !== meal.cost || eatenAt !== meal.eatenAt) {
+        batch.putRecords(stores.meals, [reviseRecord(meal, { cost, eatenAt }, dependencies.clock.getNow())]);
+    }
+    return expense.direction === "out" ? expense : { ...expense, mealId: null };
 }

@@ -24,8 +24,7 @@ function stageTransaction(
     row: StoredTransaction,
     options: SaveOptions,
 ): void {
-    batch.putRecords(context.stores.transactions, [row]);
-    stageLinkedMeal(context, batch, row);
+    batch.putRecords(context.stores.transactions, [stageLinkedMeal(context, batch, row)]);
     if (options.isCategoryCorrection)
         batch.setValue(context.stores.categoryCorrections, createCategoryCorrection(row));
 }

@@ -1,9 +1,2 @@
-export function MealsScreen(): null {
-    return null;
-}
-
-export function MealFormScreen(): null {
-    return null;
-}
-
-export type MealFormParams = { mealId: string } | undefined;
+export { type MealFormParams, MealFormScreen } from "./screens/MealFormScreen";
+export { MealsScreen } from "./screens/MealsScreen";

@@ -36,10 +36,7 @@ export function DraftPreview({
             onPress={onPress}
             style={styles.preview}
         >
-            <TransactionSummary
-                transaction={{ ...draft, currency, source: "manual" }}
-                details={details.join(" · ")}
-            />
+            <TransactionSummary transaction={{ ...draft, currency }} details={details.join(" · ")} />
         </Touchable>
     );
 }

@@ -1,0 +1,56 @@
+import { expect, test } from "./support/fixtures";
+
+async function fillMealForm(app, description, cost) {
+    await app.openTab("Meals");
+    await app.pressButton("Add meal");
+    await app.getField("What you ate").fill(description);
+    await app.getField("Cost (optional)").fill(cost);
+}
+
+test("acceptance check 10: a meal with cost 150 has a linked food expense", async ({ app, backend }) => {
+    await app.openHome({ platform: "ios" });
+    await fillMealForm(app, "Veg thali", "150");
+    await app.checkScreen("meal-form");
+    await app.pressButton("Save");
+
+    await expect(app.getButton(/^Veg thali, ₹150, Lunch/)).toBeVisible();
+    await expect
+        .poll(() =>
+            backend.queryRows(`SELECT description, cost, amount, direction, category
+                               FROM meals JOIN transactions ON transactions.meal_id = meals.id`),
+        )
+        .toEqual([
+            {
+                description: "Veg thali",
+                cost: "150.00",
+                amount: "150.00",
+                direction: "out",
+                category: "food",
+            },
+        ]);
+    await app.checkScreen("meals");
+    await app.openTab("Home");
+    await expect(app.getTransactionRows("Veg thali, ₹150 out, Food")).toBeVisible();
+});
+
+test("edits and deletes a meal offline, with its expense", async ({ app }) => {
+    await app.openHome({ platform: "ios" });
+    await app.setControls({ isOffline: true });
+    await fillMealForm(app, "Poha", "40");
+    await app.pressButton("Save");
+
+    await app.pressButton(/^Poha.*Pending$/);
+    await app.selectRadio("Breakfast");
+    await app.getField("Cost (optional)").fill("45.555");
+    await app.pressButton("Save");
+    await expect(app.getText("Use at most 2 decimal places")).toBeVisible();
+    await app.getField("Cost (optional)").fill("45");
+    await app.pressButton("Save");
+
+    await app.pressButton(/^Poha, ₹45, Breakfast/);
+    await app.pressButton("Delete meal");
+    await expect(app.getText("No meals yet")).toBeVisible();
+    await app.checkScreen("meals-empty");
+    await app.openTab("Activity");
+    await expect(app.getText(/^No transactions yet/)).toBeVisible();
+});
