@@ -1,7 +1,2 @@
-export function SettingsScreen(): null {
-    return null;
-}
-
-export function PrivacyScreen(): null {
-    return null;
-}
+export { PrivacyScreen } from "./screens/PrivacyScreen";
+export { SettingsScreen } from "./screens/SettingsScreen";

@@ -1,0 +1,61 @@
+import { loadAppRuntime } from "../../src/runtime/appRuntime";
+import { addTransaction } from "../../src/state/transactionActions";
+import { buildNewTransaction, createTestDevice, startTestRuntime } from "../support/testDevice";
+import { startTestServer } from "../support/testServer";
+
+let server;
+let device;
+let runtime;
+beforeEach(async () => {
+    server = await startTestServer();
+    device = createTestDevice(server.url);
+    runtime = await startTestRuntime(device);
+    await addTransaction(runtime, buildNewTransaction());
+    await runtime.syncEngine.syncNow();
+});
+afterEach(() => server.close());
+
+function failNextDeletion({ isAccountDeleted }) {
+    const { accounts } = server.repositories;
+    const { deleteAccount } = accounts;
+    jest.spyOn(accounts, "deleteAccount").mockImplementationOnce(async (accountId) => {
+        if (isAccountDeleted) await deleteAccount(accountId);
+        throw new Error("ECONNRESET");
+    });
+}
+
+it("clears storage, the token and notifications, and rejects later writes", async () => {
+    const cancelAll = jest.spyOn(device.notifications, "cancelAll");
+    await runtime.deleteAllData();
+    await expect(addTransaction(runtime, buildNewTransaction())).rejects.toThrow("eraseStorage");
+    expect(await runtime.syncEngine.syncNow()).toBe(false);
+    expect([device.keyValueStore.values.size, await device.tokenStore.getToken()]).toEqual([0, null]);
+    expect(cancelAll).toHaveBeenCalled();
+});
+
+it("deletes nothing while offline", async () => {
+    const expectedValues = new Map(device.keyValueStore.values);
+    device.connectivity.setOnline(false);
+    await expect(runtime.deleteAllData()).rejects.toMatchObject({ details: { kind: "offline" } });
+    expect(device.keyValueStore.values).toEqual(expectedValues);
+});
+
+it.each([
+    ["a retry", () => runtime.deleteAllData()],
+    ["the first sync after a restart", async () => (await loadAppRuntime(device)).syncEngine.syncNow()],
+])("completes an unconfirmed deletion on the 401 of %s", async (_description, sendNextRequest) => {
+    failNextDeletion({ isAccountDeleted: true });
+    await expect(runtime.deleteAllData()).rejects.toMatchObject({ details: { status: 500 } });
+    expect(device.keyValueStore.values.has("transactions:0")).toBe(true);
+    await sendNextRequest();
+    expect(device.keyValueStore.values.size).toBe(0);
+});
+
+it("keeps local data on a later 401 once the account has outlived a failed deletion", async () => {
+    failNextDeletion({ isAccountDeleted: false });
+    await expect(runtime.deleteAllData()).rejects.toMatchObject({ details: { status: 500 } });
+    await runtime.syncEngine.syncNow();
+    await server.repositories.accounts.deleteAccount(runtime.stores.account.getState().accountId);
+    await runtime.syncEngine.syncNow();
+    expect(device.keyValueStore.values.has("transactions:0")).toBe(true);
+});
