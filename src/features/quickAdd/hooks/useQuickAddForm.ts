@@ -1,13 +1,14 @@
 import { useState } from "react";
 
 import { CATEGORIES_BY_DIRECTION, type Category } from "@dinkhata/domain/categories/category";
+import { classifyNote } from "@dinkhata/domain/categories/classifyNote";
 import { type AmountError, parseAmount, trimZeroFraction } from "@dinkhata/domain/money/amount";
 import type { TransactionDraft } from "@dinkhata/domain/schemas/transaction";
 
 import { useSaveEntry } from "./useSaveEntry";
 import { getFutureDateError } from "../../../components/DateTimeField";
 import { useRuntime } from "../../../runtime/RuntimeContext";
-import { applyCategoryCorrection, guessCategory } from "../../../state/categoryCorrections";
+import { applyCategoryCorrection } from "../../../state/categoryCorrections";
 
 export interface QuickAddInput {
     draft?: Partial<TransactionDraft>;
@@ -59,11 +60,12 @@ export function useQuickAddForm({
     const [isSaved, setIsSaved] = useState(false);
     const { amountText, direction, merchant, occurredAt, chosenCategory } = values;
 
-    const corrections = stores.categoryCorrections.getState();
-    const guessedCategory =
-        draft.category && merchant === initialValues.merchant && direction === initialValues.direction
-            ? applyCategoryCorrection(corrections, { merchant, direction, category: draft.category }).category
-            : guessCategory(corrections, merchant, direction);
+    const isDraftUnchanged = merchant === initialValues.merchant && direction === initialValues.direction;
+    const { category: guessedCategory } = applyCategoryCorrection(stores.categoryCorrections.getState(), {
+        merchant,
+        direction,
+        category: isDraftUnchanged && draft.category ? draft.category : classifyNote(merchant, direction),
+    });
     const isChoiceValid =
         chosenCategory !== undefined && CATEGORIES_BY_DIRECTION[direction].includes(chosenCategory);
     const category = isChoiceValid ? chosenCategory : guessedCategory;
