@@ -1,0 +1,13 @@
+const DEBIT_MARKER =
+    /^(?:[dw−-]|(?:money |cash )?out|paid|sent|spent|sale|purchase)\.?$|\b(?:dr|db|debit(?:ed)?|withdrawal|expenses?|outflow)\b/i;
+const CREDIT_MARKER =
+    /^(?:[c+]|(?:money |cash )?in|received|refund|return|cashback)\.?$|\b(?:cr|credit(?:ed)?|deposit|income|inflow)\b/i;
+/** "Debit card" names an instrument, and a longer text is a narration. */
+const NON_MARKER = /card|\d|.{21}/i;
+
+/** Parses a cell of a Dr/Cr column. */
+export function parseDirectionCell(cell: string): "debit" | "credit" | null {
+    const isDebit = DEBIT_MARKER.test(cell);
+    if (isDebit === CREDIT_MARKER.test(cell) || NON_MARKER.test(cell)) return null;
+    return isDebit ? "debit" : "credit";
+}

@@ -1,0 +1,12 @@
+import { normalizeReference } from "@dinkhata/domain/narration/reference";
+
+/** Shorter values are the bank's internal journal numbers, which differ from the reference in its alert. */
+const MIN_REFERENCE_LENGTH = 10;
+/** A spreadsheet shows a long number as 5.14E+11, saves that as 514000000000, and keeps at most 15 digits. */
+const ROUNDED_NUMBER = /^[\d.,]+E\+?\d\d?$|^\d+0{6}$|^[1-9]\d{14}0+$/i;
+
+/** Returns null for a value that would wrongly tell two records of one payment apart. */
+export function parseReferenceCell(cell: string): string | null {
+    const reference = ROUNDED_NUMBER.test(cell) ? null : normalizeReference(cell);
+    return reference !== null && reference.length >= MIN_REFERENCE_LENGTH ? reference : null;
+}

@@ -1,0 +1,26 @@
+import { countDaysBetween, type LocalDate } from "@dinkhata/domain/time/localDay";
+
+import { type DateOrder, parseDateCell } from "../cells/parseDateCell";
+
+/** A year-first date that is read day first has its day as the year, which spreads a month over decades. */
+const MAX_PLAUSIBLE_SPAN_DAYS = 3 * 365;
+
+/** Returns "dayFirst" unless `values` prove another order. A date after `lastDate` counts as invalid. */
+export function suggestDateOrder(values: readonly string[], lastDate: LocalDate): DateOrder {
+    const distinctValues = [...new Set(values)];
+    function measureOrder(order: DateOrder): { validCount: number; spanDays: number } {
+        const dates = distinctValues.flatMap((value) => parseDateCell(value, order)?.date ?? []).sort();
+        return {
+            validCount: dates.filter((date) => date <= lastDate).length,
+            spanDays: countDaysBetween(dates[0] ?? lastDate, dates.at(-1) ?? lastDate),
+        };
+    }
+    const dayFirst = measureOrder("dayFirst");
+    if (dayFirst.spanDays > MAX_PLAUSIBLE_SPAN_DAYS) {
+        const yearFirst = measureOrder("yearFirst");
+        if (yearFirst.validCount >= dayFirst.validCount && yearFirst.spanDays < dayFirst.spanDays / 2)
+            return "yearFirst";
+    }
+    if (dayFirst.validCount === distinctValues.length) return "dayFirst";
+    return measureOrder("monthFirst").validCount > dayFirst.validCount ? "monthFirst" : "dayFirst";
+}

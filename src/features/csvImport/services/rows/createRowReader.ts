@@ -1,0 +1,96 @@
+import { type LocalDate, type Timestamp, toTimestamp } from "@dinkhata/domain/time/localDay";
+
+import { createMoneyReader, type Money } from "./createMoneyReader";
+import type { RowFault } from "./rowError";
+import { isAmountCell, isBlankCell } from "../cells/parseAmountCell";
+import { type DateCell, parseDateCell, parseTimeCell } from "../cells/parseDateCell";
+import { parseReferenceCell } from "../cells/parseReferenceCell";
+import { type ColumnMapping, getCell } from "../mapping/columnMapping";
+import { isTextCell } from "../table/classifyRow";
+import type { StatementTable } from "../table/readTable";
+import type { TextRow } from "../table/splitRows";
+
+export interface StatementTransaction extends Money {
+    lineNumber: number;
+    occurredAt: Timestamp;
+    narration: string;
+    /** The cell of the type column, such as "Added to wallet". */
+    typeLabel: string;
+    /** The normalised cell of the reference column. */
+    reference: string | null;
+}
+
+export interface RowOptions {
+    mapping: ColumnMapping;
+    timezone: string;
+    /** A row with a later date is an error. */
+    lastDate: LocalDate;
+}
+
+/** Noon keeps a row without a time on its date when the phone moves to another time zone. */
+const DEFAULT_TIME = "12:00:00";
+/** Exports and spreadsheets append it to a date that has no time. */
+const MIDNIGHT = "00:00:00";
+
+/** Rejoins a narration that an unquoted delimiter split, or returns undefined if the pieces are not text. */
+function mergeNarration(
+    cells: string[],
+    startIndex: number | undefined,
+    extraCount: number,
+): string[] | undefined {
+    if (startIndex === undefined) return undefined;
+    const endIndex = startIndex + extraCount + 1;
+    if (!cells.slice(startIndex + 1, endIndex).every(isTextCell)) return undefined;
+    return [
+        ...cells.slice(0, startIndex),
+        cells.slice(startIndex, endIndex).join(", "),
+        ...cells.slice(endIndex),
+    ];
+}
+
+export function createRowReader(
+    table: StatementTable,
+    { mapping, timezone, lastDate }: RowOptions,
+): (row: TextRow) => StatementTransaction | RowFault {
+    const readMoney = createMoneyReader(table, mapping);
+    // toTimestamp is the slowest step of a row, and rows without a time share their result.
+    const timestampCache = new Map<string, Timestamp>();
+
+    function getTimestamp({ date, time = MIDNIGHT, utcOffset = "" }: DateCell): Timestamp {
+        const timeText = time === MIDNIGHT ? DEFAULT_TIME : time + utcOffset;
+        const timestamp = timestampCache.get(date + timeText) ?? toTimestamp(date, timeText, timezone);
+        timestampCache.set(date + timeText, timestamp);
+        return timestamp;
+    }
+
+    function readCells(cells: string[], lineNumber: number): StatementTransaction | RowFault {
+        const dateText = getCell(cells, mapping, "date");
+        const dateCell = parseDateCell(dateText, mapping.dateOrder);
+        if (!dateCell)
+            return { cause: isBlankCell(dateText) ? "missingDate" : "invalidDate", value: dateText };
+        const money = readMoney(cells);
+        if ("cause" in money) return money;
+        if (dateCell.date > lastDate) return { cause: "futureDate", value: dateText };
+        const narration = getCell(cells, mapping, "description");
+        if (narration.includes("\uFFFD")) return { cause: "invalidEncoding", value: narration };
+        return {
+            ...money,
+            lineNumber,
+            occurredAt: getTimestamp({ ...dateCell, ...parseTimeCell(getCell(cells, mapping, "time")) }),
+            narration: isBlankCell(narration) ? "" : narration,
+            typeLabel: getCell(cells, mapping, "type"),
+            reference: parseReferenceCell(getCell(cells, mapping, "reference")),
+        };
+    }
+
+    return ({ cells, lineNumber }) => {
+        const extraCells = cells.slice(table.columns.length);
+        // A number beyond the last column shows that cells have shifted. Text there can be a note.
+        const result: StatementTransaction | RowFault = extraCells.some(isAmountCell)
+            ? { cause: "extraCells", value: "" }
+            : readCells(cells, lineNumber);
+        if (extraCells.length === 0 || !("cause" in result)) return result;
+        const mergedCells = mergeNarration(cells, mapping.columns.description, extraCells.length);
+        return mergedCells ? readCells(mergedCells, lineNumber) : result;
+    };
+}

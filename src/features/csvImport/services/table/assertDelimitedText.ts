@@ -1,0 +1,26 @@
+import { MAX_CSV_BYTES } from "@dinkhata/domain/limits";
+
+import { StatementError, type StatementErrorCode } from "../statementError";
+
+/** File signatures as they appear after UTF-8 decoding, which turns each invalid byte into U+FFFD. */
+const SIGNATURES: readonly [StatementErrorCode, RegExp][] = [
+    ["pdf", /^\s*%PDF-/],
+    // XLSX and ODS, binary XLS, and the HTML or XML that some banks name ".xls".
+    ["spreadsheet", /^(?:PK\x03\x04|\uFFFD+\x11|\s*<(?:[!?]|html|table|meta|style|head|div))/i],
+    // UTF-16 has a NUL beside each ASCII character. Images have NULs too.
+    ["notUtf8", /\0[^]{0,3}\0/],
+];
+const SIGNATURE_LENGTH = 512;
+
+export function assertFileSize(byteCount: number): void {
+    if (byteCount > MAX_CSV_BYTES)
+        throw new StatementError("tooLarge", `byteCount=${byteCount} exceeds MAX_CSV_BYTES=${MAX_CSV_BYTES}`);
+}
+
+/** Judges by content, because banks also give tab-separated text the extension ".xls". */
+export function assertDelimitedText(text: string): void {
+    assertFileSize(text.length);
+    const code = SIGNATURES.find(([, pattern]) => pattern.test(text.slice(0, SIGNATURE_LENGTH)))?.[0];
+    if (code) throw new StatementError(code, `text has the signature of format=${code}`);
+    if (!/[^\s,;"]/.test(text)) throw new StatementError("empty", "text has no cell with a value");
+}

@@ -1,0 +1,102 @@
+import { assertDelimitedText } from "./assertDelimitedText";
+import { hasDateAndAmount, isHeaderRow } from "./classifyRow";
+import { type HeaderMatch, matchHeaderRole } from "./headerRoles";
+import { locateTable } from "./locateTable";
+import { splitRows, type TextRow } from "./splitRows";
+import { type DecimalSeparator, detectDecimalSeparator, isBlankCell } from "../cells/parseAmountCell";
+import { findMaximum } from "../findMaximum";
+import { StatementError } from "../statementError";
+
+export interface TableColumn extends Partial<HeaderMatch> {
+    index: number;
+    /** Empty when the column has no header. */
+    label: string;
+    /** The cells of `StatementTable.dataRows` that are not blank. */
+    values: string[];
+}
+
+export interface StatementTable {
+    columns: TableColumn[];
+    /** Every row from the header on, including any footer. */
+    rows: TextRow[];
+    /** The rows from which the mapping is inferred. */
+    dataRows: TextRow[];
+    /** The rows above the header, and those of other tables. */
+    outsideRows: TextRow[];
+    decimalSeparator: DecimalSeparator;
+}
+
+const DELIMITERS = ["~|~", ",", ";", "\t", "|", "~"];
+const DELIMITER_SAMPLE_LENGTH = 20_000;
+const DECIMAL_SAMPLE_ROW_COUNT = 200;
+
+/** Papa Parse's own guess counts fields in the first 10 lines, which in a statement are the address. */
+function detectDelimiter(text: string): string {
+    const sampleText = text.trimStart().slice(0, DELIMITER_SAMPLE_LENGTH);
+    const delimiters = DELIMITERS.filter((delimiter) => sampleText.includes(delimiter));
+    function countTableRows(delimiter: string): number {
+        try {
+            return splitRows(sampleText, delimiter).filter((row) => hasDateAndAmount(row) || isHeaderRow(row))
+                .length;
+        } catch (error) {
+            if (error instanceof StatementError) return 0;
+            throw error;
+        }
+    }
+    return findMaximum(delimiters, countTableRows) ?? ",";
+}
+
+function countColumns(labels: string[], dataRows: TextRow[]): number {
+    const widths = dataRows.map((row) => (labels.length > 0 ? row.cells.length : row.fieldCount));
+    const medianWidth = widths.sort((left, right) => left - right)[(widths.length - 1) >> 1] ?? 0;
+    const usedWidth = dataRows.reduce((width, row) => Math.max(width, row.cells.length), 0);
+    return Math.max(labels.length, Math.min(medianWidth, usedWidth));
+}
+
+/** Merged spreadsheet cells can leave a label above an empty column, next to its unlabelled values. */
+function alignLabels(labels: string[], valuesByColumn: string[][]): string[] {
+    const alignedLabels = [...labels];
+    valuesByColumn.forEach((values, index) => {
+        if (labels[index] || values.length === 0) return;
+        const labelIndex = [index - 1, index + 1].find(
+            (adjacentIndex) => alignedLabels[adjacentIndex] && valuesByColumn[adjacentIndex]?.length === 0,
+        );
+        if (labelIndex === undefined) return;
+        alignedLabels[index] = labels[labelIndex] ?? "";
+        alignedLabels[labelIndex] = "";
+    });
+    return alignedLabels;
+}
+
+function buildColumns(labels: string[], dataRows: TextRow[]): TableColumn[] {
+    const valuesByColumn = Array.from({ length: countColumns(labels, dataRows) }, (_, index) =>
+        dataRows.map(({ cells }) => cells[index] ?? "").filter((cell) => !isBlankCell(cell)),
+    );
+    const alignedLabels = alignLabels(labels, valuesByColumn);
+    return valuesByColumn.map((values, index) => {
+        const label = alignedLabels[index] ?? "";
+        return { index, label, values, ...matchHeaderRole(label) };
+    });
+}
+
+export function readTable(text: string): StatementTable {
+    assertDelimitedText(text);
+    const fileRows = splitRows(text, detectDelimiter(text));
+    const section = locateTable(fileRows);
+    if (!section?.rows.length) throw new StatementError("noTransactions", "No row has a date and an amount");
+
+    const { labels, rows } = section;
+    const datedRows = rows.filter(hasDateAndAmount);
+    // Dates that are bare numbers are recognised only once the date column is known.
+    const dataRows = datedRows.length > 0 ? datedRows : rows;
+    const tableRows = new Set(rows);
+    return {
+        columns: buildColumns(labels, dataRows),
+        rows,
+        dataRows,
+        outsideRows: fileRows.filter((row) => !tableRows.has(row)),
+        decimalSeparator: detectDecimalSeparator(
+            dataRows.slice(0, DECIMAL_SAMPLE_ROW_COUNT).flatMap((row) => row.cells),
+        ),
+    };
+}

@@ -1,0 +1,101 @@
+import Papa from "papaparse";
+
+import { MAX_CSV_ROWS } from "@dinkhata/domain/limits";
+
+import { StatementError } from "../statementError";
+
+export interface TextRow {
+    /** The 1-based line of the file on which the row starts. */
+    lineNumber: number;
+    /** Trimmed, without trailing empty cells. */
+    cells: string[];
+    /** The count of cells including the trailing empty ones. */
+    fieldCount: number;
+    followsBlankRow: boolean;
+}
+
+export const MAX_COLUMN_COUNT = 256;
+/** Bounds the work before transactions can be counted. It allows for wrapped narrations and page headers. */
+const MAX_TEXT_ROW_COUNT = 4 * MAX_CSV_ROWS;
+const MAX_CELL_LENGTH = 400;
+/** A row without it is blank or a separator such as "*****". */
+const LETTER_OR_DIGIT = /[a-z\d\u00C0-\u1FFF]/i;
+
+/** Removes padding, the ="…" and ' that force text in a spreadsheet, and the commas with which one pads a line. */
+function cleanCell(cell: string): string {
+    if (cell === "") return cell;
+    const text = cell.replace(/\s+/g, " ").trim().slice(0, MAX_CELL_LENGTH);
+    return text.replace(/^="(.*)"$|^'(.*?)'?$|,+$/, "$1$2").trim();
+}
+
+function splitLine(line: string, delimiter: string): string[] {
+    const { data, errors } = Papa.parse<string[]>(line, { delimiter, newline: "\n" });
+    if (errors.length === 0) return data[0] ?? [];
+    // The quote that opens the malformed field is dropped, so that later quoted fields stay whole.
+    const fieldIndex = errors[0]?.index ?? 1;
+    const repairedLine = line.slice(0, fieldIndex - 1) + line.slice(fieldIndex);
+    return Papa.parse<string[]>(repairedLine, { delimiter, newline: "\n" }).data[0] ?? [];
+}
+
+/** Papa Parse needs one kind of line break, and accepts a quote only as the first character of a field. */
+function normalizeText(text: string, delimiter: string): string {
+    const quotePrefix = new RegExp(
+        `(^|${delimiter.replace("|", "\\|")})(?: +=?|=)"(?!"[^${delimiter}\\n])`,
+        "gm",
+    );
+    return text
+        .replace(/^\uFEFF+|\0/g, "")
+        .replace(/\r\r?\n|\r/g, "\n")
+        .replace(quotePrefix, '$1"');
+}
+
+/** Returns the rows that have content. */
+export function splitRows(fileText: string, delimiter: string): TextRow[] {
+    const text = normalizeText(fileText, delimiter);
+    const rows: TextRow[] = [];
+    let followsBlankRow = false;
+
+    function addRow(fields: string[], lineNumber: number): void {
+        if (!fields.some((field) => LETTER_OR_DIGIT.test(field))) {
+            followsBlankRow = true;
+            return;
+        }
+        const fieldCount = fields.length;
+        if (fields.slice(MAX_COLUMN_COUNT).some(Boolean))
+            throw new StatementError(
+                "tooManyColumns",
+                `fieldCount=${fieldCount} exceeds MAX_COLUMN_COUNT=${MAX_COLUMN_COUNT}`,
+            );
+        const cells = fields.slice(0, MAX_COLUMN_COUNT).map(cleanCell);
+        while (cells.at(-1) === "") cells.pop();
+        if (rows.push({ lineNumber, cells, fieldCount, followsBlankRow }) > MAX_TEXT_ROW_COUNT)
+            throw new StatementError(
+                "tooManyRows",
+                `rowCount exceeds MAX_TEXT_ROW_COUNT=${MAX_TEXT_ROW_COUNT}`,
+            );
+        followsBlankRow = false;
+    }
+
+    let startIndex = 0;
+    let lineNumber = 1;
+    Papa.parse<string[]>(text, {
+        delimiter,
+        newline: "\n",
+        step({ data: fields, errors, meta }) {
+            const lines = text.slice(startIndex, meta.cursor).replace(/\n$/, "").split("\n");
+            const [firstField = ""] = fields;
+            if (errors.length > 0) {
+                // An unbalanced quote would otherwise absorb the following rows.
+                lines.forEach((line, index) => addRow(splitLine(line, delimiter), lineNumber + index));
+            } else {
+                // A spreadsheet that did not know the delimiter saves a line as one quoted cell.
+                const isQuotedLine =
+                    fields.length === 1 && lines.length === 1 && firstField.includes(delimiter);
+                addRow(isQuotedLine ? splitLine(firstField, delimiter) : fields, lineNumber);
+            }
+            startIndex = meta.cursor;
+            lineNumber += lines.length;
+        },
+    });
+    return rows;
+}
