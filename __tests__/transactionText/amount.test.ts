@@ -24,7 +24,7 @@ const CASES_BY_RULE: Record<string, [string, number][]> = {
         ["Auto, eighty rupees.", 80],
         ["Twenty-five", 25],
         ["$80", 80],
-        ["1, 200", 1200],
+        ["Rs. 1, 200", 1200],
         ["Bike 1, 25, 000.", 125000],
         ["Dinner for 2, 800 rupees.", 800],
         ["Uber, two, sixty.", 260],
@@ -145,6 +145,7 @@ describe("parseTransactionText amount", () => {
 
     it.each([
         "bus 25 chai 10",
+        "samosa 4, 100",
         "lunch 500 chai 20",
         "pen twenty and book ninety rupees",
         "snacks 200-300",

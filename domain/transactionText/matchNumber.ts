@@ -11,7 +11,7 @@ import {
     SPOKEN_ZEROS,
     SUFFIX_SCALES,
 } from "./numberWords";
-import { getWord, hasLeadingSpace, type Token } from "./token";
+import { getWord, hasLeadingSpace, skipKinds, type Token } from "./token";
 import type { Match } from "../categories/phraseIndex";
 import { parseAmount } from "../money/amount";
 
@@ -94,7 +94,7 @@ function matchDigits(tokens: readonly Token[], start: number): NumberMatch | und
     let text = getWord(tokens, start);
     if (tokens[start]?.kind !== "number" || !/^[\d,.]+$/.test(text)) return undefined;
     let end = start + 1;
-    // Speech-to-text may put a space after a group separator: "1, 200".
+    // A keyboard may put a space after a group separator: "5, 000".
     while (
         /(?:^\d\d?|,\d+)$/.test(text) &&
         getWord(tokens, end) === "," &&
@@ -105,6 +105,10 @@ function matchDigits(tokens: readonly Token[], start: number): NumberMatch | und
         text += `,${getWord(tokens, end + 1)}`;
         end += 2;
     }
+    // Without a currency or a leading zero, "samosa 4, 100" could also be a count and a price.
+    const hasCurrency = tokens[skipKinds(tokens, start - 1, -1, ["punctuation"])]?.kind === "currency";
+    const isAmbiguous = end > start + 1 && !text.includes(",0") && !hasCurrency;
+    if (isAmbiguous) return { value: new Decimal(NaN), start, end };
     // A multiplier may have more than 2 decimals: "1.125 lakh".
     const isMultiplier = /^\d+\.\d+$/.test(text) && getScale(tokens, end, new Decimal(text)) !== undefined;
     return { value: new Decimal(isMultiplier ? text : (parseAmount(text).amount ?? NaN)), start, end };
