@@ -21,6 +21,7 @@ test("keeps the text when it has no amount, is too long or cannot be stored", as
     await app.setControls({ isStorageFull: true });
     for (const [text, expectedMessage] of [
         ["lunch", "Enter an amount"],
+        ["bus 25 chai 10", "Enter an amount: put ₹ before the number to save"],
         [`${"tea ".repeat(50)}20`, "Keep it under 200 characters"],
         ["lunch 140", /^Couldn't save on this phone/],
     ]) {

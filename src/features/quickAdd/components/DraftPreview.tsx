@@ -3,32 +3,26 @@ import { StyleSheet } from "react-native";
 
 import { CATEGORY_LABELS, getTransactionTitle } from "@dinkhata/domain/categories/category";
 import { formatMoney } from "@dinkhata/domain/money/formatMoney";
-import type { TransactionDraft } from "@dinkhata/domain/schemas/transaction";
 import { formatRelativeDate } from "@dinkhata/domain/time/formatTime";
 import { toLocalDate } from "@dinkhata/domain/time/localDay";
 
 import { Touchable } from "../../../components/Touchable";
 import { TransactionSummary } from "../../../components/TransactionSummary";
 import { useLocalDay } from "../../../dependencies/useLocalDay";
-import { useSettings } from "../../../runtime/RuntimeContext";
 import { type Theme, useStyles } from "../../../theme/theme";
+import type { TypedDraft } from "../hooks/useTypedEntry";
 
-export function DraftPreview({
-    draft,
-    onPress,
-}: {
-    draft: TransactionDraft;
-    onPress: () => void;
-}): ReactElement {
+export function DraftPreview({ draft, onPress }: { draft: TypedDraft; onPress: () => void }): ReactElement {
     const styles = useStyles(createStyles);
-    const { currency } = useSettings();
     const { today, timezone } = useLocalDay();
     const details = [
         CATEGORY_LABELS[draft.category],
         formatRelativeDate(toLocalDate(draft.occurredAt, timezone), today),
     ];
     const amountText =
-        draft.amount === null ? "no amount" : `${formatMoney(draft.amount, currency)} ${draft.direction}`;
+        draft.amount === null
+            ? "no amount"
+            : `${formatMoney(draft.amount, draft.currency)} ${draft.direction}`;
     return (
         <Touchable
             label={`Preview: ${[getTransactionTitle(draft), amountText, ...details].join(", ")}`}
@@ -36,7 +30,7 @@ export function DraftPreview({
             onPress={onPress}
             style={styles.preview}
         >
-            <TransactionSummary transaction={{ ...draft, currency }} details={details.join(" · ")} />
+            <TransactionSummary transaction={draft} details={details.join(" · ")} />
         </Touchable>
     );
 }

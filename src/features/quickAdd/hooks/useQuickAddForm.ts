@@ -7,11 +7,11 @@ import type { TransactionDraft } from "@dinkhata/domain/schemas/transaction";
 
 import { useSaveEntry } from "./useSaveEntry";
 import { getFutureDateError } from "../../../components/DateTimeField";
-import { useRuntime } from "../../../runtime/RuntimeContext";
+import { useRuntime, useSettings } from "../../../runtime/RuntimeContext";
 import { applyCategoryCorrection } from "../../../state/categoryCorrections";
 
 export interface QuickAddInput {
-    draft?: Partial<TransactionDraft>;
+    draft?: Partial<TransactionDraft & { currency: string }>;
     /** The user chose `draft.category`. Otherwise it is a guess, which follows the merchant. */
     isCategoryChosen?: boolean;
     /** The draft holds text that the user typed elsewhere, which closing the form would lose. */
@@ -28,6 +28,7 @@ interface FormValues extends Pick<TransactionDraft, "direction" | "merchant" | "
 interface QuickAddForm {
     values: FormValues;
     category: Category;
+    currency: string;
     amountError?: AmountError;
     dateError?: string;
     hasChanges: boolean;
@@ -44,6 +45,8 @@ export function useQuickAddForm({
     transcript,
 }: QuickAddInput): QuickAddForm {
     const { stores, dependencies } = useRuntime();
+    const settings = useSettings();
+    const currency = draft.currency ?? settings.currency;
     const saveEntry = useSaveEntry();
     const now = dependencies.clock.getNow();
     const [initialValues] = useState<FormValues>(() => ({
@@ -75,6 +78,7 @@ export function useQuickAddForm({
     return {
         values,
         category,
+        currency,
         amountError: isAmountErrorShown ? amountError : undefined,
         dateError,
         hasChanges: isTyped || amountText !== initialValues.amountText || merchant !== initialValues.merchant,
@@ -90,7 +94,7 @@ export function useQuickAddForm({
             if (isSaved) return;
             const source = transcript === undefined ? "manual" : "voice";
             await saveEntry(
-                { amount, direction, merchant, category, occurredAt, source },
+                { amount, currency, direction, merchant, category, occurredAt, source },
                 { isCategoryCorrection: isChoiceValid },
             );
             setIsSaved(true);

@@ -2,20 +2,24 @@ import { useState } from "react";
 
 import type { Category } from "@dinkhata/domain/categories/category";
 import { MAX_TYPED_TEXT_LENGTH } from "@dinkhata/domain/limits";
+import { parseAmount } from "@dinkhata/domain/money/amount";
 import type { TransactionDraft } from "@dinkhata/domain/schemas/transaction";
 import { parseTransactionText } from "@dinkhata/domain/transactionText/parseTransactionText";
 
 import { useSaveEntry } from "./useSaveEntry";
 import { AMOUNT_ERROR_MESSAGES } from "../../../components/AmountField";
 import { useAsyncAction } from "../../../components/useAsyncAction";
-import { useRuntime } from "../../../runtime/RuntimeContext";
+import { useRuntime, useSettings } from "../../../runtime/RuntimeContext";
 import { applyCategoryCorrection } from "../../../state/categoryCorrections";
 import { applyCategoryChoice } from "../services/applyCategoryChoice";
+import { findTypedCurrency } from "../services/findTypedCurrency";
+
+export type TypedDraft = TransactionDraft & { currency: string };
 
 interface TypedEntry {
     text: string;
     /** Undefined while the field is blank. */
-    draft?: TransactionDraft;
+    draft?: TypedDraft;
     isCategoryChosen: boolean;
     error?: string;
     changeText: (text: string) => void;
@@ -23,20 +27,28 @@ interface TypedEntry {
     submitEntry: () => void;
 }
 
+function describeMissingAmount(text: string): string {
+    const [firstNumber = "", ...otherNumbers] = text.match(/\d+(?:[.,]\d+)*/g) ?? [];
+    if (otherNumbers.length > 0) return `${AMOUNT_ERROR_MESSAGES.empty}: put ₹ before the number to save`;
+    return AMOUNT_ERROR_MESSAGES[parseAmount(firstNumber).error ?? "empty"];
+}
+
 export function useTypedEntry(): TypedEntry {
     const { stores, dependencies } = useRuntime();
+    const { currency } = useSettings();
     const saveEntry = useSaveEntry();
     const [text, setText] = useState("");
     const [chosenCategory, setChosenCategory] = useState<Category>();
     const [amountError, setAmountError] = useState<string>();
     const isTooLong = text.length > MAX_TYPED_TEXT_LENGTH;
 
-    function buildDraft(): TransactionDraft {
+    function buildDraft(): TypedDraft {
         const { getNow, getTimezone } = dependencies.clock;
         const draft = parseTransactionText(text, { now: getNow(), timezone: getTimezone() });
-        return chosenCategory
+        const categorizedDraft = chosenCategory
             ? applyCategoryChoice(draft, chosenCategory)
             : applyCategoryCorrection(stores.categoryCorrections.getState(), draft);
+        return { ...categorizedDraft, currency: findTypedCurrency(text, currency) };
     }
 
     function changeText(value: string): void {
@@ -48,7 +60,7 @@ export function useTypedEntry(): TypedEntry {
     const [submitEntry] = useAsyncAction(async () => {
         if (isTooLong) return;
         const { amount, ...draft } = buildDraft();
-        if (amount === null) return setAmountError(AMOUNT_ERROR_MESSAGES.empty);
+        if (amount === null) return setAmountError(describeMissingAmount(text));
         await saveEntry(
             { ...draft, amount, source: "manual" },
             { isCategoryCorrection: chosenCategory !== undefined },

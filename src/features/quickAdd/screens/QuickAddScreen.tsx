@@ -14,7 +14,6 @@ import { SegmentedControl } from "../../../components/SegmentedControl";
 import { Sheet } from "../../../components/Sheet";
 import { UnsavedChangesGuard } from "../../../components/UnsavedChangesGuard";
 import { useAsyncAction } from "../../../components/useAsyncAction";
-import { useSettings } from "../../../runtime/RuntimeContext";
 import { CategoryChips } from "../components/CategoryChips";
 import { MerchantField } from "../components/MerchantField";
 import { type QuickAddInput, useQuickAddForm } from "../hooks/useQuickAddForm";
@@ -26,7 +25,6 @@ export function QuickAddScreen({
 }: {
     route: { params?: QuickAddParams };
 }): ReactElement {
-    const { currency } = useSettings();
     const { values, changeValues, ...form } = useQuickAddForm(params);
     const scrollRef = useRef<ScrollView>(null);
     const amountRef = useRef<TextInput>(null);
@@ -59,7 +57,7 @@ export function QuickAddScreen({
                 label="Amount"
                 // The keyboard would hide the fields of a complete voice draft, which is there to be checked.
                 autoFocus={params.transcript === undefined || !params.draft?.amount}
-                currency={currency}
+                currency={form.currency}
                 value={values.amountText}
                 error={form.amountError}
                 onChangeText={(amountText) => changeValues({ amountText })}
