@@ -10,15 +10,15 @@ import { SAVE_FAILURE_TEXT } from "./useAsyncAction";
 import { type Theme, useStyles } from "../theme/theme";
 
 interface SnackbarHostProps {
-    /** Takes up layout space, as in a sheet, and omits a message that was showing before it mounted. */
+    /** Takes up layout space, as in a sheet, instead of floating over the content. */
     isInline?: boolean;
 }
 
-/** Shows the current message in the focused screen, above that screen's footer. */
+/** Shows the current message in the focused screen, unless that screen was opened after the message appeared. */
 export function SnackbarHost({ isInline }: SnackbarHostProps): ReactElement | null {
     const styles = useStyles(createStyles);
     const { message, showMessage, dismissMessage } = useStore(useSnackbarStore());
-    const [omittedMessage] = useState(isInline ? message : undefined);
+    const [omittedMessage] = useState(message);
     const isFocused = useIsFocused();
     if (!message || message === omittedMessage || !isFocused) return null;
 

@@ -1,7 +1,15 @@
-import type { ReactElement, ReactNode } from "react";
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import type { ReactElement, ReactNode, Ref } from "react";
+import {
+    Pressable,
+    type PressableProps,
+    type StyleProp,
+    StyleSheet,
+    type View,
+    type ViewStyle,
+} from "react-native";
 
 export interface TouchableProps extends Omit<PressableProps, "style" | "children" | "aria-label"> {
+    ref?: Ref<View>;
     /** The name that a screen reader announces. */
     label: string;
     style?: StyleProp<ViewStyle>;
