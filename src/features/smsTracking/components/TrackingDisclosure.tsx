@@ -1,0 +1,35 @@
+import Ban from "lucide-react-native/icons/ban";
+import Landmark from "lucide-react-native/icons/landmark";
+import MessageSquareText from "lucide-react-native/icons/message-square-text";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import type { ReactElement } from "react";
+
+import { SetupHeading } from "./SetupHeading";
+import { Card } from "../../../components/Card";
+import { ListRow } from "../../../components/ListRow";
+import { BACKFILL_DAYS } from "../services/scan/scanCursor";
+
+export function TrackingDisclosure(): ReactElement {
+    return (
+        <>
+            <SetupHeading
+                icon={MessageSquareText}
+                title="Log payments without typing"
+                message={`Dinkhata reads bank and payment SMS alerts from the last ${BACKFILL_DAYS} days, and new ones as they arrive.`}
+            />
+            <Card>
+                <ListRow
+                    icon={Landmark}
+                    title="Only banks and payment apps"
+                    description="Personal messages and one-time passwords are skipped."
+                />
+                <ListRow
+                    icon={ShieldCheck}
+                    title="Read on this phone"
+                    description="Amount, in or out, merchant, time and category go to your private account."
+                />
+                <ListRow icon={Ban} title="Never sends SMS" description="Turn it off any time in Settings." />
+            </Card>
+        </>
+    );
+}

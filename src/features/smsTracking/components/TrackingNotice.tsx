@@ -1,0 +1,52 @@
+import { useNavigation } from "@react-navigation/native";
+import CirclePause from "lucide-react-native/icons/circle-pause";
+import MessageSquareText from "lucide-react-native/icons/message-square-text";
+import type { ReactElement } from "react";
+import { useStore } from "zustand";
+
+import { formatCount } from "@dinkhata/domain/text/formatCount";
+
+import { ScanFailureNotice } from "./ScanFailureNotice";
+import { Notice } from "../../../components/Notice";
+import { useRuntime } from "../../../runtime/RuntimeContext";
+import { useTrackingPhase } from "../hooks/useSmsScanner";
+
+/** Says why payments may be missing. It shows nothing while tracking is up to date. */
+export function TrackingNotice(): ReactElement | null {
+    const navigation = useNavigation();
+    const phase = useTrackingPhase();
+    const addedCount = useStore(useRuntime().stores.smsTracking, (state) => state.backfillCounts.addedCount);
+    const openSetup = (): void => navigation.navigate("TrackingSetup");
+
+    switch (phase) {
+        case "off":
+            return (
+                <Notice
+                    tone="info"
+                    icon={MessageSquareText}
+                    action={{ label: "Turn on", onPress: openSetup }}
+                >
+                    Log payments from bank SMS.
+                </Notice>
+            );
+        case "paused":
+            return (
+                <Notice tone="attention" icon={CirclePause} action={{ label: "Resume", onPress: openSetup }}>
+                    Tracking is paused because SMS permission is off.
+                </Notice>
+            );
+        case "failed":
+            return <ScanFailureNotice />;
+        case "backfilling":
+            return (
+                <Notice
+                    icon={MessageSquareText}
+                >{`Checking your alerts: ${formatCount(addedCount, "transaction")} found so far.`}</Notice>
+            );
+        case "rescanning":
+            return <Notice icon={MessageSquareText}>Checking earlier alerts…</Notice>;
+        case "active":
+        case "unavailable":
+            return null;
+    }
+}

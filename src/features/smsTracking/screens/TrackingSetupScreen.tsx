@@ -1,0 +1,63 @@
+import Info from "lucide-react-native/icons/info";
+import type { ReactElement } from "react";
+
+import { Button } from "../../../components/Button";
+import { Notice } from "../../../components/Notice";
+import { Screen } from "../../../components/Screen";
+import { useDependencies } from "../../../dependencies/DependenciesContext";
+import { BackfillProgress } from "../components/BackfillProgress";
+import { BackfillSummary } from "../components/BackfillSummary";
+import { ScanFailureNotice } from "../components/ScanFailureNotice";
+import { TrackingDisclosure } from "../components/TrackingDisclosure";
+import { type PermissionRefusal, useEnableTracking } from "../hooks/useEnableTracking";
+import { useTrackingPhase } from "../hooks/useSmsScanner";
+
+const REFUSAL_TEXTS: Record<PermissionRefusal, string> = {
+    denied: "SMS permission wasn't given. You can turn on tracking later in Settings.",
+    blocked: "SMS permission is off. In your phone's settings, choose Permissions, then SMS, then Allow.",
+};
+
+export function TrackingSetupScreen({ onDone }: { onDone: () => void }): ReactElement {
+    const { openSystemSettings } = useDependencies();
+    const phase = useTrackingPhase();
+    const { requestTracking, isRequesting, refusal } = useEnableTracking();
+
+    if (phase === "active" || phase === "rescanning") {
+        return (
+            <Screen key="summary" footer={<Button label="Continue" onPress={onDone} />}>
+                <BackfillSummary />
+            </Screen>
+        );
+    }
+
+    const footer =
+        phase === "backfilling" || phase === "failed" ? (
+            <>
+                {phase === "failed" ? <ScanFailureNotice /> : <BackfillProgress />}
+                <Button
+                    variant="text"
+                    label={phase === "failed" ? "Not now" : "Don't wait"}
+                    onPress={onDone}
+                />
+            </>
+        ) : (
+            <>
+                {refusal && (
+                    <Notice tone="attention" icon={Info}>
+                        {REFUSAL_TEXTS[refusal]}
+                    </Notice>
+                )}
+                {refusal === "blocked" ? (
+                    <Button label="Open phone settings" onPress={openSystemSettings} />
+                ) : (
+                    <Button label="Turn on tracking" isBusy={isRequesting} onPress={requestTracking} />
+                )}
+                <Button variant="text" label="Not now" onPress={onDone} />
+            </>
+        );
+    return (
+        <Screen footer={footer}>
+            <TrackingDisclosure />
+        </Screen>
+    );
+}

@@ -1,0 +1,35 @@
+import { type MatchableTransaction, matchDuplicates } from "@dinkhata/domain/duplicates/matchDuplicates";
+
+import { hasSameReference, type ParsedAlert } from "./parsedAlert";
+import type { StagedRows } from "./stagedRows";
+import type { StoredTransaction } from "../../../../state/transactionRecords";
+
+/**
+ * Returns the imported row that records the payment of `parsed` and has no alert yet. The alerts that follow
+ * it in `page` compete for the same rows, so that it does not take the next day's row from that day's alert.
+ */
+export function findImportedRow(
+    rows: StagedRows,
+    parsed: ParsedAlert,
+    page: readonly ParsedAlert[],
+    timezone: string,
+): StoredTransaction | undefined {
+    const { alert } = parsed;
+    const candidates = [
+        ...rows.findByKey("referenceHash", alert.referenceHash),
+        ...rows.findNearby("importBucket", alert),
+    ].filter((row) => row.source === "csv" && !row.alerts && row.deletedAt === null);
+    if (candidates.length === 0) return undefined;
+
+    // The row of a payment app's alert has no reference. It gets one where the statement prints the same.
+    function toMatchable(other: ParsedAlert): MatchableTransaction {
+        const isOnStatement = candidates.some((row) => hasSameReference(row, other.alert));
+        return isOnStatement ? { ...other.row, referenceHash: other.alert.referenceHash } : other.row;
+    }
+
+    const competingAlerts = page
+        .slice(page.indexOf(parsed))
+        .filter((other) => other.alert.senderKind === alert.senderKind)
+        .filter((other) => other.alert.amount === alert.amount || hasSameReference(other.alert, alert));
+    return matchDuplicates(competingAlerts.map(toMatchable), [...new Set(candidates)], timezone)[0];
+}

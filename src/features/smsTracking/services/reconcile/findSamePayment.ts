@@ -1,0 +1,76 @@
+import { REFERENCE_WINDOW_DAYS } from "@dinkhata/domain/duplicates/matchDuplicates";
+import { DAY_MS, MINUTE_MS } from "@dinkhata/domain/time/localDay";
+
+import { hasSameAmount, hasSharedMerchantWord, type MatchRank, selectBestMatch } from "./compareRows";
+import { hasDifferentReference, hasSameReference, type ParsedAlert } from "./parsedAlert";
+import type { StagedRows } from "./stagedRows";
+import { DOUBLE_ALERT_WINDOW_MS, type StoredAlert } from "../../../../state/storedAlert";
+import type { StoredTransaction } from "../../../../state/transactionRecords";
+
+function getIntervalMs(left: StoredAlert, right: StoredAlert): number {
+    return Math.abs(left.receivedAtMs - right.receivedAtMs);
+}
+
+/** True for the same message, and for a copy that the network delivered in the same minute. */
+function isSameMessage(left: StoredAlert, right: StoredAlert): boolean {
+    return (
+        left.checksum === right.checksum &&
+        left.senderHeader === right.senderHeader &&
+        Math.floor(left.receivedAtMs / MINUTE_MS) === Math.floor(right.receivedAtMs / MINUTE_MS) &&
+        !hasDifferentReference(left, right)
+    );
+}
+
+export function isAlertRecorded(rows: StagedRows, alert: StoredAlert): boolean {
+    return rows
+        .findNearby("alertBucket", alert)
+        .some((row) => row.alerts?.some((recorded) => isSameMessage(recorded, alert)));
+}
+
+/** "Add money and pay" gives a top-up alert from the bank and a purchase alert from the wallet. */
+function isTopUpAndPurchase(bankRow: StoredTransaction, walletRow: StoredTransaction): boolean {
+    return bankRow.paymentKind === "walletTopUp" && walletRow.paymentKind === "payment";
+}
+
+function isDoubleAlert({ alert, row }: ParsedAlert, existing: StoredTransaction): boolean {
+    const [bankRow, walletRow] = alert.senderKind === "bank" ? [row, existing] : [existing, row];
+    if (!existing.alerts || isTopUpAndPurchase(bankRow, walletRow)) return false;
+    return existing.alerts.every(
+        (recorded) =>
+            recorded.senderKind !== alert.senderKind &&
+            getIntervalMs(recorded, alert) <= DOUBLE_ALERT_WINDOW_MS,
+    );
+}
+
+function rankSamePayment(parsed: ParsedAlert, existing: StoredTransaction): MatchRank {
+    const { alert, row } = parsed;
+    const hasSameDedupeKey = existing.dedupeKey === row.dedupeKey;
+    const [firstAlert] = existing.alerts ?? [];
+    if (!existing.alerts || !firstAlert) {
+        // The row was typed, imported or restored from the server. Only a deleted SMS row blocks its alert.
+        const isDiscarded = existing.deletedAt !== null && existing.source !== "sms";
+        return hasSameDedupeKey && !isDiscarded && !hasDifferentReference(existing, alert) ? [3] : undefined;
+    }
+    if (!hasSameAmount(firstAlert, alert) || firstAlert.direction !== alert.direction) return undefined;
+    // A bank and a payment app number one payment differently; two banks or two apps do not.
+    const isOtherPayment = existing.alerts.some(
+        (recorded) => recorded.senderKind === alert.senderKind && hasDifferentReference(recorded, alert),
+    );
+    if (isOtherPayment) return undefined;
+
+    const intervalMs = getIntervalMs(firstAlert, alert);
+    const isReferenced = [existing, ...existing.alerts].some((recorded) => hasSameReference(recorded, alert));
+    if (isReferenced && intervalMs <= REFERENCE_WINDOW_DAYS * DAY_MS) return [0, intervalMs];
+    if (isDoubleAlert(parsed, existing)) return [hasSharedMerchantWord(existing, row) ? 1 : 4, intervalMs];
+    return hasSameDedupeKey ? [2, intervalMs] : undefined;
+}
+
+/** Returns the row that already records the payment of `parsed`, by reference, dedupeKey or double alert. */
+export function findSamePayment(rows: StagedRows, parsed: ParsedAlert): StoredTransaction | undefined {
+    const candidates = [
+        ...rows.findByKey("referenceHash", parsed.alert.referenceHash),
+        ...rows.findByKey("dedupeKey", parsed.row.dedupeKey),
+        ...rows.findNearby("alertBucket", parsed.alert),
+    ];
+    return selectBestMatch(candidates, (existing) => rankSamePayment(parsed, existing));
+}

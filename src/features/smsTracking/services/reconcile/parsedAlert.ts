@@ -1,0 +1,71 @@
+import type { PaymentKind } from "@dinkhata/domain/narration/paymentKind";
+
+import { guessCategory } from "../../../../state/categoryCorrections";
+import { createTransaction } from "../../../../state/createTransaction";
+import type { StoreContext } from "../../../../state/storeContext";
+import type { StoredAlert } from "../../../../state/storedAlert";
+import type { StoredTransaction } from "../../../../state/transactionRecords";
+import type { SmsTransaction } from "../parseSmsMessage";
+import type { ResolvedSender } from "../senders/resolveSender";
+
+const CHECKSUM_HEX_DIGITS = 4;
+
+/** An alert, and the row that it becomes if no existing row records its payment. */
+export interface ParsedAlert {
+    alert: StoredAlert;
+    row: StoredTransaction;
+}
+
+/** Shown when the message names no merchant. */
+export const DEFAULT_MERCHANTS: Partial<Record<PaymentKind, string>> = {
+    cashWithdrawal: "Cash withdrawal",
+    walletTopUp: "Wallet top-up",
+    cardBillPayment: "Card bill payment",
+};
+
+export async function createParsedAlert(
+    context: StoreContext,
+    { sender, body, receivedAtMs }: { sender: ResolvedSender; body: string; receivedAtMs: number },
+    { amount, direction, currency, merchant, reference, kind }: SmsTransaction,
+): Promise<ParsedAlert> {
+    const { hashText } = context.dependencies;
+    const checksum = (await hashText(body)).slice(0, CHECKSUM_HEX_DIGITS);
+    const referenceHash = reference === null ? undefined : await hashText(reference);
+    const alert = {
+        senderHeader: sender.header,
+        senderKind: sender.kind,
+        receivedAtMs,
+        checksum,
+        amount,
+        direction,
+        currency,
+        referenceHash,
+    };
+    const name = merchant || (DEFAULT_MERCHANTS[kind] ?? "");
+    const row = await createTransaction(context, {
+        amount,
+        direction,
+        currency,
+        merchant: name,
+        category: guessCategory(context.stores.categoryCorrections.getState(), name, direction),
+        occurredAt: new Date(receivedAtMs).toISOString(),
+        source: "sms",
+        senderHeader: sender.header,
+        // An import compares this field with the statement, which does not print a payment app's own id.
+        referenceHash: sender.kind === "bank" ? referenceHash : undefined,
+        paymentKind: kind,
+        alerts: [alert],
+    });
+    return { alert, row };
+}
+
+type Referenced = Pick<StoredAlert, "referenceHash">;
+
+export function hasSameReference(left: Referenced, right: Referenced): boolean {
+    return left.referenceHash !== undefined && left.referenceHash === right.referenceHash;
+}
+
+/** A missing reference differs from none. */
+export function hasDifferentReference(left: Referenced, right: Referenced): boolean {
+    return Boolean(left.referenceHash && right.referenceHash) && !hasSameReference(left, right);
+}

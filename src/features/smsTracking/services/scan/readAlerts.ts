@@ -1,0 +1,47 @@
+import type { SmsEnvelope, SmsInbox } from "../../../../dependencies/smsInbox";
+import type { ScanCounts } from "../../../../state/smsTrackingState";
+import type { StoreContext } from "../../../../state/storeContext";
+import { parseSmsMessage } from "../parseSmsMessage";
+import { createParsedAlert, type ParsedAlert } from "../reconcile/parsedAlert";
+import { resolveSender } from "../senders/resolveSender";
+
+export interface AlertPage extends Pick<ScanCounts, "checkedCount" | "otpCount"> {
+    alerts: ParsedAlert[];
+}
+
+/** The only caller of `readBodies`. It requests allowed senders alone, and its result holds no body. */
+export async function readAlerts(
+    context: StoreContext,
+    inbox: SmsInbox,
+    envelopes: readonly SmsEnvelope[],
+): Promise<AlertPage> {
+    const { senderRules } = context.stores.smsTracking.getState();
+    const allowedMessages = envelopes.flatMap((envelope) => {
+        const sender = resolveSender(envelope.sender, senderRules);
+        return sender ? [{ envelope, sender }] : [];
+    });
+    const bodies =
+        allowedMessages.length > 0
+            ? await inbox.readBodies(allowedMessages.map(({ envelope }) => envelope))
+            : [];
+
+    const alerts: Promise<ParsedAlert>[] = [];
+    let otpCount = 0;
+    allowedMessages.forEach(({ envelope, sender }, index) => {
+        const body = bodies[index];
+        if (typeof body !== "string") return;
+        const result = parseSmsMessage({ sender: envelope.sender, body }, senderRules);
+        if (result.status === "parsed") {
+            alerts.push(
+                createParsedAlert(
+                    context,
+                    { sender, body, receivedAtMs: envelope.receivedAtMs },
+                    result.transaction,
+                ),
+            );
+        } else if (result.reason === "otp") {
+            otpCount += 1;
+        }
+    });
+    return { alerts: await Promise.all(alerts), checkedCount: allowedMessages.length, otpCount };
+}
