@@ -15,6 +15,13 @@ const nodeProject = {
     },
 };
 
+const nativeProject = {
+    modulePathIgnorePatterns: ignoredModulePaths,
+    moduleNameMapper: {
+        "^lucide-react-native/icons/(.*)$": "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+    },
+};
+
 /** @type {import("jest").Config} */
 module.exports = {
     testTimeout: 60_000,
@@ -32,14 +39,19 @@ module.exports = {
             globalTeardown: "<rootDir>/__tests__/support/tearDownDatabase.ts",
         },
         {
-            displayName: "native",
+            ...nativeProject,
+            displayName: "ios",
             preset: "jest-expo",
-            testMatch: ["<rootDir>/__tests__/**/*.test.tsx"],
-            modulePathIgnorePatterns: ignoredModulePaths,
-            moduleNameMapper: {
-                "^lucide-react-native/icons/(.*)$":
-                    "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
-            },
+            testMatch: ["<rootDir>/__tests__/**/*.test.tsx", "!**/*.android.test.tsx"],
+        },
+        {
+            ...nativeProject,
+            displayName: "android",
+            preset: "jest-expo/android",
+            testMatch: [
+                "<rootDir>/__tests__/**/*.android.test.tsx",
+                "<rootDir>/__tests__/release/*.test.tsx",
+            ],
         },
     ],
 };

@@ -1,16 +1,32 @@
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from "expo-network";
+import {
+    addNetworkStateListener,
+    getNetworkStateAsync,
+    type NetworkState,
+    NetworkStateType,
+} from "expo-network";
 
 import type { Connectivity } from "../dependencies/platform";
 
-/** An unknown state counts as online, so that the request itself decides. */
-function isOnlineState({ isConnected }: NetworkState): boolean {
-    return isConnected !== false;
+/**
+ * Android reports type UNKNOWN with `isConnected: false` for an unlisted transport, such as USB, and
+ * when its query throws. That state counts as online, so that the request itself decides.
+ */
+function isOnlineState({ type }: NetworkState): boolean {
+    return type !== NetworkStateType.NONE;
 }
 
 export const deviceConnectivity: Connectivity = {
     isOnline: () => getNetworkStateAsync().then(isOnlineState, () => true),
     subscribe(listener) {
-        const subscription = addNetworkStateListener((state) => listener(isOnlineState(state)));
+        let previousState: NetworkState = {};
+        const subscription = addNetworkStateListener((state) => {
+            // Android repeats the state at each change of signal strength, and each event would start a sync.
+            const isRepeat =
+                state.type === previousState.type &&
+                state.isInternetReachable === previousState.isInternetReachable;
+            previousState = state;
+            if (!isRepeat) listener(isOnlineState(state));
+        });
         return () => subscription.remove();
     },
 };

@@ -1,7 +1,7 @@
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from "expo-crypto";
 
 export function generateId(): string {
-    return randomUUID().toLowerCase();
+    return randomUUID();
 }
 
 export function hashText(text: string): Promise<string> {
