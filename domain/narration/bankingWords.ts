@@ -1,21 +1,22 @@
 /** Channel codes and connectors that banks put before a name, as in "TO TRANSFER" and "NEFT CR". */
 const CHANNEL_WORDS = `
-    ach achcr achdr achinwdr aeps apb apbs atl atw bbps bil billpay by clg cms cr cwdr dr eaw ecm ecom ecs
-    frm from ft ib ift imps inb inf infoach infobil infoinf infommt infoneft infovin infovps
-    inft inw inward mb mbk mmt mob mps nach neft neftinward nfs nwd onl
-    othpg othpos outward p2a p2m p2p p2v paid pcd pos prcr pur purchase rcvd received recd ref refund ret
-    rev reversal rtgs rvsl sbipg sbipos sent sentimps tfr to tpt transfer trf trtr upi upiab upiar upiin
-    upiout vin vpa vps`;
+    ach achcr achdr achinwdr aeps apb apbs atl atw bbps bil billpay by ch chq clg cms cr crv cts cwdr dc
+    dep dr eaw ecm ecom ecs frm from ft ib ift imps inb inf infoach infobil infoinf infommt infoneft
+    infovin infovps inft inw inward mb mbk me micr mmt mob mps nach neft neftinward nfs nwd onl othpg
+    othpos outward p2a p2m p2p p2v paid pcd pos prcr pur purchase rcvd recd received ref ret rev rtgs rvsl
+    sbipg sbipos sent sentimps si tfr to tpt transfer trf trtr upi upiab upiar upiin upiout vin vpa vps
+    wdl`;
 
 /** Words that describe a payment or an account. They occur in names too, but never make one up alone. */
 const GENERIC_WORDS = `
-    a ac account acct alert amb amc amount an and annual app atm auto autopay bal balance bank banking bill
-    bk bna branch c card cash cashback cc cdm charge charges cheque chq clearing collect credit current customer
-    d date dc debit deposit emi fee fees for fund funds gst i id in ind india info instruction int interest
-    international internet ist lite limited linked loan ltd maintenance mandate merchant mobile mode money
-    monthly mr mrs ms n na net netbanking no null number of on online order other others pay payment payments ph
-    qr recovery recurring remark remarks remittance request return rrn rupay s salary savings sb self service services si sms
-    standing tad the through transaction trxn txn using utr via visa wallet wdl withdrawal your`;
+    a ac account acct alert amb amc amount an and annual app atm auto autopay bal balance bank banking
+    bill bk bna branch c card cash cashback cc cdm charge charges cheque clearing collect credit current
+    customer d date debit deposit emi fee fees for fund funds gst i id in ind india info instruction
+    insufficient int interest international internet ist limited linked lite loan ltd maintenance mandate
+    merchant minimum mobile mode money monthly mr mrs ms n na net netbanking no null number of on online
+    order other others pay payment payments ph qr recovery recurring refund remark remarks remittance
+    request return reversal rrn rupay s salary savings sb self service services sms standing tad the
+    through transaction trxn txn using utr via visa wallet withdrawal your`;
 
 /** Short names and IFSC prefixes, which narrations use for the counterparty's bank. */
 const BANK_WORDS = `
@@ -35,8 +36,8 @@ export function isChannelWord(word: string): boolean {
     return CHANNEL_WORD_SET.has(word.toLowerCase());
 }
 
-/** Leading "x" characters are the mask of an account number. */
-const WORD = /p2[amvp]\b|[a-wyz\u00C0-\u1FFF][a-z\u00C0-\u1FFF]*/g;
+/** A domain name is one word. Leading "x" characters are the mask of an account number. */
+const WORD = /p2[amvp]\b|[a-z]+\.(?:in|com)\b|[a-wyz\u00C0-\u1FFF][a-z\u00C0-\u1FFF]*/g;
 
 /** Returns false when `phrase` has only banking vocabulary, digits, mask characters and punctuation. */
 export function hasDistinctiveWord(phrase: string): boolean {

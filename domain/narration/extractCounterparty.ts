@@ -7,7 +7,7 @@ const REORDERED_LAYOUTS: readonly RegExp[] = [
     // UPI/<RRN>/<remark>/<UPI id>/<bank>
     /^upi\/\d{12}\/[^/@]*\/([^/@]+@[^/]*)\/[^/]*\bban/i,
     // MMT/IMPS/<RRN>/<remark>/<name>/<bank>
-    /^mmt\/imps\/\d+\/[^/]*\/([^/]+)\/./i,
+    /^(?:info)?mmt[/*]imps[/*]\d+[/*][^/*]*[/*]([^/*]+)[/*]./i,
     // INF/INFT/<id>/<remark>/<name>
     /^(?:inf|bil)\/inft\/\w+\/[^/]*\/([^/]+)/i,
     // <account>-TPT-<remark>-<name> and FT-<holder>-<account>-<name>
@@ -20,7 +20,12 @@ const ABBREVIATION_WITH_SLASH = /\b(?:m\/s|a\/c)\b\.?/gi;
 /** A reference, IFSC, account, card or terminal number, date or time. */
 const IDENTIFIER = /(?:\d\D{0,3}){3}\d|[x*]{2}\d|^[x*]{2,}$/i;
 /** The counterparty's bank, often truncated, and the default remarks of UPI apps. */
-const BOILERPLATE_FIELD = /\bbank?(?: of \w+| l\w*)?(?: ybs)?$|^(?:pay(?:ment)? (?:from|to)|via|using)\b/i;
+const BOILERPLATE_FIELD =
+    /\bbank?(?<!payments bank)(?: of \w+| l\w*)?(?: ybs)?$|^(?:pay(?:ment)? (?:from|to)|via|using)\b/i;
+
+/** Two letters directly before a name are part of it, as in "DR LAL PATHLABS". */
+const INITIALS = /^ ?(?!to|by)[a-z]{2} /i;
+const CHANNEL_SUFFIX = / pos debit$/i;
 
 /** In a layout that is separated by "/" or "*", a hyphen after the first field is part of a name. */
 const SLASH_LAYOUT = /^[^/*]*[/*][^/*]*[/*]/;
@@ -35,9 +40,10 @@ function splitFields(narration: string): string[] {
 /** Drops the channel words and identifiers before the name in `field`, and any identifier after it. */
 function extractFieldName(field: string): string {
     if (!field.includes(" ")) return isChannelWord(field) || isIdentifier(field) ? "" : field;
-    const words = field.trim().split(" ");
-    const startIndex = words.findIndex((word) => !isChannelWord(word) && !isIdentifier(word));
-    if (startIndex === -1) return "";
+    const words = field.replace(CHANNEL_SUFFIX, "").trim().split(/ +/);
+    const nameIndex = words.findIndex((word) => !isChannelWord(word) && !isIdentifier(word));
+    if (nameIndex === -1) return "";
+    const startIndex = nameIndex === 1 && INITIALS.test(field) ? 0 : nameIndex;
     const endIndex = words.findIndex((word, index) => index > startIndex && isIdentifier(word));
     return words.slice(startIndex, endIndex === -1 ? undefined : endIndex).join(" ");
 }

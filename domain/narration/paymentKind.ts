@@ -37,18 +37,23 @@ const OWN_TRANSFERS: readonly { kind: PaymentKind; wording: KeywordRule[]; payee
             { keywords: WALLET, after: /[ -](?:top[ -]?up|(?:re)?load|recharge)/ },
             {
                 keywords: WALLET,
-                before: /\b(?:(?:added|(?:re)?load(?:ed|ing)|top(?:ped)?[ -]?up)\b.{0,50}|(?:to|towards) (?:your )?(?:\w+ )?|recharge of .{0,30}(?=fastag))/,
-                notBefore: /\b(?:from|using|via|with|thru|through|linked to) (?:[a-z]+ ){0,3}/,
+                before: /\b(?:(?:added|(?:re)?load(?:ed|ing)|top(?:ped)?[ -]?up)\b(?:.{0,30} (?:to|in|into|for|on|your))? (?:\w+ ){0,3}|(?:to|towards) (?:your )?(?:\w+ )?|recharge of .{0,30}(?=fastag))/,
+                notBefore:
+                    /\b(?:from|using|via|with|thru|through|linked to) (?:[a-z]+ ){0,3}|\b(?:cashback|reward|bonus)\b.{0,80}/,
             },
             { keywords: "add adding", after: /[ -]money\b/ },
         ],
-        payee: /^(?:upi[ -]?lite|add[ -]?money|[a-z]*wallet[ .-]?(?:top[ -]?up|load)|netc\.\w+@|(?:\w+ ){0,3}fastag|(?:\w+ ){1,2}(?:wallet|add money|pay balance)(?: top[ -]?up| load)?$)/i,
+        payee: /^(?:upi[ -]?lite|add[ -]?money|[a-z]*wallet[ .-]?(?:top[ -]?up|load)|netc\.\w+@|(?:\w+ ){0,3}fastag|(?:paytm|phonepe|mobikwik|amazon|payzapp|freecharge|ola|airtel|cred)(?: pay| money)? (?:wallet|add money|balance))/i,
     },
     {
         kind: "cardBillPayment",
         wording: [
-            { keywords: CARD, after: /[ -](?:bill|dues|outstanding)\b/ },
-            { keywords: CARD, before: /credit |(?=cc|credit)/, after: /[ -](?:(?:re)?payment|pymt|pmt)/ },
+            { keywords: CARD, after: /[ -](?:bill|dues|outstanding)\b/, notBefore: /\bspent\b.{0,120}/ },
+            {
+                keywords: CARD,
+                before: /credit |(?=cc|credit)/,
+                after: /[ -](?:(?:re)?payment|pymt|pmt)(?!.{0,40}\bat [a-z])/,
+            },
             { keywords: CARD, before: CARD_PAYMENT_PREFIX },
             {
                 keywords: "card cards sbicard bobcard",

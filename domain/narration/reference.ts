@@ -14,11 +14,11 @@ const CHANNEL_REFERENCES: readonly { channel: RegExp; reference: RegExp }[] = [
         channel: /neft|rtgs|\b[nr]\//i,
         reference: /\b(?=[a-z\d]{12,25}\b)[a-z]{1,7}\d[a-z\d]*\d{4}\b(?!@)/i,
     },
-    // RRN. The lookarounds exclude a number inside a UPI id, a masked number and a labelled account.
+    // RRN. The lookarounds exclude a number inside a UPI id, a labelled account and a timestamp.
     {
         channel: /upi|imps|\b(?:nfs|atm|bil|vin|vps|inft?|pos|ecom)\b|(?:oth|sbi)(?:pos|pg)/i,
         reference:
-            /(?<=^|[\s/:*#-]|\/[cd]|upi|imps|pos|pg|rrn)(?<!(?:a\/c|acct|account|mob|mobile)(?: no)?[ .:]{1,2})\d{12}(?!\d|[\w.]{0,20}(?:-\d)?@)/i,
+            /(?<=^|[\s/:*#-]|\/[cd]|upi|imps|pos|pg|rrn)(?<!(?:a\/c|acct|account|mob|mobile)(?: no)?[ .:]{1,2})(?!20[2-9]\d[01]\d[0-3]\d{5}\/\d{12})\d{12}(?!\d|[\w.]{0,20}(?:-\d)?@)/i,
     },
     { channel: /ref/i, reference: /(?<=\bref(?: ?no)?[ .:#]{1,3})[a-z]{0,6}\d[a-z\d]+/i },
 ];

@@ -13,6 +13,7 @@ import {
     MARKETING,
     PAYMENT_EVIDENCE,
     POSTED,
+    PROMISED_CREDIT,
     REPAYMENT,
 } from "./outcomeRules";
 
@@ -55,6 +56,7 @@ export function classifyNotice(input: NoticeInput): NoticeReason | null {
     if (isPosted ? !isReturn && FAILURE.hasMatch(lead) : FAILURE.hasMatch(content)) return "failed";
     const reason = classifyWording(lead);
     if (reason) return reason;
+    if (isReturn && !isPosted && PROMISED_CREDIT.hasMatch(content)) return "futurePayment";
     if (!isReturn && isRepaymentReceipt(input)) return "repaymentReceipt";
     if (MARKETING.hasMatch(content) && !PAYMENT_EVIDENCE.test(content.text)) return "promotion";
     return isPosted || COMPLETION.hasMatch(message) ? null : "unconfirmed";

@@ -15,6 +15,9 @@ interface DirectionRule extends KeywordRule {
     direction?: Direction;
 }
 
+/** "Rs 500 Cr" gives a direction, unless the amount is a balance. */
+const AMOUNT_SUFFIX = { before: /(?:rs|inr)[ .:]{0,2}[\d,.]{1,16} ?/, notBefore: /bal.{0,80}/ };
+
 const VERBS = new KeywordTable<DirectionRule>([
     {
         direction: "out",
@@ -27,6 +30,7 @@ const VERBS = new KeywordTable<DirectionRule>([
         notBefore: /\d/,
         after: /[ .:]{1,2}(?:rs|inr|with|from|for|by|to|\d)/,
     },
+    { direction: "out", keywords: "dr", ...AMOUNT_SUFFIX },
     // The payee's side can come first: "credited to Asha and debited from your a/c".
     {
         direction: "out",
@@ -34,7 +38,12 @@ const VERBS = new KeywordTable<DirectionRule>([
         notBefore: /\b(?:your?|ur)\b.{0,100}/,
         after: /(?: to (?!your|ur)| (?:by|with|for) ).{0,90}\b(?:from your (?:\w+ ){0,3}(?:a\/c|ac)|your (?:a\/c|ac).{0,25} debited)/,
     },
-    { direction: "in", keywords: "credited received recd rcvd deposited disbursed loaded reloaded topped" },
+    { direction: "in", keywords: "credited received recd rcvd deposited disbursed" },
+    {
+        direction: "in",
+        keywords: "loaded reloaded topped",
+        after: /[ -](?:to|in|into|on|with|up|by|for|rs|inr|successfully)(?![a-z])/,
+    },
     { direction: "in", keywords: "added", notAfter: / (?:as|a|payee|beneficiary)\b/ },
     {
         direction: "in",
@@ -48,22 +57,28 @@ const VERBS = new KeywordTable<DirectionRule>([
         notBefore: /\d\.\d\d ?|\d/,
         after: /[ .:]{1,2}(?:rs|inr|with|to|for|by|in|\d)/,
     },
-    { direction: "in", keywords: "cr", after: /\.? (?:to|in) / },
-    { direction: "in", keywords: "deposit", before: /\b(?:cash|cheque|chq|a) /, after: / of\b/ },
+    { direction: "in", keywords: "cr", ...AMOUNT_SUFFIX },
+    { direction: "in", keywords: "deposit", before: /^|, |\b(?:cash|cheque|chq|a) /, after: / of\b/ },
     { direction: "in", keywords: "recharged", before: /\b(?:fastag|wallet)\b.{0,60}/ },
     { keywords: "paid sent transferred trf remitted settled" },
+    {
+        keywords: "successful completed confirmed",
+        before: /\b(?:txn|transaction|payment|purchase) of .{0,160}/,
+        after: /[.!]/,
+    },
 ]);
 
 /** For alerts without a verb: "Txn of Rs 50 at …", "Thank you for using your card …". */
 const PAYMENT_NOUNS = new KeywordTable<DirectionRule>([
     {
         keywords: `transaction txn trxn tranx payment repayment purchase transfer withdrawal wdl recharge recharged
-            topup refund reversal cashback interest autopay mandate neft imps rtgs toll cheque chq`,
+            topup refund reversal cashback interest autopay mandate neft imps rtgs toll cheque chq
+            paying successful successfully processed`,
     },
     { keywords: "top", after: /[ -]up/ },
     { keywords: "using availing", before: /\bfor /, after: /.{0,40}(?:card|credit)/ },
     { keywords: "used", after: / (?:at|for|on|to pay)\b/ },
-    { keywords: "rs inr", after: /.{1,16} (?:at|on|from) .{2,60}\b(?:on|with|using|via) .{0,40}card\b/ },
+    { keywords: "card onecard", before: /\d (?:at|on|from) .{2,60}\b(?:on|with|using|via) .{0,40}/ },
 ]);
 
 /** A completed return overrides the verb of the original payment, wherever it occurs. */

@@ -65,7 +65,7 @@ const LABEL_SCOPE_END = combinePatterns("i", [
     /\d\.\d\d\b(?!\.\d)|(?:rs|inr)[ .:]{0,2}\d/,
     /debit(?! card)|credit(?! card| limit)|paid|spent|used|deduct|added|charg|top|load|refund|receiv|for $/,
 ]);
-const BALANCE_SUFFIX = / is (?:your|the)(?: \w+){0,3} (?:balance|limit)/iy;
+const BALANCE_SUFFIX = / is (?:available|(?:your|the)(?: \w+){0,3} (?:balance|limit))/iy;
 const MAX_LABEL_DISTANCE = 80;
 
 function hasBalanceLabel(content: IndexedText, amountIndex: number): boolean {

@@ -26,7 +26,10 @@ const ACCOUNT_HOLDER =
 const PREPOSITIONS: Record<Direction, readonly KeywordTable[]> = {
     out: [
         new KeywordTable([
-            { keywords: "to at towards fvg favouring favoring payee", after: /[ :]/ },
+            {
+                keywords: "to at towards fvg favouring favoring payee",
+                after: /(?<!(?:due|subject|up) to)[ :]/,
+            },
             { keywords: "favour favor", after: / of / },
         ]),
         new KeywordTable([
@@ -36,7 +39,7 @@ const PREPOSITIONS: Record<Direction, readonly KeywordTable[]> = {
                 after: /(?=.{0,140} credited).{0,90}(?:;|\.\d\d) (?=[^;]{2,70} credited)/,
             },
             { keywords: "and", after: / (?=[^;]{2,70} credited)/ },
-            { keywords: "spent paid", after: /[^@]{0,60} @ ?/ },
+            { keywords: "spent paid", after: /(?:[^@]{0,60} )?@ ?/ },
         ]),
         new KeywordTable([{ keywords: "to and", after: ACCOUNT_HOLDER, notBefore: /debited / }]),
     ],
@@ -81,10 +84,11 @@ const FALLBACKS: Record<Direction, readonly KeywordTable[]> = {
     ],
     in: [
         new KeywordTable([
+            { keywords: "for towards on", after: / (?!\d\d|rs\b|inr\b)/ },
             {
-                keywords: "at for towards on",
-                after: / (?!\d\d|rs\b|inr\b)/,
-                notBefore: /\b(?:machine|cash|cdm|branch) /,
+                keywords: "at",
+                after: / /,
+                before: /\b(?:txn|trxn|transaction|purchase|payment|spent|debited|refund|revers|cashback).{0,120}/,
             },
             {
                 keywords: "to",
@@ -102,11 +106,29 @@ const PAYER_VERB = new KeywordTable([
 ]);
 const LAST_CLAUSE = /(?:^|[,!:] )(?!dear|hi\b|hello|hey|an? )([^,!:\n]{2,50})$/i;
 
+const MOBILE_NUMBER_LENGTH = 10;
+/** A mobile number is the counterparty only directly after the verb. Elsewhere it is a helpline. */
+const MOBILE_NUMBER = new KeywordTable([
+    {
+        keywords: "sent paid received",
+        after: /(?: (?:rs|inr)[ .]{0,2}[\d,.]{1,16})? (?:to|from) (?:\+?91)?[6-9]\d{9}\b/,
+    },
+]);
+
+/** In a mixed-case alert, a preposition amid capitals is part of a name, as in "FARM TO FORK". */
+function isInsideName(text: string, index: number): boolean {
+    return (
+        (text.startsWith("TO ", index) || text.startsWith("AT ", index)) &&
+        /[a-z]{2}/.test(text) &&
+        /[A-Z] $/.test(text.slice(0, index))
+    );
+}
+
 function findName(text: IndexedText, tables: readonly KeywordTable[]): string {
     for (const table of tables) {
         let match = table.findMatch(text);
         for (let count = 0; match && count < MAX_CANDIDATES_PER_TABLE; count += 1) {
-            const name = readName(text, match.endIndex);
+            const name = isInsideName(text.text, match.startIndex) ? "" : readName(text, match.endIndex);
             if (name !== "") return name;
             match = table.findMatch(text, match.startIndex + 1);
         }
@@ -120,13 +142,20 @@ function findPayerSubject(lead: IndexedText): string {
     return clause ? readName(new IndexedText(clause), 0) : "";
 }
 
+function findMobileNumber(lead: IndexedText): string {
+    const match = MOBILE_NUMBER.findMatch(lead);
+    return match ? lead.text.slice(match.endIndex - MOBILE_NUMBER_LENGTH, match.endIndex) : "";
+}
+
 /** Returns the other party of the payment as the message spells it, or "" if it names none. */
 export function extractMerchant({ content, lead, narration, direction }: MerchantInput): string {
+    const name = findName(lead, PREPOSITIONS[direction]);
+    if (name !== "" && !narration.includes(name)) return name;
     return (
-        findName(lead, PREPOSITIONS[direction]) ||
         (narration && readName(new IndexedText(extractCounterparty(narration)), 0)) ||
         findName(content, LABELS[direction]) ||
         (direction === "in" && findPayerSubject(lead)) ||
-        findName(lead, FALLBACKS[direction])
+        findName(lead, FALLBACKS[direction]) ||
+        findMobileNumber(lead)
     );
 }

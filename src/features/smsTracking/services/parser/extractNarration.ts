@@ -16,8 +16,12 @@ const NARRATION_START = new KeywordTable<KeywordRule & { isLabel?: boolean }>([
     { keywords: "neftinward" },
 ]);
 const TRAILING_FIGURE = new KeywordTable(TRAILING_FIGURE_RULES);
-/** The last two alternatives are the bank's signature. */
-const NARRATION_END = /[\n;("]| - ?(?:[a-z&]+ ){0,4}bank\b| [a-z]+ bank$/i;
+const NARRATION_ENDS = [
+    // Punctuation, or a preposition in lower case, which belongs to the alert's own sentence.
+    /[\n;("\]]| (?:to|from|by|at) (?!\w+\/\w{2})/,
+    // The bank's signature.
+    / - ?(?:[a-z&]+ ){0,4}bank\b| [a-z]+ bank$/i,
+];
 
 /** Returns the statement narration that an alert quotes, such as "UPI/P2M/…/SHOP", or "". */
 export function extractNarration(content: IndexedText): string {
@@ -27,5 +31,5 @@ export function extractNarration(content: IndexedText): string {
     const sentenceEnd = findSentenceEnd(content.text, startIndex);
     const figure = TRAILING_FIGURE.findMatch(content, startIndex, sentenceEnd);
     const narration = content.text.slice(startIndex, figure?.startIndex ?? sentenceEnd);
-    return narration.slice(0, NARRATION_END.exec(narration)?.index);
+    return NARRATION_ENDS.reduce((text, pattern) => text.slice(0, pattern.exec(text)?.index), narration);
 }

@@ -8,8 +8,7 @@ const LABEL_SUFFIX =
 /** The first lookahead excludes an IFSC, and the last one a UPI id. */
 const VALUE = /(?![a-z]{4}0\w{6}\b)[a-z\d]+\b(?![\w-]{0,20}@)/iy;
 /** These references identify a standing arrangement, so they recur in unrelated payments. */
-const RECURRING_LABEL =
-    /\b(?:mandate|umrn|umn|si|loan|policy|folio|customer|consumer|biller|request|card|a\/c|account) /;
+const RECURRING_LABEL = /\b(?:mandate|umrn|umn|si|loan|policy|folio|customer|consumer|biller|request) /;
 
 /** A network reference comes first, because both banks and the statement print it. */
 const LABEL_TABLES = [

@@ -10,11 +10,14 @@ const BALANCE = String.raw`(?:bal\b|lmt\b|(?:balance|limit|amt)[ :.=-]{0,3}(?:is
 
 /** Figures that follow a name or a narration: a balance, amount, date or reference. */
 export const TRAILING_FIGURE_RULES: readonly KeywordRule[] = [
-    { keywords: "bal lmt avl avb avbl avlbl avlbal available ref refno reference rrn utr umn umrn" },
-    { keywords: "balance limit amt amount", after: /[ :.=-]{0,3}(?:is\b|of\b|in\b|rs|inr|\d)/ },
+    { keywords: "lmt avl avb avbl avlbl avlbal acbal clrbal available ref refno reference rrn utr umn umrn" },
+    {
+        keywords: "bal balance limit amt amount outstanding due",
+        after: /[ :.=-]{0,4}(?:(?:is|of|in|as|amt)\b|rs|inr|\d|$)/,
+    },
     {
         keywords:
-            "total new final clear clr current updated remaining closing ledger net your aval avail wallet",
+            "total new final clear clr current updated remaining closing combined credit ledger net your aval avail wallet",
         after: new RegExp(String.raw`[ .]{1,2}(?:[a-z/]+[ .]{1,2}){0,2}${BALANCE}`),
     },
     { keywords: "a", after: new RegExp(String.raw`\/c ${BALANCE}`) },
@@ -31,7 +34,7 @@ const NAME_END_WORDS = new KeywordTable([
     {
         keywords: `acct account ending upi imps neft rtgs txn trxn txnid transaction via thru through using vide remark
             remarks debited credited deducted spent sent paid failed declined reversed refunded successful
-            successfully dear thank thanks please pls kindly regards`,
+            successfully completed charged executed against dear thank thanks please pls kindly regards`,
     },
     { keywords: MONTHS, after: /[ '-]{1,2}(?:\d\d?(?:st|nd|rd|th)?\b|20\d\d)/ },
     { keywords: "on", after: / [a-z]{3,9} \d\d?\b/ },
@@ -41,24 +44,32 @@ const NAME_END_WORDS = new KeywordTable([
     { keywords: "info infor", after: / ?[:-]/ },
     { keywords: "order", after: / (?:id|no)\b/ },
     { keywords: "has will is was did could", after: / (?:been|be|due|not|suc\w+|\w+ed)\b/ },
-    { keywords: "for of with", after: / (?:rs|inr|ref|upi|amount|amt)(?![a-z])/ },
+    {
+        keywords: "for of with from by and has",
+        after: / (?:rs|inr|ref|upi|txn|trxn|amount|amt|debited|credited|sent)(?![a-z])/,
+    },
     {
         keywords: "on from to in with for by",
-        after: / (?:your|ur|(?:(?!on |from |with |using |via )\w+ ){0,4}(?:a\/c|acc(?:oun)?t|card))\b/,
+        notBefore: /\./,
+        after: / (?:your|ur|(?:(?!(?:on|from|to|in|with|using|via) )\w+ ){0,4}(?:a\/c|acc(?:oun)?t|card))\b/,
     },
 ]);
 
 /** Punctuation, numbers and changes of letter case that end a name. */
 const NAME_END = combinePatterns("g", [
-    /[\n;(|"[<!?]| -|- |\.{2}/,
+    /[\n;|"[\]<!?]|\.{2}/,
+    // A dash or parenthesis is part of a name only if the date follows, as in "SHOP - HSR on 5 May".
+    /(?: -|- |\()(?! ?[A-Z][A-Za-z )]{1,30} [Oo]n \d)/,
     // A comma is part of a name only before a legal form or a city, as in "Shop, Pune on card".
     /,(?! ?(?:INC|Inc|LLC|LTD|Ltd|PBC)\b|(?: ?[A-Z][A-Za-z]*\b){1,3} (?:on|with|using|via|has|is|was) )/,
     // A date or time.
     /\b\d(?:\d{0,3}[-/.](?:\d\d?|[A-Za-z]{3})[-/.]\d|\d?:\d\d|\d?(?:st|nd|rd|th)?[ -]?[JFMASOND][a-zA-Z]{2}(?:\d|[a-z]{0,6}[ ',-]{1,2}\d))/,
+    // A separate number that can be a balance, account or phone number, whatever its label.
+    /\b\d(?:\d{4}|[\d,]{0,3}[.,]\d\d)|\.www\./,
     // A masked number or a UPI id.
     /\b\d*[Xx]{2,}\d|\b[Xx]\d{3}|\*{1,12} ?\d{3,4}\b|[ -][\w.]{1,40}@[A-Za-z]/,
     // Banks print a name in capitals or title case, and their own words in lower case.
-    / (?:on|at|for|to|from|by|in|into|is|was|has|have|had|will|with|as|towards|against|under|that|which|done|made|mandate|order|today|yesterday)(?![\w'@-]|\.\w)/,
+    /\.(?:on|at|for|to|from|by) | (?:on|at|for|to|from|by|in|into|is|was|has|have|had|will|with|as|towards|against|under|that|which|done|made|mandate|order|today|yesterday)(?![\w'@-]|\.\w)/,
     / (?:(?:and|&) [a-z]|of(?= [a-z\d]|$)|(?!limited|united|fried)[a-z]{3,20}[a-df-z]ed\b)/,
     / (?<=[A-Z]{3} )(?!(?:and|of) [A-Z])[a-z]{2}/,
     // A sentence that starts with no space after the full stop.

@@ -38,6 +38,9 @@ const HINDI_TERMS: readonly (readonly [RegExp, string])[] = [
 const DEVANAGARI = /[\u0900-\u097F]/;
 
 const REPEATED_SPACING = /[ \n][ \n]+/g;
+/** A line break before a sentence, and not before a field such as "To shop" or "Card no. XX12". */
+const SENTENCE_BREAK =
+    /\n(?<![.!?,:]\n)(?=T&C|(?!(?:To|From|On|At|For|By|Via|In|Of|Is|Has|Was|Due|Card|Ref|Txn|Amt) )[A-Z][a-z]+ [a-z]+ [^\n]{10})/g;
 
 function replaceCharacters(body: string): string {
     const text = body
@@ -50,6 +53,8 @@ function replaceCharacters(body: string): string {
 /** Returns `body` with plain letters and punctuation, currency codes for symbols, and single spaces. */
 export function normalizeBody(body: string): string {
     const text = (REPLACEABLE_CHARACTER.test(body) ? replaceCharacters(body) : body).trim();
-    if (text.search(REPEATED_SPACING) === -1) return text;
-    return text.replace(REPEATED_SPACING, (spacing) => (spacing.includes("\n") ? "\n" : " "));
+    if (!text.includes("\n")) return text.replace(REPEATED_SPACING, " ");
+    return text
+        .replace(REPEATED_SPACING, (spacing) => (spacing.includes("\n") ? "\n" : " "))
+        .replace(SENTENCE_BREAK, ".\n");
 }

@@ -26,6 +26,7 @@ export const NOTICE_RULES = {
             before: /\bto /,
             notAfter: / that\b/,
         },
+        { keywords: "request", before: /\byour /, after: / (?:for|of) (?:rs|inr)/, notAfter: POSTED_AFTER },
         { keywords: "did", after: / you\b/ },
     ],
     statement: [
@@ -60,7 +61,7 @@ export const NOTICE_RULES = {
     mandate: [
         {
             keywords: `created registered registration set setup revoked cancelled canceled paused resumed modified
-                activated active enabled approved accepted lodged expired`,
+                activated active enabled approved accepted lodged expired stopped deleted deactivated`,
             before: new RegExp(`${MANDATE}.{0,140}`),
             notBefore: POSTED_BEFORE,
             notAfter: POSTED_AFTER,
@@ -95,6 +96,12 @@ export const NOTICE_RULES = {
             after: AMOUNT,
         },
         { keywords: "flat above starting", after: /(?: at| from)? (?:rs|inr)/ },
+        {
+            keywords: "lakh lakhs lac lacs crore crores per onwards",
+            before: /(?:rs|inr)[ .]{0,2}[\d,.]{1,16}(?:\/-)? ?/,
+            notBefore: POSTED_BEFORE,
+        },
+        { keywords: "when whenever", after: / you\b/ },
         { keywords: "off", before: /\d%? / },
         { keywords: "more", before: /\bor / },
         { keywords: "won", before: /\byou(?: have|'ve)? /, notAfter: POSTED_AFTER },
@@ -149,7 +156,12 @@ export const NOTICE_RULES = {
             notBefore: /\b(?:debited|from)\b.{0,160}/,
         },
         { keywords: "received", before: /\bhas /, after: /.{0,30}\bfrom your (?:a\/c|account)/ },
-        { keywords: "neft rtgs imps", before: /\byour /, after: /.{0,120}\bcredited (?:in)?to (?!your)/ },
+        {
+            keywords: "neft rtgs imps",
+            before: /\byour /,
+            after: /.{0,120}\bcredited (?:in)?to (?!your)/,
+            notAfter: /.{0,160}\bdebited/,
+        },
         {
             keywords: "neft rtgs imps",
             notBefore: POSTED_BEFORE,
@@ -184,7 +196,8 @@ export const NOTICE_RULES = {
         { keywords: "request application complaint", before: /\breceived (?:your|an?) / },
         { keywords: "approved sanctioned", before: /\bloan\b.{0,60}/, notAfter: POSTED_AFTER },
         { keywords: "converted", after: / (?:in)?to\b.{0,20}emi/ },
-        { keywords: "below low", before: /\b(?:is|fallen|gone|dropped|running) / },
+        { keywords: "positive", after: / pay\b/, notBefore: POSTED_BEFORE },
+        { keywords: "below low less", before: /\b(?:is|fallen|gone|dropped|running) / },
         { keywords: "wef effective", notBefore: POSTED_BEFORE },
         { keywords: "w effect", after: /\.e\.f| from\b/ },
         { keywords: "beware fraudster fraudsters scam", notBefore: POSTED_BEFORE },

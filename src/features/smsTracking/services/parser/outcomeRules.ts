@@ -1,19 +1,26 @@
 import { KeywordTable } from "@dinkhata/domain/narration/KeywordTable";
 
 /** The money has left or reached the account. */
-export const POSTED = new KeywordTable([{ keywords: "debited credited spent refunded reversed" }]);
+export const POSTED = new KeywordTable([
+    { keywords: "debited credited spent deducted deposited refunded reversed", notBefore: /\bbe / },
+    { keywords: "returned", after: / to your/ },
+]);
+
+/** The bank sends its own alert when a promised refund arrives. */
+export const PROMISED_CREDIT = new KeywordTable([{ keywords: "credited", before: /\b(?:will|shall) be / }]);
 
 export const FAILURE = new KeywordTable([
     {
         keywords:
             "failed failure declined unsuccessful rejected denied bounced dishonoured dishonored attempt attempted",
-        notAfter: / (?:\w+ )?(?:charges?|fees?)\b/,
+        notAfter: / (?:(?:\w+ )?(?:charges?|fees?)|transactions|txns|payments)\b/,
     },
     {
         keywords: "not t cannot",
-        after: / (?:be |been )?(?:processed|completed|successful|debited|credited|approved|honou?red|executed|permitted|allowed|go through)/,
+        after: / (?:be |been )?(?:processed|completed|successful|debited|credited|charged|sent|withdrawn|made|approved|honou?red|executed|permitted|allowed|go through)/,
     },
     { keywords: "couldn unable", after: /(?:'t| to) (?:process|complete|debit)/ },
+    { keywords: "incorrect wrong invalid", after: / (?:\w+ )?(?:m?pin|cvv|expiry)/ },
     { keywords: "timed", after: / out/ },
     { keywords: "insufficient", notBefore: /\b(?:charges?|fees?|penalty)\b.{0,60}/ },
     {
@@ -22,7 +29,7 @@ export const FAILURE = new KeywordTable([
         notAfter: / (?:charge|fee)/,
     },
     {
-        keywords: "cancelled canceled",
+        keywords: "cancelled canceled stopped blocked",
         before: /\b(?:transaction|txn|payment|transfer)\b.{0,100}\b(?:is|was|been) /,
     },
 ]);
@@ -39,6 +46,7 @@ export const COMPLETION = new KeywordTable([
     { keywords: "you", after: /'ve|(?<=not you)/ },
     { keywords: "if", after: / not\b/ },
     { keywords: "txn transaction purchase debit credit", after: /.{0,120}(?:\b(?:on|dt|dated) \d|\d:\d\d)/ },
+    { keywords: "card", before: /\d (?:at|on) .{2,100}/, after: /.{0,16}\d{4}/ },
     { keywords: "txn transaction purchase", after: /.{0,80}\bat / },
 ]);
 
@@ -58,6 +66,12 @@ export const CREDIT_ACCOUNT = new KeywordTable([
 export const CARD_CREDIT = new KeywordTable([
     { keywords: "cashback waiver waived surcharge reward rewards wallet prepaid excess disbursed" },
     { keywords: "cash", after: / back/ },
+    // A credit from a merchant.
+    {
+        keywords: "from by",
+        after: / (?!your|a\/c|ac\b|acc|bbps|upi|neft|imps|cred\b|cheq|cash|net ?bank|auto)[a-z]/,
+        notBefore: /(?:payment|received|emi).{0,160}/,
+    },
 ]);
 
 export const REPAYMENT = new KeywordTable([
@@ -72,16 +86,24 @@ export const REPAYMENT = new KeywordTable([
     },
     { keywords: "received", after: / (?:your|the) (?:re)?payment/ },
     { keywords: "we", after: /(?: have|'ve)? received (?:a )?(?:re)?payment/ },
+    {
+        keywords: "against towards",
+        after: / your (?:\w+ ){0,3}(?:dues|outstanding|statement)\b/,
+        notBefore: /adjusted /,
+    },
+    { keywords: "simpl lazypay later", after: / (?:bill|dues|statement)\b/, notBefore: /added to .{0,30}/ },
     { keywords: "repayment", after: / of\b/ },
 ]);
 export const BANK_DEBIT = new KeywordTable([
-    { keywords: "debit debited deducted dr spent" },
+    { keywords: "debited deducted dr spent" },
+    { keywords: "debit", notBefore: /auto[ -]/ },
     { keywords: "from", after: / (?:[a-z]+ ){0,4}(?:a\/c|ac|acct|account|x+\d+)\b/ },
 ]);
 
 /** Marks a promotion anywhere in a message that has no `PAYMENT_EVIDENCE`. */
 export const MARKETING = new KeywordTable([
-    { keywords: "promo promocode coupon expires expiring hurry claim" },
+    { keywords: "promo promocode coupon expires expiring hurry claim saved switch" },
+    { keywords: "credited paid spent received", after: /[^.!?]{0,60}\?/ },
     { keywords: "code", before: /\buse / },
     { keywords: "valid", after: / (?:till|until|for)\b/ },
     { keywords: "period time", before: /\blimited / },
@@ -90,5 +112,6 @@ export const MARKETING = new KeywordTable([
         before: /\b(?:shop|order|book|apply|use(?: it)?|redeem|avail|play|activate|recharge) /,
     },
 ]);
-/** A masked account, a reference or a balance. */
-export const PAYMENT_EVIDENCE = /[x*]\d{2}|\d{9}|\b(?:ending|bal|balance)\b/i;
+/** An account, a reference, a date or a balance. */
+export const PAYMENT_EVIDENCE =
+    /[x*]\d{2}|\d{9}|\b(?:ending|bal|balance|on \d{1,4}[-/]\w{1,3}[-/]\d+|(?:a\/c|card)[ .]{1,4}\d+)\b/i;

@@ -8,24 +8,32 @@ import { findNameEnd } from "./findNameEnd";
 const MAX_NAME_LENGTH = 70;
 
 const NAME_PREFIX =
-    /(?:(?:vpa|upi id|payee|beneficiary|merchant|sender|remitter|linked|name)[ :-]{1,3}|(?:upi|pos)[ _-](?=[a-z])|[ .:+"'-]{1,4}){0,3}/iy;
+    /(?:(?:vpa|upi id|payee|beneficiary|merchant|sender|remitter|linked|name)[ :-]{1,3}|upi_|(?:upi|pos)[ -](?=[a-z])|[ .:+"'-]{1,4}){0,3}/iy;
 /** Group 1 is a UPI id. The other alternative starts a phrase about the user's account, or an instruction. */
 const UPI_ID_OR_NON_NAME =
-    /([\w.-]{1,60}@[A-Za-z][A-Za-z\d]*)|(?:[Yy]our?|YOUR|[Uu]r|[Aa]\/[Cc]|us|the|an?|this|that|be|at|on|to|for|by|in|is|was|has|and|from|with|any|all|more|avail\w*|avoid|block|authori[sz]e|approve|confirm|complete|keep|get|pay|make|continue|order|behalf|non|its|vehicle)\b(?!\.\w)/y;
-const TRAILING_PUNCTUATION = " .,:/*#'_-";
+    /([\w.-]{1,60}@[A-Za-z][A-Za-z\d]*\b(?!\.(?:com?|in|org|net)\b))|(?:[Yy]our?|YOUR|[Uu]r|[Aa]\/[Cc]|us|the|an?|this|that|be|at|on|to|for|by|in|is|was|has|and|from|with|any|all|more|avail\w*|avoid|block|authori[sz]e|approve|confirm|complete|keep|get|pay|make|continue|order|behalf|non|its|vehicle)\b(?!\.\w)/y;
+const TRAILING_PUNCTUATION = " .,:/*#'_(-";
 
 /** Matches at the end of a phrase that names an account, card or channel. */
 const OWN_INSTRUMENT = combinePatterns("iy", [
-    /[ -]?(?:a\/c|ac|card|ending|\d*x+\d|\*+ ?\d)/,
-    /(?<=\b(?:(?:credit|debit|prepaid|gift|forex|bank) card|wallet|(?<!new )balance|banking|fastag))/,
+    /[ -]?(?:a\/c|ac|card|wallet|ending|\d*x+\d|\*+ ?\d)/,
+    /(?<=\b(?:(?:credit|debit|prepaid|gift|forex|bank) card|wallet|(?<!new )balance|banking|branch|fastag(?: recharge)?|machine(?: \w+)?))/,
 ]);
 const CODE = combinePatterns("i", [
-    // An order, reference or account number, a vehicle registration or a date.
-    /^(?:#|[a-z]{0,6}\d{9}|(?:\w+-\d{4}|[a-z]{2}\d\d[a-z]{1,3}\d{4}|\d\d[a-z]{3})$)/,
+    // An order, reference or account number, an e-mail address, a vehicle registration or a date.
+    /^(?:#|\d{5}|\S+@\w+\.|[a-z]{1,6}\d{9}|(?:\w+-\d{4}|[a-z]{2}\d\d[a-z]{1,3}\d{4}|\d\d[a-z]{3})$)/,
     // A link, or a narration, which has its own stage.
-    /^(?:(?:n?ach|ecs|neft|imps|rtgs|in[bf]|ift)\w*[/*-]|[^/*]*(?:\/.*\/|[/*](?<=\d{4}.|\.[a-z]{2,3}\/)))/,
+    /^(?:(?:n?ach|ecs|neft|imps|rtgs|in[bf]|ift)\w*[/*-]|[^/*]*(?:\/.*\/|[/*](?<=\d{4}.|\.(?:in|io|ly|me|pe)\/|www\..*\/)))/,
 ]);
 const LOWER_CASE_PHRASE = /^[a-z]+ /;
+
+function isOwnInstrument(name: string, text: string, endIndex: number): boolean {
+    OWN_INSTRUMENT.lastIndex = endIndex;
+    if (!OWN_INSTRUMENT.test(text)) return false;
+    // "Asha Menon A/c XX12" names the holder of the other account, and "Kotak Bank A/c XX12" does not.
+    const words = name.split(" ");
+    return !(text.startsWith(" A/c", endIndex) && words.length > 1 && words.every(hasDistinctiveWord));
+}
 
 function isPlausibleName(name: string): boolean {
     if (name.length > MAX_NAME_LENGTH || CODE.test(name)) return false;
@@ -46,8 +54,6 @@ export function readName(content: IndexedText, index: number): string {
 
     let endIndex = findNameEnd(content, startIndex);
     while (endIndex > startIndex && TRAILING_PUNCTUATION.includes(text.charAt(endIndex - 1))) endIndex -= 1;
-    OWN_INSTRUMENT.lastIndex = endIndex;
-    if (endIndex <= startIndex || OWN_INSTRUMENT.test(text)) return "";
     const name = text.slice(startIndex, endIndex);
-    return isPlausibleName(name) ? name : "";
+    return name !== "" && !isOwnInstrument(name, text, endIndex) && isPlausibleName(name) ? name : "";
 }

@@ -16,22 +16,26 @@ const FOOTER_START = new KeywordTable([
     },
     { keywords: "fraud", after: /\?/ },
     { keywords: "dispute helpline tollfree" },
+    { keywords: "toll cust customer", after: /[ -](?:free|care)\b/ },
     { keywords: "block", after: / a\/c/ },
-    { keywords: "sms", after: / (?:block|blk)/ },
+    { keywords: "sms", after: / (?:block|blk|.{0,30}\bto \+?\d{5})/ },
+    { keywords: "fwd forward report", after: / (?:this|it|fraud|at|to)\b/ },
+    { keywords: "write mail email log login reach", after: /(?: us| on| in| out)? (?:to|at)\b/ },
     { keywords: "call dial contact whatsapp", after: /(?: us| bal)?(?: on| at| to)?[ :]{0,2}\+?\d/ },
     // Safety advice
     { keywords: "never do don", after: /(?: not|'t)? (?:share|disclose)/ },
     // An advertisement on its own line, and loyalty points
     { keywords: "get convert enjoy earn use download apply", before: /\n/ },
     { keywords: "reward", before: /(?:[.!\d]|earned|some) /, after: / point/ },
-    // Links
+    // Signatures and links
+    { keywords: "powered greetings", after: / (?:by|from) / },
     { keywords: "http https", after: /:/ },
-    { keywords: "click tap visit", after: / here| on| to| www|:/ },
+    { keywords: "click tap visit", after: / here| on (?:the|link|http)| to | www|:/ },
 ]);
 
 /** A full stop ends a sentence unless it follows an abbreviation or initial, or lies inside a word. */
 const SENTENCE_END =
-    /[!?.](?=\s|$|(?<!\.)|(?<=\d\.)[a-z]+\b(?!@))(?<!\b(?:rs|inr|no|ac|acct|amt|ref|txn|trxn|av[ailb]{1,3}|min|dt|dr|cr|mrs?|ms|smt|shri|pvt|co|st|[a-z])\.)/gi;
+    /[!?.](?=\s|$|(?<!\.)|(?<=\d\.)[a-z]+\b(?!@))(?:(?= (?:the|your|this|it|we|limit|info)\b)|(?<!(?<![a-z&])(?:rs|inr|no|ac|acct|amt|ref|txn|trxn|av[ailb]{1,3}|min|dt|dr|cr|mrs?|ms|smt|sh?ri|md|mohd|prof|adv|bros|pvt|co|st|[a-z])\.))/gi;
 
 /** Returns `message` without its footer. Advice that precedes every digit is a preamble and is kept. */
 export function removeFooter(message: IndexedText): IndexedText {
