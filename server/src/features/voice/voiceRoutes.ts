@@ -1,9 +1,16 @@
-import { raw, type RequestHandler, Router } from "express";
+import {
+    type ErrorRequestHandler,
+    raw,
+    type Request,
+    type RequestHandler,
+    type Response,
+    Router,
+} from "express";
 
 import { MAX_RECORDING_BYTES, REQUEST_TIMEOUT_MS } from "@dinkhata/domain/limits";
-import type { VoiceResponse } from "@dinkhata/domain/schemas/voice";
-import { parseTransactionText } from "@dinkhata/domain/transactionText/parseTransactionText";
 
+import { listFrequentMerchants } from "./listFrequentMerchants";
+import { selectDraft } from "./rescoring/selectDraft";
 import { SpeechError } from "./speechError";
 import type { JobLimits } from "./speechRecognizer";
 import type { ServerDependencies } from "../../dependencies";
@@ -12,6 +19,7 @@ import { createAccountRateLimit } from "../../middleware/rateLimits";
 
 /** The part of the client's timeout that is reserved for connecting and for delivering the response. */
 const NETWORK_MARGIN_MS = 500;
+const BUSY_RETRY_SECONDS = 5;
 
 /** Runs before the body is read, because the upload counts against the client's timeout. */
 const setJobLimits: RequestHandler = (_request, response, next) => {
@@ -24,26 +32,37 @@ const setJobLimits: RequestHandler = (_request, response, next) => {
     next();
 };
 
-export function createVoiceRouter({ speechRecognizer, clock, config }: ServerDependencies): Router {
+const setRetryAfter: ErrorRequestHandler = (error, _request, response, next) => {
+    if (error instanceof SpeechError && error.code === "speech_busy") {
+        response.set("Retry-After", String(BUSY_RETRY_SECONDS));
+    }
+    next(error);
+};
+
+export function createVoiceRouter({
+    repositories,
+    speechRecognizer,
+    clock,
+    config,
+}: ServerDependencies): Router {
     return Router().post(
         "/voice",
         createAccountRateLimit(config.RECORDINGS_PER_MINUTE),
         setJobLimits,
         // Platforms disagree on the media type of an m4a file, so the demuxer identifies the format.
         raw({ type: () => true, limit: MAX_RECORDING_BYTES }),
-        async (request, response) => {
+        async (request: Request, response: Response) => {
             const recording = request.body as Buffer | undefined;
             if (!recording?.length) throw new SpeechError("empty_recording");
-            const [hypothesis] = await speechRecognizer.transcribeRecording(
-                { recording, merchants: [] },
+            const account = getAccount(response);
+            const now = clock.getNow();
+            const merchants = await listFrequentMerchants(repositories.briefs, account, now);
+            const hypotheses = await speechRecognizer.transcribeRecording(
+                { recording, merchants },
                 response.locals.jobLimits as JobLimits,
             );
-            const transcript = hypothesis?.text ?? "";
-            const draft = parseTransactionText(transcript, {
-                now: clock.getNow(),
-                timezone: getAccount(response).timezone,
-            });
-            response.json({ transcript, draft } satisfies VoiceResponse);
+            response.json(selectDraft(hypotheses, { now, timezone: account.timezone }));
         },
+        setRetryAfter,
     );
 }

@@ -4,6 +4,8 @@ import {
     EncodedPacketSink,
     Input,
     type InputAudioTrack,
+    Logging,
+    LogLevel,
     MP4,
     UnsupportedInputFormatError,
     WEBM,
@@ -23,6 +25,13 @@ interface PacketDecoder {
 
 const MAX_DURATION_SECONDS = MAX_RECORDING_SECONDS + RECORDING_TOLERANCE_SECONDS;
 const MAX_CHANNEL_COUNT = 2;
+/** Priming and end-of-stream packets have no samples. A longer gap could remove a word from the amount. */
+const MAX_SKIPPED_PACKET_COUNT = 3;
+/** A track whose packets end this long before its stated duration is truncated. */
+const MAX_MISSING_SECONDS = 0.3;
+
+// Its warnings quote bytes of the file.
+Logging.level = LogLevel.Silent;
 
 async function createPacketDecoder(track: InputAudioTrack): Promise<PacketDecoder> {
     const codec = await track.getCodec();
@@ -45,21 +54,27 @@ async function decodeTrack(track: InputAudioTrack, decoder: PacketDecoder): Prom
     let samples = new Float32Array();
     let sampleCount = 0;
     let trackRate = 0;
-    let packetCount = 0;
+    let skippedPacketCount = 0;
+    let endSeconds = 0;
     for await (const packet of new EncodedPacketSink(track).packets()) {
-        packetCount += 1;
+        endSeconds = packet.timestamp + packet.duration;
         const { channelData, sampleRate } = decoder.decodePacket(packet.data);
         const [left, right] = channelData;
-        // The first AAC packet only primes the decoder. A later gap could remove a word from the amount.
-        if (!left?.length && packetCount === 1) continue;
+        if (!left?.length) {
+            skippedPacketCount += 1;
+            if (skippedPacketCount > MAX_SKIPPED_PACKET_COUNT) throw new SpeechError("corrupt_audio");
+            continue;
+        }
         trackRate ||= sampleRate;
-        if (!left?.length || sampleRate !== trackRate) throw new SpeechError("corrupt_audio");
+        if (sampleRate !== trackRate) throw new SpeechError("corrupt_audio");
         if (sampleCount === 0) samples = new Float32Array(MAX_DURATION_SECONDS * trackRate);
         if (sampleCount + left.length > samples.length) throw new SpeechError("recording_too_long");
         const monoSamples = right ? left.map((sample, index) => (sample + (right[index] ?? 0)) / 2) : left;
         samples.set(monoSamples, sampleCount);
         sampleCount += left.length;
     }
+    const statedSeconds = (await track.getDurationFromMetadata()) ?? 0;
+    if (statedSeconds - endSeconds > MAX_MISSING_SECONDS) throw new SpeechError("corrupt_audio");
     if (sampleCount === 0) throw new SpeechError("empty_recording");
     return resampleAudio(samples.subarray(0, sampleCount), trackRate);
 }

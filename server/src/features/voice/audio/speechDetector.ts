@@ -4,7 +4,7 @@ import { SAMPLE_RATE } from "./resampleAudio";
 import { createOnnxSession, type FloatTensor } from "../onnxSession";
 
 export interface SpeechDetector {
-    /** Returns `samples` without leading and trailing non-speech, or no samples when there is no speech. */
+    /** Returns the speech in `samples` with every pause shortened, or no samples when there is no speech. */
     extractSpeech: (samples: Float32Array) => Promise<Float32Array>;
 }
 
@@ -16,6 +16,10 @@ const STATE_SIZE = 128;
 const SPEECH_THRESHOLD = 0.5;
 const MIN_SPEECH_FRAME_COUNT = 3;
 const MARGIN_FRAME_COUNT = 12;
+const MARGIN_OFFSETS = Array.from(
+    { length: 2 * MARGIN_FRAME_COUNT + 1 },
+    (_, index) => index - MARGIN_FRAME_COUNT,
+);
 
 export async function loadSpeechDetector(): Promise<SpeechDetector> {
     const session = await createOnnxSession(MODEL_PATH);
@@ -40,10 +44,10 @@ export async function loadSpeechDetector(): Promise<SpeechDetector> {
         async extractSpeech(samples) {
             const frameIndexes = await listSpeechFrameIndexes(samples);
             if (frameIndexes.length < MIN_SPEECH_FRAME_COUNT) return new Float32Array();
-            return samples.slice(
-                Math.max(0, Math.min(...frameIndexes) - MARGIN_FRAME_COUNT) * FRAME_LENGTH,
-                (Math.max(...frameIndexes) + 1 + MARGIN_FRAME_COUNT) * FRAME_LENGTH,
+            const keptFrameIndexes = new Set(
+                frameIndexes.flatMap((frameIndex) => MARGIN_OFFSETS.map((offset) => frameIndex + offset)),
             );
+            return samples.filter((_, index) => keptFrameIndexes.has(Math.floor(index / FRAME_LENGTH)));
         },
     };
 }

@@ -1,18 +1,7 @@
 import { type InferenceSession, Tensor } from "onnxruntime-web";
 
+import type { DecoderStep } from "./beamSearch";
 import { createOnnxSession, type FloatTensor } from "../onnxSession";
-
-export const START_TOKEN_ID = 1;
-export const END_TOKEN_ID = 2;
-
-/** Appends `tokenId` to the sequence at `parentIndex` of the previous step. */
-export interface Extension {
-    parentIndex: number;
-    tokenId: number;
-}
-
-/** Returns the next-token logits of each extension. The first call takes START_TOKEN_ID alone. */
-export type DecoderStep = (extensions: readonly Extension[]) => Promise<Float32Array[]>;
 
 export interface MoonshineModel {
     encodeSpeech: (samples: Float32Array) => Promise<DecoderStep>;

@@ -1,35 +1,46 @@
 import tokenizer from "llama-tokenizer-js";
 
-import { END_TOKEN_ID, loadMoonshineModel, START_TOKEN_ID } from "./moonshineModel";
+import { searchHypotheses } from "./beamSearch";
+import { loadMoonshineModel } from "./moonshineModel";
+import { createVocabularyBias } from "./vocabularyBias";
 import { decodeRecording } from "../audio/decodeRecording";
 import { SAMPLE_RATE } from "../audio/resampleAudio";
 import { loadSpeechDetector } from "../audio/speechDetector";
 import { createJobHandler, type JobHandler } from "../pool/jobProtocol";
 import type { Hypothesis, TranscriptionRequest } from "../speechRecognizer";
 
+/** Each digit is one token. */
 const BASE_TOKEN_COUNT = 10;
 const TOKENS_PER_SECOND = 6;
+const MAX_BEAM_WIDTH = 8;
+/** Bounds beam width times duration, so that the longest recording stays far inside the request timeout. */
+const MAX_BEAM_SECONDS = 40;
+/** "▁" marks the start of a word. Byte tokens, markup and other scripts are excluded. */
+const TOKEN_TEXTS = tokenizer.vocabById.map((token) =>
+    /^[▁a-z\d.,:'?!$%₹-]+$/i.test(token) ? token.replaceAll("▁", " ") : undefined,
+);
 
 async function initializeWorker(): Promise<JobHandler<TranscriptionRequest, Hypothesis[]>> {
     const detector = await loadSpeechDetector();
     const model = await loadMoonshineModel();
-    return createJobHandler(async ({ recording }, throwIfCancelled) => {
+    return createJobHandler(async ({ recording, merchants }, throwIfCancelled) => {
         const samples = await detector.extractSpeech(await decodeRecording(recording));
         if (samples.length === 0) return [];
+        throwIfCancelled();
         const runDecoderStep = await model.encodeSpeech(samples);
-        const tokenIds = [START_TOKEN_ID];
-        while (tokenIds.length < BASE_TOKEN_COUNT + (TOKENS_PER_SECOND * samples.length) / SAMPLE_RATE) {
-            throwIfCancelled();
-            const [logits] = await runDecoderStep(
-                tokenIds.slice(-1).map((tokenId) => ({ parentIndex: 0, tokenId })),
-            );
-            if (!logits) break;
-            if (tokenIds.length === 1) logits[END_TOKEN_ID] = -Infinity;
-            const tokenId = logits.indexOf(logits.reduce((left, right) => Math.max(left, right)));
-            if (tokenId === END_TOKEN_ID) break;
-            tokenIds.push(tokenId);
-        }
-        return [{ text: tokenizer.decode(tokenIds), score: 0 }];
+        const durationSeconds = samples.length / SAMPLE_RATE;
+        return searchHypotheses(
+            (extensions) => {
+                throwIfCancelled();
+                return runDecoderStep(extensions);
+            },
+            {
+                tokenTexts: TOKEN_TEXTS,
+                getBias: createVocabularyBias(merchants),
+                beamWidth: Math.min(MAX_BEAM_WIDTH, Math.floor(MAX_BEAM_SECONDS / durationSeconds)),
+                maxTokenCount: BASE_TOKEN_COUNT + TOKENS_PER_SECOND * durationSeconds,
+            },
+        );
     });
 }
 

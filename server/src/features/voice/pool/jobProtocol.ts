@@ -27,7 +27,12 @@ export function createJobHandler<Input, Output>(
             return { output, durationMs: performance.now() - startTime };
         } catch (error) {
             if (error instanceof SpeechError) return { errorCode: error.code };
-            throw error;
+            // A WebAssembly runtime is unusable after an abort. An uncaught error makes the pool replace the worker.
+            return new Promise(() => {
+                queueMicrotask(() => {
+                    throw error;
+                });
+            });
         }
     };
 }

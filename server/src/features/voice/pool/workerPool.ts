@@ -20,6 +20,8 @@ export interface WorkerPool<Input, Output> {
 export const MAX_JOBS_PER_WORKER = 16;
 /** A worker that ignores a job's cancellation for this long is replaced. */
 const TERMINATION_DELAY_MS = 5000;
+/** A file that makes the demuxer allocate more ends its worker instead of the process. */
+const MAX_WORKER_HEAP_MB = 192;
 /** The weight of the latest job in the moving average of durations. */
 const DURATION_SMOOTHING_FACTOR = 0.2;
 
@@ -34,6 +36,7 @@ export function createWorkerPool<Input, Output>(
         minThreads: workerCount,
         maxThreads: workerCount,
         stricterFIFO: true,
+        resourceLimits: { maxOldGenerationSizeMb: MAX_WORKER_HEAP_MB },
     });
     let state: "starting" | "ready" | "closed" = "starting";
     let jobCount = 0;
@@ -82,7 +85,8 @@ export function createWorkerPool<Input, Output>(
     const probeJob = { input: undefined, cancellationFlag: Int32Array.of(1) };
     const startup = Promise.all(Array.from({ length: workerCount }, () => pool.run(probeJob))).then(() => {
         if (state === "starting") state = "ready";
-    }, logWorkerError);
+    });
+    startup.catch(logWorkerError);
 
     return {
         isReady: () => state === "ready" && pool.threads.length > 0,

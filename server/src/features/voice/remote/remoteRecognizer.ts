@@ -13,16 +13,30 @@ export interface TranscriptionEndpoint {
     apiKey?: string;
 }
 
+const PROMPT_TERMS = ["auto", "chai", "Swiggy", "Zomato", "rent", "salary", "refund"];
+/** Whisper reads at most 224 prompt tokens. */
+const MAX_PROMPT_TERMS_LENGTH = 400;
+/** No speaker fits more in one recording; longer text is a repetition loop. */
+const MAX_TRANSCRIPT_LENGTH = 500;
+
 const transcriptionSchema = z.object({ text: z.string().trim() });
+
+/** Whisper continues its prompt and can repeat it, so the prompt has only letters and no amount. */
+function buildPrompt(merchants: readonly string[]): string {
+    const names = merchants.flatMap((merchant) => merchant.match(/[\p{L}\p{M}]+/gu)?.join(" ") ?? []);
+    return `Money paid or received in rupees: ${[...PROMPT_TERMS, ...names].join(", ").slice(0, MAX_PROMPT_TERMS_LENGTH)}.`;
+}
 
 async function requestTranscription(
     { url, model, apiKey }: TranscriptionEndpoint,
     wavFile: ArrayBuffer,
+    merchants: readonly string[],
     signal: AbortSignal,
 ): Promise<string> {
     const body = new FormData();
     body.set("file", new Blob([wavFile], { type: "audio/wav" }), "recording.wav");
     body.set("model", model);
+    body.set("prompt", buildPrompt(merchants));
     body.set("response_format", "json");
     const response = await fetch(url, {
         method: "POST",
@@ -39,7 +53,7 @@ async function requestTranscription(
             code: `HTTP_${response.status}`,
         });
     }
-    return transcriptionSchema.parse(await response.json()).text;
+    return transcriptionSchema.parse(await response.json()).text.slice(0, MAX_TRANSCRIPT_LENGTH);
 }
 
 /** Validates, decodes and detects speech locally, so that limits and errors match the embedded recognizer. */
@@ -54,7 +68,7 @@ export function createRemoteRecognizer(
     return {
         isReady,
         close,
-        async transcribeRecording({ recording }, limits) {
+        async transcribeRecording({ recording, merchants }, limits) {
             const wavFile = await runJob(recording, limits);
             if (!wavFile) return [];
             const timeoutSignal = AbortSignal.timeout(Math.max(0, limits.deadlineMs - Date.now()));
@@ -62,6 +76,7 @@ export function createRemoteRecognizer(
                 const text = await requestTranscription(
                     endpoint,
                     wavFile,
+                    merchants,
                     AbortSignal.any([limits.signal, timeoutSignal]),
                 );
                 return text ? [{ text, score: 0 }] : [];

@@ -1,0 +1,75 @@
+import { searchHypotheses } from "@dinkhata/server/features/voice/embedded/beamSearch";
+import { createVocabularyBias } from "@dinkhata/server/features/voice/embedded/vocabularyBias";
+
+const TOKEN_TEXTS = [
+    "<unknown>",
+    "",
+    "<end>",
+    " otto",
+    " auto",
+    " Auto",
+    " bus",
+    " kam",
+    "ath",
+    " comet",
+    " salary",
+];
+
+/** `getProbabilities` maps the text so far to next-token probabilities; the default is the end token. */
+async function searchTexts(getProbabilities, options = {}) {
+    let texts = [""];
+    async function runDecoderStep(extensions) {
+        texts = extensions.map(({ parentIndex, tokenId }) => texts[parentIndex] + TOKEN_TEXTS[tokenId]);
+        return texts.map((text) => {
+            const probabilities = getProbabilities(text) ?? { "<end>": 1 };
+            return Float32Array.from(TOKEN_TEXTS, (token) => Math.log(probabilities[token] ?? 0));
+        });
+    }
+    const hypotheses = await searchHypotheses(runDecoderStep, {
+        tokenTexts: TOKEN_TEXTS,
+        getBias: createVocabularyBias([]),
+        beamWidth: 2,
+        maxTokenCount: 8,
+        ...options,
+    });
+    return hypotheses.map(({ text }) => text);
+}
+
+const createModel = (probabilitiesByText) => (text) => probabilitiesByText[text];
+
+it("ranks a vocabulary word above a more probable unknown word, unless the gap is large", async () => {
+    expect(await searchTexts(createModel({ "": { " otto": 0.8, " auto": 0.2 } }))).toEqual(["auto", "otto"]);
+    expect(await searchTexts(createModel({ "": { " otto": 0.999, " auto": 0.001 } }))).toEqual([
+        "otto",
+        "auto",
+    ]);
+});
+
+it("favours an account's merchant across tokens, and not its prefix alone", async () => {
+    const model = createModel({ "": { " comet": 0.9, " kam": 0.1 }, " kam": { ath: 0.3, "<end>": 0.7 } });
+    expect((await searchTexts(model))[0]).toBe("comet");
+    expect(await searchTexts(model, { getBias: createVocabularyBias(["KAMATH (.*"]) })).toEqual([
+        "kamath",
+        "comet",
+        "kam",
+    ]);
+});
+
+it("suppresses the end token before the first word", async () => {
+    expect(await searchTexts(createModel({ "": { "<end>": 0.99, " bus": 0.01 } }))).toEqual(["bus"]);
+});
+
+it("keeps one beam for texts that differ only in case", async () => {
+    expect(await searchTexts(createModel({ "": { " Auto": 0.5, " auto": 0.4, " bus": 0.1 } }))).toEqual([
+        "Auto",
+        "bus",
+    ]);
+});
+
+it("does not reward the repetition of a vocabulary word", async () => {
+    expect((await searchTexts(() => ({ " salary": 0.7, "<end>": 0.3 })))[0]).toBe("salary");
+});
+
+it("returns no hypothesis when the model never ends", async () => {
+    expect(await searchTexts(() => ({ " bus": 1 }))).toEqual([]);
+});

@@ -1,0 +1,28 @@
+import { selectDraft } from "@dinkhata/server/features/voice/rescoring/selectDraft";
+
+import { TEST_NOW } from "../support/testClock";
+
+function selectFromScores(scoreByText) {
+    const hypotheses = Object.entries(scoreByText).map(([text, score]) => ({ text, score }));
+    return selectDraft(hypotheses, { now: new Date(TEST_NOW), timezone: "Asia/Kolkata" });
+}
+
+it.each([
+    ["an amount over none", { "Taxi nightly": -1, "Taxi ninety": -2 }, "90.00"],
+    ["no amount over a far less likely amount", { "Paid for tea": -1, "Paid forty": -6 }, null],
+    ["one number over two", { "Cab two uh sixty rupees": -1, "Cab two sixty rupees": -2 }, "260.00"],
+    ["a round price in a near tie", { "Auto sixteen": -1, "Auto sixty": -1.5 }, "60.00"],
+    ["an unrounded price that was heard clearly", { "Auto sixteen": -1, "Auto sixty": -5 }, "16.00"],
+    ["a usual number form", { "Gas seventy hundred": -1, "Gas seven hundred": -2 }, "700.00"],
+    ["the sum over spellings", { "Bus 20": -1, "Bus 30": -1.2, "Bus thirty": -1.2 }, "30.00"],
+    ["the corrected text", { "Ola to forty": 0 }, "240.00"],
+])("selects %s", (_label, scoreByText, expectedAmount) => {
+    expect(selectFromScores(scoreByText).draft.amount).toBe(expectedAmount);
+});
+
+it("keeps the transcript and category but no amount when no amount has half of the probability", () => {
+    expect(selectFromScores({ "Taxi 300": -1, "Taxi 200": -1.1, "Taxi 800": -1.2 })).toMatchObject({
+        transcript: "Taxi 300",
+        draft: { amount: null, category: "transport" },
+    });
+});

@@ -1,0 +1,28 @@
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+import { setTimeout as sleepFor } from "node:timers/promises";
+
+export function readFixture(filename) {
+    return readFileSync(join(__dirname, "../../e2e/fixtures", filename));
+}
+
+export function postRecording(client, recording, contentType = "audio/mp4") {
+    return client.post("/voice").type(contentType).send(recording);
+}
+
+export function createJobLimits({ timeoutMs = 60_000, signal = new AbortController().signal } = {}) {
+    return { signal, deadlineMs: Date.now() + timeoutMs };
+}
+
+export async function waitUntil(isSatisfied) {
+    while (!isSatisfied()) await sleepFor(10, undefined, { ref: false });
+}
+
+/** Extends the request deadline, so that results do not depend on the machine's load. */
+export function extendDeadline(recognizer) {
+    return {
+        ...recognizer,
+        transcribeRecording: (request, { signal }) =>
+            recognizer.transcribeRecording(request, createJobLimits({ signal })),
+    };
+}

@@ -1,0 +1,84 @@
+import { CATEGORY_KEYWORDS } from "@dinkhata/domain/categories/categoryKeywords";
+import { ENGLISH_NUMBER_WORDS } from "@dinkhata/domain/transactionText/numberWords";
+
+import { FUNCTION_WORDS, MONEY_WORDS } from "./moneyWords";
+
+/** Returns the bias of `text` in natural-log units. A word at the very end of `text` counts as a prefix. */
+export type VocabularyBias = (text: string) => number;
+
+/** Keys are prefixes of words, and whole words followed by a space. */
+type Lexicon = ReadonlyMap<string, number>;
+
+/** Offsets the probability that each word costs, which would favour hypotheses that stop early. */
+const WORD_INSERTION_BIAS = 0.7;
+const UNKNOWN_WORD_BIAS = -3;
+/** The model spells a rare word with several unlikely tokens, so the bias grows with the word's length. */
+const BIAS_PER_LETTER = 0.6;
+const UNBIASED_LETTER_COUNT = 3;
+const MAX_BIASED_LETTER_COUNT = 4;
+const CATEGORY_WORD_BIAS = -1;
+const ACCOUNT_MERCHANT_BIAS = 1;
+/** Shorter parts of names ("d mart", "la pinoz") would match noise. */
+const NAME_WORD_PATTERN = /[a-z]{3,}/g;
+/** Each match stands for one spoken word: "2,500" for "two", "five" and "hundred". */
+const SPOKEN_DIGITS_PATTERN = /[1-9]|00+/g;
+const MAX_DIGIT_WORD_COUNT = 4;
+
+function listEntries(words: Iterable<string>, baseBias: number, biasPerLetter: number): [string, number][] {
+    return [...words].flatMap((word) =>
+        Array.from(`${word} `, (_, index): [string, number] => {
+            const extraLetterCount = Math.max(0, Math.min(index + 1, word.length) - UNBIASED_LETTER_COUNT);
+            return [
+                `${word} `.slice(0, index + 1),
+                baseBias + biasPerLetter * Math.min(extraLetterCount, MAX_BIASED_LETTER_COUNT),
+            ];
+        }),
+    );
+}
+
+function listNameEntries(names: readonly string[], baseBias: number): [string, number][] {
+    return listEntries(
+        names.join(" ").toLowerCase().match(NAME_WORD_PATTERN) ?? [],
+        baseBias,
+        BIAS_PER_LETTER,
+    );
+}
+
+/** A key that several words share takes their highest bias. */
+function createLexicon(entries: [string, number][]): Lexicon {
+    return new Map(entries.sort(([, left], [, right]) => left - right));
+}
+
+const SHARED_LEXICON = createLexicon([
+    // Numbers have no length bias, which would favour "eighteen" over "eighty" and words over digits.
+    ...listEntries([...ENGLISH_NUMBER_WORDS.keys(), ...FUNCTION_WORDS], 0, 0),
+    ...listEntries(MONEY_WORDS, 0, BIAS_PER_LETTER),
+    ...listNameEntries(Object.values(CATEGORY_KEYWORDS).flat(), CATEGORY_WORD_BIAS),
+]);
+
+export function createVocabularyBias(merchants: readonly string[]): VocabularyBias {
+    const accountLexicon = createLexicon(listNameEntries(merchants, ACCOUNT_MERCHANT_BIAS));
+    return (text) => {
+        const keys =
+            text
+                .toLowerCase()
+                .replace(/['’]/g, "")
+                .replace(/\P{L}+/gu, " ")
+                .match(/\S+ ?/g) ?? [];
+        const digitWordCount = text.match(SPOKEN_DIGITS_PATTERN)?.length ?? 0;
+        let bias = WORD_INSERTION_BIAS * Math.min(digitWordCount, MAX_DIGIT_WORD_COUNT);
+        const seenKeys = new Set<string>();
+        for (const key of keys) {
+            const wordBias =
+                WORD_INSERTION_BIAS +
+                Math.max(
+                    accountLexicon.get(key) ?? UNKNOWN_WORD_BIAS,
+                    SHARED_LEXICON.get(key) ?? UNKNOWN_WORD_BIAS,
+                );
+            // A reward for every repetition would let a loop outscore the sentence.
+            bias += seenKeys.has(key) ? Math.min(0, wordBias) : wordBias;
+            seenKeys.add(key);
+        }
+        return bias;
+    };
+}
