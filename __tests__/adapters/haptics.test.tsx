@@ -1,15 +1,23 @@
-import { notificationAsync } from "expo-haptics";
+import { impactAsync, notificationAsync } from "expo-haptics";
 
 import { playHaptic } from "../../src/adapters/haptics";
 
-jest.mock("expo-haptics", () => ({ ...jest.requireActual("expo-haptics"), notificationAsync: jest.fn() }));
+jest.mock("expo-haptics", () => ({
+    ...jest.requireActual("expo-haptics"),
+    impactAsync: jest.fn(),
+    notificationAsync: jest.fn(),
+}));
 
-it.each(["success", "warning"] as const)("plays the %s pattern and handles a rejection", (kind) => {
+it.each([
+    ["success", notificationAsync, "success"],
+    ["warning", notificationAsync, "warning"],
+    ["impact", impactAsync, "light"],
+])("plays kind=%s and handles a rejection", (kind, playPattern, expectedPattern) => {
     const rejection = Promise.reject(new Error("ERR_UNAVAILABLE"));
     const catchRejection = jest.spyOn(rejection, "catch");
-    jest.mocked(notificationAsync).mockReturnValue(rejection);
+    jest.mocked(playPattern).mockReturnValue(rejection);
     playHaptic(kind);
 
-    expect(notificationAsync).toHaveBeenLastCalledWith(kind);
+    expect(playPattern).toHaveBeenLastCalledWith(expectedPattern);
     expect(catchRejection).toHaveBeenCalledTimes(1);
 });

@@ -1,11 +1,12 @@
-import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from "expo-haptics";
 
-const FEEDBACK_TYPES = {
-    success: NotificationFeedbackType.Success,
-    warning: NotificationFeedbackType.Warning,
+const PLAYERS_BY_KIND = {
+    success: () => notificationAsync(NotificationFeedbackType.Success),
+    warning: () => notificationAsync(NotificationFeedbackType.Warning),
+    impact: () => impactAsync(ImpactFeedbackStyle.Light),
 };
 
-export function playHaptic(kind: keyof typeof FEEDBACK_TYPES): void {
+export function playHaptic(kind: keyof typeof PLAYERS_BY_KIND): void {
     // A phone without a vibrator must not turn a successful save into an error.
-    notificationAsync(FEEDBACK_TYPES[kind]).catch(() => undefined);
+    PLAYERS_BY_KIND[kind]().catch(() => undefined);
 }

@@ -37,7 +37,7 @@ export interface AppDependencies extends CoreDependencies {
     filePicker: FilePicker;
     DateTimePicker: ComponentType<DateTimePickerProps>;
     appVersion: string;
-    playHaptic: (kind: "success" | "warning") => void;
+    playHaptic: (kind: "success" | "warning" | "impact") => void;
     /** Opens this app's page in the system settings. */
     openSystemSettings: () => void;
 }
