@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import { setTimeout as sleepFor } from "node:timers/promises";
+import { setTimeout as waitForMs } from "node:timers/promises";
 
 export function readFixture(filename) {
     return readFileSync(join(__dirname, "../../e2e/fixtures", filename));
@@ -15,7 +15,7 @@ export function createJobLimits({ timeoutMs = 60_000, signal = new AbortControll
 }
 
 export async function waitUntil(isSatisfied) {
-    while (!isSatisfied()) await sleepFor(10, undefined, { ref: false });
+    while (!isSatisfied()) await waitForMs(10, undefined, { ref: false });
 }
 
 /** Extends the request deadline, so that results do not depend on the machine's load. */

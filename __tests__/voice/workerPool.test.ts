@@ -1,5 +1,5 @@
 import { join } from "node:path";
-import { setTimeout as sleepFor } from "node:timers/promises";
+import { setTimeout as waitForMs } from "node:timers/promises";
 
 import { createWorkerPool, MAX_JOBS_PER_WORKER } from "@dinkhata/server/features/voice/pool/workerPool";
 
@@ -61,7 +61,7 @@ it("refuses a job beyond MAX_JOBS_PER_WORKER and completes the accepted jobs", a
 
 it("refuses a job whose expected wait exceeds its deadline", async () => {
     const slowJob = await startBlockingJob();
-    await sleepFor(300);
+    await waitForMs(300);
     slowJob.releaseWorker();
     await slowJob.result;
 
