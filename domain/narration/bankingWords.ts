@@ -1,11 +1,11 @@
 /** Channel codes and connectors that banks put before a name, as in "TO TRANSFER" and "NEFT CR". */
 const CHANNEL_WORDS = `
-    ach achcr achdr achinwdr aeps apb apbs atl atw bbps bil billpay by ch chq clg cms cr crv cts cwdr dc
-    dep dr eaw ecm ecom ecs frm from ft ib ift imps inb inf infoach infobil infoinf infommt infoneft
-    infovin infovps inft inw inward mb mbk me micr mmt mob mps nach neft neftinward nfs nwd onl othpg
-    othpos outward p2a p2m p2p p2v paid pcd pos prcr pur purchase rcvd recd received ref ret rev rtgs rvsl
-    sbipg sbipos sent sentimps si tfr to tpt transfer trf trtr upi upiab upiar upiin upiout vin vpa vps
-    wdl`;
+    ach achcr achdr achinwdr aeps apb apbs atd atl atw bbps bil billpay by ch chq clg cms cr crv cts cwdr
+    dc dep dr eaw ecm ecom ecs frm from ft ib ift imps inb inf infoach infobil infoinf infommt infoneft
+    infovin infovps inft inw inward mb mbk me micr mmt mob mps mtfr nach nbsm neft neftinward nfs nwd onl
+    othpg othpos outward p2a p2m p2p p2v paid pcd pos prcr pur purchase rcvd recd received ref ret rev
+    rtgs rvsl sal sbipg sbipos sent sentimps si tfr to tpft tpt transfer trf trtr upi upiab upiar upiin
+    upiout vin vpa vps wdl`;
 
 /** Words that describe a payment or an account. They occur in names too, but never make one up alone. */
 const GENERIC_WORDS = `

@@ -5,7 +5,7 @@ export type PaymentKind =
     "payment" | "refund" | "reversal" | "cashWithdrawal" | "walletTopUp" | "cardBillPayment";
 
 const REVERSAL = new KeywordTable([
-    { keywords: "reversal reversed rvsl recredited upiret upirev" },
+    { keywords: "reversal reverse reversed rvsl recredited upiret upirev" },
     { keywords: "back", before: /credited / },
     { keywords: "re", after: /-credited/ },
     { keywords: "returned", after: / (?:to|and)\b/ },
@@ -61,6 +61,7 @@ const OWN_TRANSFERS: readonly { kind: PaymentKind; wording: KeywordRule[]; payee
                 notAfter: /.{0,12}\d{4}/,
             },
             { keywords: "cc", after: / [\dx*]{4,22} autopay/ },
+            { keywords: "cc", before: /auto ?debit /, after: /\d/ },
             { keywords: "billpay", after: /.{0,20}\d{4}x{4}/ },
             // The credit on a card statement.
             { keywords: "thank thankyou", before: /\b(?:autopay|payment|received)[ ,-]{1,3}/ },

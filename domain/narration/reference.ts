@@ -16,7 +16,7 @@ const CHANNEL_REFERENCES: readonly { channel: RegExp; reference: RegExp }[] = [
     },
     // RRN. The lookarounds exclude a number inside a UPI id, a labelled account and a timestamp.
     {
-        channel: /upi|imps|\b(?:nfs|atm|bil|vin|vps|inft?|pos|ecom)\b|(?:oth|sbi)(?:pos|pg)/i,
+        channel: /upi|imps|\b(?:p2[amp]|nfs|atm|bil|vin|vps|inft?|pos|ecom)\b|(?:oth|sbi)(?:pos|pg)/i,
         reference:
             /(?<=^|[\s/:*#-]|\/[cd]|upi|imps|pos|pg|rrn)(?<!(?:a\/c|acct|account|mob|mobile)(?: no)?[ .:]{1,2})(?!20[2-9]\d[01]\d[0-3]\d{5}\/\d{12})\d{12}(?!\d|[\w.]{0,20}(?:-\d)?@)/i,
     },

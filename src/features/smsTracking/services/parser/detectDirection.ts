@@ -44,7 +44,12 @@ const VERBS = new KeywordTable<DirectionRule>([
         keywords: "loaded reloaded topped",
         after: /[ -](?:to|in|into|on|with|up|by|for|rs|inr|successfully)(?![a-z])/,
     },
-    { direction: "in", keywords: "added", notAfter: / (?:as|a|payee|beneficiary)\b/ },
+    {
+        direction: "in",
+        keywords: "added",
+        notBefore: /\b(?:payee|beneficiary|biller)\b.{0,60}/,
+        notAfter: / (?:as|a|payee|beneficiary)\b/,
+    },
     {
         direction: "in",
         keywords: "credit",
@@ -60,7 +65,16 @@ const VERBS = new KeywordTable<DirectionRule>([
     { direction: "in", keywords: "cr", ...AMOUNT_SUFFIX },
     { direction: "in", keywords: "deposit", before: /^|, |\b(?:cash|cheque|chq|a) /, after: / of\b/ },
     { direction: "in", keywords: "recharged", before: /\b(?:fastag|wallet)\b.{0,60}/ },
-    { keywords: "paid sent transferred trf remitted settled" },
+    {
+        direction: "in",
+        keywords: "got",
+        before: /\byou(?:'ve| have| just)? /,
+        after: / (?:rs|inr).{1,16} from /,
+    },
+    {
+        keywords: "paid sent transferred trf remitted settled",
+        notAfter: / to your (?:registered|e-?mail|address)/,
+    },
     {
         keywords: "successful completed confirmed",
         before: /\b(?:txn|transaction|payment|purchase) of .{0,160}/,
@@ -73,8 +87,9 @@ const PAYMENT_NOUNS = new KeywordTable<DirectionRule>([
     {
         keywords: `transaction txn trxn tranx payment repayment purchase transfer withdrawal wdl recharge recharged
             topup refund reversal cashback interest autopay mandate neft imps rtgs toll cheque chq
-            paying successful successfully processed`,
+            paying`,
     },
+    { keywords: "successful processed", before: /\d (?:at|to|for) .{2,80}/ },
     { keywords: "top", after: /[ -]up/ },
     { keywords: "using availing", before: /\bfor /, after: /.{0,40}(?:card|credit)/ },
     { keywords: "used", after: / (?:at|for|on|to pay)\b/ },

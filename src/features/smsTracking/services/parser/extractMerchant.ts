@@ -21,7 +21,7 @@ const MAX_CANDIDATES_PER_TABLE = 8;
 
 /** "A/c XX12/NAME", "A/c XX12 of NAME" and the like, for an account that is not the user's. */
 const ACCOUNT_HOLDER =
-    / (?:(?!your|ur)\w+ ){0,3}(?:a\/c|ac|acct|account)(?: linked to (?=vpa|\S{1,60}@)|(?: linked to mobile)?(?: no| number)?[ .]{0,2}[x*\d]{3,20}(?:[/-]| of | ?\()(?!(?:\w+ )?\w*bank|[a-z]{2,5}$))/;
+    / (?:(?!your|ur)\w+ ){0,3}(?:a\/c|ac|acct|account|mobile)(?: linked to (?=vpa|\S{1,60}@)|(?: linked to mobile)?(?: no| number)?[ .]{0,2}[x*\d]{3,20}(?:[/-]| of | ?\()(?!(?:\w+ )?\w*bank|[a-z]{2,5}$))/;
 
 const PREPOSITIONS: Record<Direction, readonly KeywordTable[]> = {
     out: [
@@ -62,6 +62,7 @@ const LABELS: Record<Direction, readonly KeywordTable[]> = {
         new KeywordTable([
             { keywords: "sender remitter payer merchant from by", after: /(?: name)? ?[:.-]/ },
             { keywords: "sent paid", after: / by / },
+            { keywords: "received", after: / from / },
             { keywords: "sender vpa", after: /[ :]/, notBefore: /\b(?:your|to) / },
         ]),
     ],
@@ -80,6 +81,7 @@ const FALLBACKS: Record<Direction, readonly KeywordTable[]> = {
                 keywords: "spent debit",
                 after: /.{0,90}(?:\d:\d\d(?: ?[ap]m)?(?: ist)?|(?:rs|inr)[ .]{0,2}[\d,.]{1,16})\s(?![ap]m\b|ist\b|hrs\b)(?=[^\n]{2,50}\s(?:av\w+ )?(?:bal|lmt|limit)\b)/,
             },
+            { keywords: "spent", after: /.{0,90}\d:\d\d(?: ist)?\n(?![^\n]{0,40}bank)/ },
         ]),
     ],
     in: [

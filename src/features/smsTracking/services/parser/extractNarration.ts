@@ -9,7 +9,8 @@ const NARRATION_START = new KeywordTable<KeywordRule & { isLabel?: boolean }>([
     { isLabel: true, keywords: "info infor desc narration particulars", after: / ?[:-] ?| (?=\w+[/*-])/ },
     {
         keywords: `rev upi imps neft rtgs ach achcr achdr achinwdr nach ecs mmt pos ecom ft bil inb inf ift vin vps nfs
-            clg trf mb cms apb apbs tpt infoach infobil infommt infovin infovps infoneft infoinf`,
+            clg trf mb cms apb apbs tpt infoach infobil infommt infovin infovps infoneft infoinf
+            mob nbsm mtfr pcd`,
         after: /(?: (?:cr|dr|c|d|credit|debit|inw|inward|pay|pur|trf|txn)\b){0,3}(?::? ?[/*]| ?-|:(?=[a-z]{3}))(?! ?(?:ref|mandate|rs|inr|neft|rtgs)\b)/,
     },
     { keywords: "n r", after: /\/[a-z]{4}\w+\// },

@@ -91,7 +91,7 @@ export const NOTICE_RULES = {
             after: / (?:your|an?|any|\d+) /,
         },
         {
-            keywords: "spend pay send add deposit transfer",
+            keywords: "spend pay send add deposit transfer recharge",
             before: /^|[.!?,] |\b(?:you|can|and|to|just) /,
             after: AMOUNT,
         },

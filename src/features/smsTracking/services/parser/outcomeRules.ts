@@ -40,7 +40,7 @@ export const COMPLETION = new KeywordTable([
         keywords: `paid sent received recd rcvd withdrawn withdrew deducted deposited transferred charged levied added
             loaded reloaded topped recharged disbursed recovered swiped settled remitted cleared executed earned
             success successful sucessful successfully succeeded completed processed confirmed approved done made
-            used dr cr bal balance avl dispute ref rrn utr`,
+            used got dr cr bal balance avl dispute ref rrn utr`,
     },
     { keywords: "for", after: / (?:using|availing)/ },
     { keywords: "you", after: /'ve|(?<=not you)/ },
