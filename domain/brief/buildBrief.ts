@@ -1,17 +1,11 @@
-import { type DaySummary, summarizeDay } from "./summarizeDay";
-import { ZERO_AMOUNT } from "../money/amount";
+import { type BriefAccount, listAttentionItems } from "./listAttentionItems";
+import { countOtherCurrencyRows, type DaySummary, describeEmptyDay, isEmptyDay, summarizeDay } from "./summarizeDay";
+import { CATEGORY_LABELS } from "../categories/category";
+import { type Amount, ZERO_AMOUNT } from "../money/amount";
 import { formatMoney } from "../money/formatMoney";
-import type { Account } from "../schemas/account";
 import type { BriefContent } from "../schemas/brief";
 import type { Transaction } from "../schemas/transaction";
-import {
-    addDays,
-    getDateRange,
-    getDayRange,
-    isInRange,
-    type LocalDate,
-    type TimeRange,
-} from "../time/localDay";
+import { addDays, getDateRange, getDayRange, isInRange, type LocalDate, type TimeRange } from "../time/localDay";
 
 /** Covers three monthly cycles of a payment that is due on the brief's date. */
 const HISTORY_DAY_COUNT = 100;
@@ -21,20 +15,19 @@ export function getBriefInputRange(date: LocalDate, timezone: string): TimeRange
     return getDateRange(addDays(date, -HISTORY_DAY_COUNT), date, timezone);
 }
 
-function describeYesterday({ spentTotal, receivedTotal }: DaySummary, currency: string): string {
-    if (spentTotal === ZERO_AMOUNT && receivedTotal === ZERO_AMOUNT) return "Nothing logged yesterday.";
-    return `Yesterday you spent ${formatMoney(spentTotal, currency)} and received ${formatMoney(receivedTotal, currency)}.`;
+function describeYesterday({ spentTotal, receivedTotal, topCategory }: DaySummary, currency: string): string {
+    const formatTotal = (total: Amount): string => (total === ZERO_AMOUNT ? "nothing" : formatMoney(total, currency));
+    const totalsText = `Yesterday you spent ${formatTotal(spentTotal)} and received ${formatTotal(receivedTotal)}.`;
+    return topCategory ? `${totalsText} Your top category was ${CATEGORY_LABELS[topCategory]}.` : totalsText;
 }
 
-export function buildBrief(
-    transactions: readonly Transaction[],
-    date: LocalDate,
-    { currency, timezone }: Account,
-): BriefContent {
-    const yesterday = getDayRange(addDays(date, -1), timezone);
-    const summary = summarizeDay(
-        transactions.filter((row) => isInRange(row.occurredAt, yesterday)),
-        currency,
-    );
-    return { ...summary, date, currency, attentionItems: [], text: describeYesterday(summary, currency) };
+export function buildBrief(transactions: readonly Transaction[], date: LocalDate, account: BriefAccount): BriefContent {
+    const { currency, timezone } = account;
+    const yesterdayRange = getDayRange(addDays(date, -1), timezone);
+    const yesterdayRows = transactions.filter((row) => isInRange(row.occurredAt, yesterdayRange));
+    const summary = summarizeDay(yesterdayRows, currency);
+    const text = isEmptyDay(summary)
+        ? describeEmptyDay("yesterday", currency, countOtherCurrencyRows(yesterdayRows, currency))
+        : describeYesterday(summary, currency);
+    return { ...summary, date, currency, text, attentionItems: listAttentionItems(transactions, date, account) };
 }

@@ -1,6 +1,6 @@
 import { CATEGORIES, type Category } from "../categories/category";
 import { type Amount, compareAmounts, ZERO_AMOUNT } from "../money/amount";
-import { sumTransactions } from "../money/totals";
+import { isCountedInTotals, sumTransactions } from "../money/totals";
 import type { Transaction } from "../schemas/transaction";
 
 export interface DaySummary {
@@ -23,4 +23,18 @@ export function summarizeDay(transactions: readonly Transaction[], currency: str
         receivedTotal: sumTransactions(transactions, "in", currency),
         topCategory,
     };
+}
+
+export function isEmptyDay({ spentTotal, receivedTotal }: DaySummary): boolean {
+    return spentTotal === ZERO_AMOUNT && receivedTotal === ZERO_AMOUNT;
+}
+
+/** Counts the rows that only their currency keeps out of the totals. */
+export function countOtherCurrencyRows(transactions: readonly Transaction[], currency: string): number {
+    return transactions.filter((row) => row.currency !== currency && isCountedInTotals(row, row.currency)).length;
+}
+
+/** `dayText` is "yesterday" or a phrase such as "on Tue, 5 Jan". */
+export function describeEmptyDay(dayText: string, currency: string, otherCurrencyCount: number): string {
+    return otherCurrencyCount === 0 ? `Nothing logged ${dayText}.` : `Nothing logged in ${currency} ${dayText}.`;
 }

@@ -16,7 +16,8 @@ export function createInMemoryBriefRepository(
         async listCountedTransactions(accountId, currency, range) {
             return transactions
                 .listLiveRecords(accountId)
-                .filter((row) => isCountedInTotals(row, currency) && isInRange(row.occurredAt, range))
+                .filter((row) => isCountedInTotals(row, currency ?? row.currency))
+.filter((row) => isInRange(row.occurredAt, range))
                 .sort((left, right) => left.occurredAt.localeCompare(right.occurredAt));
         },
         async saveBrief(accountId, brief) {

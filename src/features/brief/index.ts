@@ -1,7 +1,2 @@
-export function BriefSection(_props: { scanInbox: () => Promise<void> }): null {
-    return null;
-}
-
-export function BriefSettings(): null {
-    return null;
-}
+export { BriefSection } from "./components/BriefSection";
+export { BriefSettings } from "./components/BriefSettings";

@@ -8,8 +8,8 @@ import { runWithAccountLock } from "../accounts/accountRepository";
 import { TRANSACTION_TABLE } from "../records/recordTables";
 
 export interface BriefRepository {
-    /** Returns the visible transactions in `currency` within `range`, oldest first. */
-    listCountedTransactions(accountId: string, currency: string, range: TimeRange): Promise<Transaction[]>;
+    /** Returns the visible transactions within `range`, oldest first. A null `currency` matches any. */
+    listCountedTransactions(accountId: string, currency: string | null, range: TimeRange): Promise<Transaction[]>;
     /** Replaces the account's stored brief. */
     saveBrief(accountId: string, brief: Brief): Promise<void>;
 }
@@ -20,7 +20,7 @@ export function createBriefRepository(pool: Pool): BriefRepository {
             const { rows } = await pool.query<Transaction>(
                 `SELECT ${TRANSACTION_TABLE.selectList} FROM transactions
                  WHERE account_id = $1 AND deleted_at IS NULL AND NOT hidden
-                     AND currency = $2 AND occurred_at >= $3 AND occurred_at < $4
+                     AND ($2::text IS NULL OR currency = $2) AND occurred_at >= $3 AND occurred_at < $4
                  ORDER BY occurred_at`,
                 [accountId, currency, start, end],
             );

@@ -11,7 +11,8 @@ import type { BriefRepository } from "./briefRepository";
 export async function generateBrief(briefs: BriefRepository, account: Account, now: Date): Promise<Brief> {
     const date = toLocalDate(now, account.timezone);
     const range = getBriefInputRange(date, account.timezone);
-    const transactions = await briefs.listCountedTransactions(account.id, account.currency, range);
+    // Rows in other currencies add to no total, but they show that a day was logged.
+    const transactions = await briefs.listCountedTransactions(account.id, null, range);
     const brief = {
         id: randomUUID(),
         ...buildBrief(transactions, date, account),

@@ -1,0 +1,29 @@
+import type { LucideIcon } from "lucide-react-native";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import Info from "lucide-react-native/icons/info";
+import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import TrendingUp from "lucide-react-native/icons/trending-up";
+import type { ReactElement } from "react";
+
+import { type AttentionKind, parseAttentionItem } from "@dinkhata/domain/brief/attentionItem";
+
+import { AppText } from "../../../components/AppText";
+import { Notice } from "../../../components/Notice";
+
+const ATTENTION_ICONS: Record<AttentionKind, LucideIcon> = {
+    dueToday: CalendarClock,
+    largeSpend: TrendingUp,
+    fewLoggedDays: NotebookPen,
+};
+
+export function AttentionNotice({ text }: { text: string }): ReactElement {
+    const parts = parseAttentionItem(text);
+    return (
+        <Notice tone="attention" icon={parts ? ATTENTION_ICONS[parts.kind] : Info}>
+            <AppText variant="bodyStrong" color="attention">
+                {parts?.subject}
+            </AppText>
+            {parts?.predicate ?? text}
+        </Notice>
+    );
+}

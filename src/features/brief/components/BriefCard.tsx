@@ -1,0 +1,78 @@
+import { LinearGradient } from "expo-linear-gradient";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { describeEmptyDay, isEmptyDay } from "@dinkhata/domain/brief/summarizeDay";
+import { CATEGORY_LABELS } from "@dinkhata/domain/categories/category";
+import { formatMoney } from "@dinkhata/domain/money/formatMoney";
+import { formatCount } from "@dinkhata/domain/text/formatCount";
+
+import { DailyBars } from "./DailyBars";
+import { HeroAmount } from "./HeroAmount";
+import { AppText } from "../../../components/AppText";
+import { type Theme, useStyles, useTheme } from "../../../theme/theme";
+import type { BriefView } from "../services/buildBriefView";
+
+export function BriefCard({ view }: { view: BriefView }): ReactElement {
+    const { colors } = useTheme();
+    const styles = useStyles(createStyles);
+    const { summary, currency, dayText, otherCurrencyCount } = view;
+    const figures = {
+        Received: formatMoney(summary.receivedTotal, currency),
+        "Top category": summary.topCategory ? CATEGORY_LABELS[summary.topCategory] : "None",
+        "Today so far": formatMoney(view.todayTotal, currency),
+    };
+    return (
+        <LinearGradient
+            role="region"
+            aria-label="Daily brief"
+            colors={[colors.heroStart, colors.heroEnd]}
+            start={{ x: 0, y: 0 }}
+            end={{ x: 1, y: 1 }}
+            style={styles.card}
+        >
+            <View style={styles.headline}>
+                {isEmptyDay(summary) ? (
+                    <AppText variant="sheetTitle" color="onHero" style={styles.emptyText}>
+                        {describeEmptyDay(dayText, currency, otherCurrencyCount)}
+                    </AppText>
+                ) : (
+                    <HeroAmount label={`Spent ${dayText}`} amountText={formatMoney(summary.spentTotal, currency)} />
+                )}
+                <DailyBars dailyTotals={view.dailyTotals} currency={currency} />
+            </View>
+            <View style={styles.figures}>
+                {Object.entries(figures).map(([label, value]) => (
+                    <View key={label} accessible style={styles.figure}>
+                        <AppText variant="metadata" color="onHeroSecondary">
+                            {label}
+                        </AppText>
+                        <AppText variant="bodyStrong" color="onHero" style={styles.value}>
+                            {value}
+                        </AppText>
+                    </View>
+                ))}
+            </View>
+            {otherCurrencyCount > 0 && (
+                <AppText variant="metadata" color="onHeroSecondary">
+                    {`Leaves out ${formatCount(otherCurrencyCount, "transaction")} not in ${currency}.`}
+                </AppText>
+            )}
+        </LinearGradient>
+    );
+}
+
+const createStyles = ({ fonts, spacing, radius }: Theme) =>
+    StyleSheet.create({
+        card: {
+            paddingHorizontal: spacing.l + 2,
+            paddingVertical: spacing.l,
+            gap: spacing.s,
+            borderRadius: radius.sheet,
+        },
+        headline: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.m },
+        emptyText: { flex: 1 },
+        figures: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.s },
+        figure: { minWidth: "33.3%", maxWidth: "100%", paddingRight: spacing.xs },
+        value: { fontFamily: fonts.bold, fontVariant: ["tabular-nums"], paddingRight: spacing.s },
+    });

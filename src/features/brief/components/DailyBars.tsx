@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { formatMoney } from "@dinkhata/domain/money/formatMoney";
+
+import { type Theme, useStyles } from "../../../theme/theme";
+import type { DailyTotal } from "../services/buildBriefView";
+
+const MAX_BAR_HEIGHT = 44;
+/** The height of a day without spending. */
+const MIN_BAR_HEIGHT = 4;
+
+interface DailyBarsProps {
+    /** Oldest first. The last bar is highlighted. */
+    dailyTotals: readonly DailyTotal[];
+    currency: string;
+}
+
+export function DailyBars({ dailyTotals, currency }: DailyBarsProps): ReactElement {
+    const styles = useStyles(createStyles);
+    const maxTotal = Math.max(...dailyTotals.map(({ spentTotal }) => Number(spentTotal)));
+    const heightPerUnit = maxTotal === 0 ? 0 : (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT) / maxTotal;
+    const descriptions = dailyTotals.map(({ dateText, spentTotal }) => `${dateText}: ${formatMoney(spentTotal, currency)}`);
+    return (
+        <View accessible role="img" aria-label={`Spending by day. ${descriptions.join("; ")}`} style={styles.chart}>
+            {dailyTotals.map(({ dateText, spentTotal }, index) => (
+                <View
+                    key={dateText}
+                    style={[
+                        styles.bar,
+                        index < dailyTotals.length - 1 && styles.earlierBar,
+                        { height: MIN_BAR_HEIGHT + Number(spentTotal) * heightPerUnit },
+                    ]}
+                />
+            ))}
+        </View>
+    );
+}
+
+const createStyles = ({ colors, spacing }: Theme) =>
+    StyleSheet.create({
+        chart: { height: MAX_BAR_HEIGHT, marginTop: spacing.xs, flexDirection: "row", alignItems: "flex-end", gap: 5 },
+        bar: { width: 9, borderRadius: 3, backgroundColor: colors.onHero },
+        earlierBar: { opacity: 0.45 },
+    });
