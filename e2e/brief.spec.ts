@@ -41,12 +41,16 @@ async function seedTransactions(app: AppDriver, items) {
     await reopenApp(app);
 }
 
-test("acceptance check 8: a notification opens a brief that totals yesterday's transactions", async ({ app, backend }) => {
+test("acceptance check 8: a notification opens a brief that totals yesterday's transactions", async ({
+    app,
+    backend,
+}) => {
     await app.openHome({ platform: "ios" });
     await expect(app.getText("Nothing logged yesterday.")).toBeVisible();
     await expect(app.getButton("Notify me")).toBeHidden();
     await app.checkScreen("brief-empty");
-    for (const text of ["chai 20", "auto 80", "electricity bill 1420.50"]) await app.addTypedTransaction(text);
+    for (const text of ["chai 20", "auto 80", "electricity bill 1420.50"])
+        await app.addTypedTransaction(text);
     await expect(getCard(app)).toContainText("Today so far₹1,520.50");
     await app.checkScreen("brief-prompt");
     await app.pressButton("Notify me");
@@ -59,10 +63,15 @@ test("acceptance check 8: a notification opens a brief that totals yesterday's t
     expect((await readNotifications(app)).delivered).toBeNull();
     await app.setTime("2027-01-08T08:00:00+05:30");
     const { delivered } = await readNotifications(app);
-    expect(delivered).toMatchObject({ title: "Your daily brief is ready", body: expect.not.stringMatching(/\d/) });
+    expect(delivered).toMatchObject({
+        title: "Your daily brief is ready",
+        body: expect.not.stringMatching(/\d/),
+    });
 
     await tapNotification(app);
-    await expect(getCard(app)).toHaveText("Spent yesterday₹1,520.50Received₹0Top categoryBillsToday so far₹0");
+    await expect(getCard(app)).toHaveText(
+        "Spent yesterday₹1,520.50Received₹0Top categoryBillsToday so far₹0",
+    );
     await expect(app.page.locator("[aria-label='Daily brief']")).toHaveCount(1);
     expect(await backend.queryRows("SELECT date::text, spent_total FROM briefs")).toEqual([
         { date: "2027-01-08", spent_total: "1520.50" },
@@ -73,16 +82,22 @@ test("acceptance check 8: a notification opens a brief that totals yesterday's t
 test("shows attention items and daily bars, and clears a due item once it is paid", async ({ app }) => {
     await app.openHome({ platform: "ios" });
     await seedTransactions(app, [
-        ...["2026-11-07", "2026-12-07"].map((date) => buildPayment(date, "649.00", { merchant: "Netflix", category: "bills" })),
+        ...["2026-11-07", "2026-12-07"].map((date) =>
+            buildPayment(date, "649.00", { merchant: "Netflix", category: "bills" }),
+        ),
         buildPayment("2026-12-31", "450.00"),
-        ...["980.00", "260.00", "700.00", "1200.00", "540.00"].map((amount, index) => buildPayment(`2027-01-0${index + 1}`, amount)),
+        ...["980.00", "260.00", "700.00", "1200.00", "540.00"].map((amount, index) =>
+            buildPayment(`2027-01-0${index + 1}`, amount),
+        ),
         buildPayment("2027-01-06", "1420.50", { merchant: "BESCOM", category: "bills" }),
         buildPayment("2027-01-06", "422.00", { merchant: "Swiggy" }),
         buildPayment("2027-01-06", "500.00", { merchant: "Refund", direction: "in", category: "income" }),
     ]);
     const dueItem = app.getText("Netflix, about ₹649, is usually paid today.");
     await expect(dueItem).toBeVisible();
-    await expect(getCard(app).getByRole("img")).toHaveAccessibleName(/^Spending by day\. Thu, 31 Dec 2026: ₹450;.*; Wed, 6 Jan: ₹1,842\.50$/);
+    await expect(getCard(app).getByRole("img")).toHaveAccessibleName(
+        /^Spending by day\. Thu, 31 Dec 2026: ₹450;.*; Wed, 6 Jan: ₹1,842\.50$/,
+    );
     await app.pressButton("Dismiss");
     await app.checkScreen("brief-due");
 
@@ -97,6 +112,7 @@ test("shows attention items and daily bars, and clears a due item once it is pai
     await app.page.reload();
     await expect(app.getText("Only 1 of the last 7 days had anything logged.")).toBeVisible();
     await expect(app.getButton("Notify me")).toBeHidden();
+    await app.checkScreen("brief-few-days");
 });
 
 test("keeps the cached brief with its date while offline, across a restart", async ({ app }) => {
@@ -110,7 +126,7 @@ test("keeps the cached brief with its date while offline, across a restart", asy
 
     await expect(getCard(app)).toContainText("Spent on Wed, 6 Jan₹300");
     await expect(getCard(app)).not.toContainText("yesterday");
-    await expect(app.getText(/^Offline\. Brief from Thu, 7 Jan, 2:0\d pm\.$/)).toBeVisible();
+    await expect(app.getText("Offline. Brief from Thu, 7 Jan.")).toBeVisible();
     await app.checkScreen("brief-stale");
 
     await app.setControls({ isOffline: false });
@@ -140,7 +156,9 @@ test("fits the largest amounts on a small phone", async ({ app }) => {
         const measureAmount = () =>
             amount.evaluate((element) => ({
                 overflow: element.scrollWidth - element.clientWidth,
-                lineCount: Math.round(element.clientHeight / parseFloat(getComputedStyle(element).lineHeight)),
+                lineCount: Math.round(
+                    element.clientHeight / parseFloat(getComputedStyle(element).lineHeight),
+                ),
             }));
         await expect.poll(measureAmount).toEqual({ overflow: 0, lineCount: 1 });
     }
@@ -181,7 +199,9 @@ test("shows a blocked permission in Settings, and follows the brief time", async
     await app.pickDateTime("21:15");
     await expect(app.getButton("Brief time, 9:15 pm")).toBeVisible();
     await expectNextDelivery(app, "2027-01-07T15:45:00.000Z");
-    await expect.poll(() => backend.queryRows("SELECT brief_time FROM accounts")).toEqual([{ brief_time: "21:15" }]);
+    await expect
+        .poll(() => backend.queryRows("SELECT brief_time FROM accounts"))
+        .toEqual([{ brief_time: "21:15" }]);
     await app.checkScreen("brief-settings");
 });
 
@@ -189,7 +209,9 @@ test("follows a change of the device's time zone", async ({ app, backend }) => {
     await app.openHome({ platform: "ios" });
     await setNotifications(app, { permission: "granted" });
     // 02:00 on 7 January in Kolkata is 15:30 on 6 January in New York.
-    await seedTransactions(app, [buildPayment("2027-01-07", "75.00", { occurredAt: "2027-01-06T20:30:00.000Z" })]);
+    await seedTransactions(app, [
+        buildPayment("2027-01-07", "75.00", { occurredAt: "2027-01-06T20:30:00.000Z" }),
+    ]);
     await expect(getCard(app)).toContainText("Today so far₹75");
 
     // Playwright fixes the time zone of a context, so the test replaces the value that the clock adapter reads.
@@ -200,7 +222,9 @@ test("follows a change of the device's time zone", async ({ app, backend }) => {
     await reopenApp(app);
     await expect(getCard(app)).toHaveText("Spent yesterday₹75Received₹0Top categoryFoodToday so far₹0");
     await expectNextDelivery(app, "2027-01-07T13:00:00.000Z");
-    expect(await backend.queryRows("SELECT timezone FROM accounts")).toEqual([{ timezone: "America/New_York" }]);
+    await expect
+        .poll(() => backend.queryRows("SELECT timezone, spent_total FROM accounts, briefs"))
+        .toEqual([{ timezone: "America/New_York", spent_total: "75.00" }]);
 });
 
 test("regenerates at midnight while the app stays open", async ({ app, backend }) => {

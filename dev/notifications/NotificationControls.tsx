@@ -25,7 +25,9 @@ export function NotificationControls(): ReactElement {
                     {label}
                     <select
                         value={permissions[name]}
-                        onChange={(event) => void devNotifications.store.setState({ [name]: event.target.value })}
+                        onChange={(event) =>
+                            void devNotifications.store.setState({ [name]: event.target.value })
+                        }
                     >
                         <option value="granted">Granted</option>
                         <option value="denied">Denied</option>

@@ -23,7 +23,12 @@ interface NotificationState {
 
 const store = createStore<NotificationState>()(
     persist(
-        (): NotificationState => ({ permission: "denied", promptOutcome: "granted", scheduled: null, delivered: null }),
+        (): NotificationState => ({
+            permission: "denied",
+            promptOutcome: "granted",
+            scheduled: null,
+            delivered: null,
+        }),
         { name: "dev:notifications" },
     ),
 );

@@ -9,7 +9,15 @@ import { isCountedInTotals } from "../money/totals";
 import type { Account } from "../schemas/account";
 import { MAX_ATTENTION_ITEM_COUNT } from "../schemas/brief";
 import type { Transaction } from "../schemas/transaction";
-import { addDays, countDaysBetween, getDateRange, getDayRange, isInRange, type LocalDate, toLocalDate } from "../time/localDay";
+import {
+    addDays,
+    countDaysBetween,
+    getDateRange,
+    getDayRange,
+    isInRange,
+    type LocalDate,
+    toLocalDate,
+} from "../time/localDay";
 
 const AVERAGE_DAY_COUNT = 30;
 const LARGE_SPEND_FACTOR = 2;
@@ -35,20 +43,28 @@ function findLargeSpends(payments: readonly Transaction[], date: LocalDate, time
         .times(LARGE_SPEND_FACTOR)
         .dividedBy(hasOlderHistory ? AVERAGE_DAY_COUNT : historyDayCount);
     const dayRange = getDayRange(date, timezone);
-    return payments.filter(({ occurredAt, amount }) => isInRange(occurredAt, dayRange) && threshold.lt(amount));
+    return payments.filter(
+        ({ occurredAt, amount }) => isInRange(occurredAt, dayRange) && threshold.lt(amount),
+    );
 }
 
+/** Names only the largest payment, so that one day of shopping does not fill the list. */
 function listLargeSpendItems(
     transactions: readonly Transaction[],
     date: LocalDate,
     { currency, timezone }: BriefAccount,
     recurringIds: ReadonlySet<string>,
 ): string[] {
-    const payments = transactions.filter((row) => row.direction === "out" && isCountedInTotals(row, currency));
+    const payments = transactions.filter(
+        (row) => row.direction === "out" && isCountedInTotals(row, currency),
+    );
     return Object.entries({ today: date, yesterday: addDays(date, -1) })
-        .flatMap(([dayText, day]) => findLargeSpends(payments, day, timezone).map((row) => ({ ...row, dayText })))
+        .flatMap(([dayText, day]) =>
+            findLargeSpends(payments, day, timezone).map((row) => ({ ...row, dayText })),
+        )
         .filter(({ id }) => !recurringIds.has(id))
         .sort((left, right) => compareAmounts(right.amount, left.amount))
+        .slice(0, 1)
         .map((row) => `${getTransactionTitle(row)}, ${formatMoney(row.amount, currency)} ${row.dayText},`)
         .map((subject) => formatAttentionItem("largeSpend", subject));
 }
@@ -71,18 +87,24 @@ function listFewLoggedDaysItems(
 }
 
 /** Returns the items for the morning of `date`, in priority order. */
-export function listAttentionItems(transactions: readonly Transaction[], date: LocalDate, account: BriefAccount): string[] {
+export function listAttentionItems(
+    transactions: readonly Transaction[],
+    date: LocalDate,
+    account: BriefAccount,
+): string[] {
     const recurringPayments = findRecurringPayments(transactions, date, account);
     const recurringIds = new Set(recurringPayments.flatMap(({ transactionIds }) => transactionIds));
     const dueItems = recurringPayments
         .filter(({ nextExpectedDate }) => nextExpectedDate === date)
         .sort((left, right) => compareAmounts(right.typicalAmount, left.typicalAmount))
-        .map(({ merchant, typicalAmount }) => `${merchant}, about ${formatMoney(typicalAmount, account.currency)},`)
+        .map(
+            ({ merchant, typicalAmount }) =>
+                `${merchant}, about ${formatMoney(typicalAmount, account.currency)},`,
+        )
         .map((subject) => formatAttentionItem("dueToday", subject));
-    const distinctItems = new Set([
+    return [
         ...dueItems,
         ...listLargeSpendItems(transactions, date, account, recurringIds),
         ...listFewLoggedDaysItems(transactions, date, account),
-    ]);
-    return [...distinctItems].slice(0, MAX_ATTENTION_ITEM_COUNT);
+    ].slice(0, MAX_ATTENTION_ITEM_COUNT);
 }

@@ -31,10 +31,13 @@ export function isEmptyDay({ spentTotal, receivedTotal }: DaySummary): boolean {
 
 /** Counts the rows that only their currency keeps out of the totals. */
 export function countOtherCurrencyRows(transactions: readonly Transaction[], currency: string): number {
-    return transactions.filter((row) => row.currency !== currency && isCountedInTotals(row, row.currency)).length;
+    return transactions.filter((row) => row.currency !== currency && isCountedInTotals(row, row.currency))
+        .length;
 }
 
 /** `dayText` is "yesterday" or a phrase such as "on Tue, 5 Jan". */
 export function describeEmptyDay(dayText: string, currency: string, otherCurrencyCount: number): string {
-    return otherCurrencyCount === 0 ? `Nothing logged ${dayText}.` : `Nothing logged in ${currency} ${dayText}.`;
+    return otherCurrencyCount === 0
+        ? `Nothing logged ${dayText}.`
+        : `Nothing logged in ${currency} ${dayText}.`;
 }

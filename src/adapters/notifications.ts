@@ -25,7 +25,10 @@ const CHANNEL_ID = "daily-brief";
 /** Android keeps the user's settings for a channel that already exists. */
 async function ensureChannel(): Promise<void> {
     if (Platform.OS !== "android") return;
-    await setNotificationChannelAsync(CHANNEL_ID, { name: "Daily brief", importance: AndroidImportance.DEFAULT });
+    await setNotificationChannelAsync(CHANNEL_ID, {
+        name: "Daily brief",
+        importance: AndroidImportance.DEFAULT,
+    });
 }
 
 async function isChannelDisabled(): Promise<boolean> {

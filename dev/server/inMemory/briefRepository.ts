@@ -17,7 +17,7 @@ export function createInMemoryBriefRepository(
             return transactions
                 .listLiveRecords(accountId)
                 .filter((row) => isCountedInTotals(row, currency ?? row.currency))
-.filter((row) => isInRange(row.occurredAt, range))
+                .filter((row) => isInRange(row.occurredAt, range))
                 .sort((left, right) => left.occurredAt.localeCompare(right.occurredAt));
         },
         async saveBrief(accountId, brief) {

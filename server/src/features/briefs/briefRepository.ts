@@ -9,7 +9,11 @@ import { TRANSACTION_TABLE } from "../records/recordTables";
 
 export interface BriefRepository {
     /** Returns the visible transactions within `range`, oldest first. A null `currency` matches any. */
-    listCountedTransactions(accountId: string, currency: string | null, range: TimeRange): Promise<Transaction[]>;
+    listCountedTransactions(
+        accountId: string,
+        currency: string | null,
+        range: TimeRange,
+    ): Promise<Transaction[]>;
     /** Replaces the account's stored brief. */
     saveBrief(accountId: string, brief: Brief): Promise<void>;
 }

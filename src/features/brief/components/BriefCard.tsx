@@ -37,7 +37,10 @@ export function BriefCard({ view }: { view: BriefView }): ReactElement {
                         {describeEmptyDay(dayText, currency, otherCurrencyCount)}
                     </AppText>
                 ) : (
-                    <HeroAmount label={`Spent ${dayText}`} amountText={formatMoney(summary.spentTotal, currency)} />
+                    <HeroAmount
+                        label={`Spent ${dayText}`}
+                        amountText={formatMoney(summary.spentTotal, currency)}
+                    />
                 )}
                 <DailyBars dailyTotals={view.dailyTotals} currency={currency} />
             </View>
@@ -71,8 +74,8 @@ const createStyles = ({ fonts, spacing, radius }: Theme) =>
             borderRadius: radius.sheet,
         },
         headline: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.m },
-        emptyText: { flex: 1 },
-        figures: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.s },
-        figure: { minWidth: "33.3%", maxWidth: "100%", paddingRight: spacing.xs },
-        value: { fontFamily: fonts.bold, fontVariant: ["tabular-nums"], paddingRight: spacing.s },
+        emptyText: { flex: 1, marginBottom: spacing.xs },
+        figures: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.s, columnGap: spacing.m },
+        figure: { minWidth: "28%", maxWidth: "100%" },
+        value: { fontFamily: fonts.bold, fontVariant: ["tabular-nums"] },
     });

@@ -34,7 +34,10 @@ export function BriefSection({ scanInbox }: { scanInbox: () => Promise<void> }):
 
     // A tap that starts the app needs no handler, because Home is the initial route.
     useEffect(
-        () => notifications.subscribeToTaps(() => navigation.navigate("Tabs", { screen: "Home" }, { pop: true })),
+        () =>
+            notifications.subscribeToTaps(() =>
+                navigation.navigate("Tabs", { screen: "Home" }, { pop: true }),
+            ),
         [navigation, notifications],
     );
 
@@ -43,7 +46,9 @@ export function BriefSection({ scanInbox }: { scanInbox: () => Promise<void> }):
             <BriefCard view={view} />
             {isOffline && (
                 <Notice icon={CloudOff}>
-                    {view.generatedAtText ? `Offline. Brief from ${view.generatedAtText}.` : "Offline. Totals are from this phone."}
+                    {view.briefDateText
+                        ? `Offline. Brief from ${view.briefDateText}.`
+                        : "Offline. Totals are from this phone."}
                 </Notice>
             )}
             {view.attentionItems.map((text) => (

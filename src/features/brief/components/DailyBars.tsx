@@ -16,13 +16,22 @@ interface DailyBarsProps {
     currency: string;
 }
 
-export function DailyBars({ dailyTotals, currency }: DailyBarsProps): ReactElement {
+/** Renders nothing for a week without spending. */
+export function DailyBars({ dailyTotals, currency }: DailyBarsProps): ReactElement | null {
     const styles = useStyles(createStyles);
     const maxTotal = Math.max(...dailyTotals.map(({ spentTotal }) => Number(spentTotal)));
-    const heightPerUnit = maxTotal === 0 ? 0 : (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT) / maxTotal;
-    const descriptions = dailyTotals.map(({ dateText, spentTotal }) => `${dateText}: ${formatMoney(spentTotal, currency)}`);
+    if (maxTotal === 0) return null;
+    const heightPerUnit = (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT) / maxTotal;
+    const descriptions = dailyTotals.map(
+        ({ dateText, spentTotal }) => `${dateText}: ${formatMoney(spentTotal, currency)}`,
+    );
     return (
-        <View accessible role="img" aria-label={`Spending by day. ${descriptions.join("; ")}`} style={styles.chart}>
+        <View
+            accessible
+            role="img"
+            aria-label={`Spending by day. ${descriptions.join("; ")}`}
+            style={styles.chart}
+        >
             {dailyTotals.map(({ dateText, spentTotal }, index) => (
                 <View
                     key={dateText}
@@ -39,7 +48,13 @@ export function DailyBars({ dailyTotals, currency }: DailyBarsProps): ReactEleme
 
 const createStyles = ({ colors, spacing }: Theme) =>
     StyleSheet.create({
-        chart: { height: MAX_BAR_HEIGHT, marginTop: spacing.xs, flexDirection: "row", alignItems: "flex-end", gap: 5 },
+        chart: {
+            height: MAX_BAR_HEIGHT,
+            marginTop: spacing.xs,
+            flexDirection: "row",
+            alignItems: "flex-end",
+            gap: 5,
+        },
         bar: { width: 9, borderRadius: 3, backgroundColor: colors.onHero },
         earlierBar: { opacity: 0.45 },
     });

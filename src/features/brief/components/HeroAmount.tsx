@@ -31,7 +31,8 @@ export function HeroAmount({ label, amountText }: HeroAmountProps): ReactElement
     const { fontScale } = useWindowDimensions();
     const [availableWidth, setAvailableWidth] = useState(Infinity);
     const [integerText = "", fractionText = ""] = amountText.split(/(?=\.\d+$)/);
-    const widthEm = (estimateWidthEm(integerText) + estimateWidthEm(fractionText) * FRACTION_SCALE) * fontScale;
+    const widthEm =
+        (estimateWidthEm(integerText) + estimateWidthEm(fractionText) * FRACTION_SCALE) * fontScale;
     const fontSize = Math.min(hero.fontSize, availableWidth / widthEm);
     return (
         <View
@@ -45,7 +46,11 @@ export function HeroAmount({ label, amountText }: HeroAmountProps): ReactElement
             </AppText>
             <AppText variant="hero" color="onHero" style={[styles.amount, { fontSize }]}>
                 {integerText}
-                <AppText variant="hero" color="onHero" style={{ fontFamily: title.fontFamily, fontSize: fontSize * FRACTION_SCALE }}>
+                <AppText
+                    variant="hero"
+                    color="onHero"
+                    style={{ fontFamily: title.fontFamily, fontSize: fontSize * FRACTION_SCALE }}
+                >
                     {fractionText}
                 </AppText>
             </AppText>

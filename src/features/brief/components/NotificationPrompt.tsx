@@ -25,7 +25,12 @@ export function NotificationPrompt({ onAccept }: { onAccept: () => void }): Reac
 
     if (isDismissed || !hasTransaction) return null;
     return (
-        <Notice tone="info" icon={Bell} action={{ label: "Notify me", onPress: acceptPrompt }} onDismiss={dismissPrompt}>
+        <Notice
+            tone="info"
+            icon={Bell}
+            action={{ label: "Notify me", onPress: acceptPrompt }}
+            onDismiss={dismissPrompt}
+        >
             {`Daily brief at ${formatTimeOfDay(briefTime)}`}
         </Notice>
     );

@@ -13,7 +13,8 @@ export function useBriefRefresh(scanInbox: () => Promise<void>): { isOffline: bo
     const runScan = useEffectEvent(scanInbox);
 
     useEffect(
-        () => startBriefRefresh(runtime, { scanInbox: () => runScan(), onRequestSettled: setHasRequestFailed }),
+        () =>
+            startBriefRefresh(runtime, { scanInbox: () => runScan(), onRequestSettled: setHasRequestFailed }),
         [runtime, today, timezone],
     );
 

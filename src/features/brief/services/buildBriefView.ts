@@ -3,8 +3,8 @@ import type { Amount } from "@dinkhata/domain/money/amount";
 import { sumTransactions } from "@dinkhata/domain/money/totals";
 import type { Brief } from "@dinkhata/domain/schemas/brief";
 import type { Transaction } from "@dinkhata/domain/schemas/transaction";
-import { formatDate, formatTimeOfDay } from "@dinkhata/domain/time/formatTime";
-import { addDays, getDayRange, type LocalDate, toLocalDate, toLocalTime } from "@dinkhata/domain/time/localDay";
+import { formatDate } from "@dinkhata/domain/time/formatTime";
+import { addDays, getDayRange, type LocalDate } from "@dinkhata/domain/time/localDay";
 
 import type { TransactionQueries } from "../../../state/transactionRecords";
 
@@ -26,18 +26,14 @@ export interface BriefView {
     dailyTotals: DailyTotal[];
     todayTotal: Amount;
     attentionItems: readonly string[];
-    /** When the server generated `summary`. Undefined if the device computed it. */
-    generatedAtText?: string;
+    /** The date of the cached brief. Undefined if the device computed `summary`. */
+    briefDateText?: string;
 }
 
 interface BriefViewContext {
     today: LocalDate;
     timezone: string;
     currency: string;
-}
-
-function formatGeneratedAt({ createdAt }: Brief, { today, timezone }: BriefViewContext): string {
-    return `${formatDate(toLocalDate(createdAt, timezone), today)}, ${formatTimeOfDay(toLocalTime(createdAt, timezone))}`;
 }
 
 /** Without a usable cached brief, the summary is computed from the device's rows. */
@@ -47,7 +43,8 @@ export function buildBriefView(
     context: BriefViewContext,
 ): BriefView {
     const { today, timezone, currency } = context;
-    const listDayRows = (date: LocalDate): Transaction[] => transactions.listRange(getDayRange(date, timezone));
+    const listDayRows = (date: LocalDate): Transaction[] =>
+        transactions.listRange(getDayRange(date, timezone));
     const sumSpending = (date: LocalDate): Amount => sumTransactions(listDayRows(date), "out", currency);
 
     // After travel to the west, the cached brief can cover a day that has not ended yet.
@@ -67,6 +64,6 @@ export function buildBriefView(
         todayTotal: sumSpending(today),
         // The items say "today" and "yesterday", which is wrong on any later day.
         attentionItems: brief?.date === today ? brief.attentionItems : [],
-        generatedAtText: brief && formatGeneratedAt(brief, context),
+        briefDateText: brief && formatDate(brief.date, today),
     };
 }

@@ -18,7 +18,8 @@ export async function reconcileNotification(
         const permission = await notifications.getPermission();
         if (permission !== "granted") return permission;
         // "Delete all my data" cancels the notification, which must not be scheduled again afterwards.
-        const isDeleting = syncEngine.status.getState().isSuspended || stores.writer.status.getState().isErased;
+        const isDeleting =
+            syncEngine.status.getState().isSuspended || stores.writer.status.getState().isErased;
         const time = stores.account.getState().settings.briefTime;
         if (!isDeleting) await notifications.scheduleDaily({ ...NOTIFICATION_CONTENT, time });
         return "scheduled";

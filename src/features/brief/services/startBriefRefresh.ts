@@ -70,7 +70,8 @@ export function startBriefRefresh(
     const subscriptions = [
         syncEngine.status.subscribe((status, previous) => {
             if (status.isOffline || status.isSuspended || activeRefreshCount > 0) return;
-            if (previous.isOffline || status.uploadRevision !== previous.uploadRevision) void regenerateBrief();
+            if (previous.isOffline || status.uploadRevision !== previous.uploadRevision)
+                void regenerateBrief();
         }),
         lifecycle.subscribe((state) => {
             if (state === "foreground") void refreshBrief();
