@@ -1,9 +1,2 @@
-import type { ReactNode } from "react";
-
-export function VoiceAddButton(_props: { onTypeInstead: () => void }): null {
-    return null;
-}
-
-export function VoiceAddProvider({ children }: { children: ReactNode }): ReactNode {
-    return children;
-}
+export { VoiceAddButton } from "./components/VoiceAddButton";
+export { VoiceAddProvider } from "./components/VoiceAddProvider";
