@@ -22,12 +22,12 @@ async function activateButton(name: string, eventName = "press") {
     await advanceTime(1000);
 }
 
-async function renderVoiceAdd() {
+async function renderVoiceAdd(getResponse = async () => RESPONSE) {
     const device = createTestDevice();
     device.connectivity.setOnline(true);
     const runtime = {
         ...(await startTestRuntime(device)),
-        httpClient: { sendRequest: jest.fn().mockResolvedValue(RESPONSE) },
+        httpClient: { sendRequest: jest.fn().mockImplementation(getResponse) },
         ensureAccount: async () => {},
     };
     const dependencies = {
@@ -59,6 +59,14 @@ it.each([
     await activateButton("Add by voice", eventName);
     await activateButton("Stop", eventName);
     expect(mockNavigation.navigate.mock.calls).toEqual([["QuickAdd", RESPONSE]]);
+});
+
+it("plays one haptic at the start and one at the automatic stop", async () => {
+    const { playHaptic } = await renderVoiceAdd(() => new Promise(() => {}));
+    await activateButton("Add by voice");
+    expect(playHaptic).toHaveBeenCalledTimes(1);
+    await advanceTime(15_000);
+    expect(playHaptic).toHaveBeenCalledTimes(2);
 });
 
 it("exposes only Stop and Cancel to a screen reader while recording, and announces nothing", async () => {

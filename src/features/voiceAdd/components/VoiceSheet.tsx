@@ -11,6 +11,7 @@ import { AppText } from "../../../components/AppText";
 import { EmptyState } from "../../../components/EmptyState";
 import { IconButton } from "../../../components/IconButton";
 import { Scrim } from "../../../components/Scrim";
+import { useDependencies } from "../../../dependencies/DependenciesContext";
 import { type Theme, useStyles, useTheme } from "../../../theme/theme";
 import { useBackButton } from "../hooks/useBackButton";
 import { useVoiceAdd } from "../hooks/VoiceAddContext";
@@ -18,17 +19,23 @@ import { type ActiveVoiceState, isCapturing, shouldCancelOnRelease } from "../se
 
 export function VoiceSheet({ state }: { state: ActiveVoiceState }): ReactElement {
     const { cancelAttempt } = useVoiceAdd().flow;
+    const { playHaptic } = useDependencies();
     const { colors } = useTheme();
     const styles = useStyles(createStyles);
     const { top, bottom } = useSafeAreaInsets();
     const { title, message, icon, micHint } = getSheetContent(state);
     const capture = isCapturing(state) ? state : undefined;
+    const isCancelling = shouldCancelOnRelease(state);
+    const hasHaptic = state.phase === "starting" || state.phase === "transcribing" || isCancelling;
     const isNotice = state.phase === "notice";
     // The microphone would record a screen reader's voice, and with it the amount in the example.
     const isTextSpoken = !capture;
 
     useBackButton(cancelAttempt);
     useEffect(() => Keyboard.dismiss(), []);
+    useEffect(() => {
+        if (hasHaptic) playHaptic("impact");
+    }, [hasHaptic, playHaptic]);
     useEffect(() => {
         if (isTextSpoken) AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
     }, [isTextSpoken, title, message]);
@@ -56,10 +63,7 @@ export function VoiceSheet({ state }: { state: ActiveVoiceState }): ReactElement
                             </AppText>
                             <View style={styles.indicator}>
                                 {capture ? (
-                                    <LevelMeter
-                                        levels={capture.levels}
-                                        isDimmed={shouldCancelOnRelease(state)}
-                                    />
+                                    <LevelMeter levels={capture.levels} isDimmed={isCancelling} />
                                 ) : (
                                     <ActivityIndicator aria-hidden size="large" color={colors.primary} />
                                 )}
