@@ -15,8 +15,8 @@ export interface ParsedNarration {
     kind: PaymentKind;
 }
 
-/** Bounds the work for one statement cell. A merchant has at most 80 characters. */
-const MAX_PARSED_LENGTH = 300;
+/** Text after this many characters is ignored, which bounds the work for one narration. */
+export const MAX_NARRATION_LENGTH = 300;
 
 const TRANSFER_CHANNEL = /upi|imps|neft|rtgs/i;
 const UPI_ID = /(?<![\w.])[\w.]+@/;
@@ -50,7 +50,7 @@ function selectMerchant(text: string, counterparty: string, kind: PaymentKind): 
 
 /** Parses a UPI, NEFT, IMPS, RTGS, POS, ATM or ACH narration, or a plain description. */
 export function parseNarration(narration: string): ParsedNarration {
-    const text = toStorableLine(narration, MAX_PARSED_LENGTH);
+    const text = toStorableLine(narration, MAX_NARRATION_LENGTH);
     const wording = new IndexedText(text);
     const reference = extractNarrationReference(text);
     const counterparty = isCodedNarration(text) ? extractCounterparty(text) : "";

@@ -1,5 +1,6 @@
 import type { IndexedText } from "@dinkhata/domain/narration/IndexedText";
 import { type KeywordRule, KeywordTable } from "@dinkhata/domain/narration/KeywordTable";
+import { MAX_NARRATION_LENGTH } from "@dinkhata/domain/narration/parseNarration";
 
 import { TRAILING_FIGURE_RULES } from "./findNameEnd";
 import { findSentenceEnd } from "./segmentBody";
@@ -29,7 +30,10 @@ export function extractNarration(content: IndexedText): string {
     const start = NARRATION_START.findMatch(content);
     if (!start) return "";
     const startIndex = start.rule.isLabel ? start.endIndex : start.startIndex;
-    const sentenceEnd = findSentenceEnd(content.text, startIndex);
+    const sentenceEnd = Math.min(
+        findSentenceEnd(content.text, startIndex),
+        startIndex + MAX_NARRATION_LENGTH,
+    );
     const figure = TRAILING_FIGURE.findMatch(content, startIndex, sentenceEnd);
     const narration = content.text.slice(startIndex, figure?.startIndex ?? sentenceEnd);
     return NARRATION_ENDS.reduce((text, pattern) => text.slice(0, pattern.exec(text)?.index), narration);
