@@ -4,6 +4,12 @@ import { buildTransaction } from "../support/records";
 import { buildNewTransaction, createTestDevice, startTestRuntime } from "../support/testDevice";
 import { startTestServer } from "../support/testServer";
 
+// The pool's timeouts are multiples of this one.
+jest.mock("@dinkhata/domain/limits", () => ({
+    ...jest.requireActual("@dinkhata/domain/limits"),
+    REQUEST_TIMEOUT_MS: 3000,
+}));
+
 let proxy;
 let server;
 beforeEach(async () => {
@@ -31,25 +37,35 @@ it("answers 5xx, never 401, during an outage and recovers without a restart", as
 });
 
 it.each([
-    ["request", 0],
-    ["response", 2],
-])(
-    "stores a retried batch once when the %s of its COMMIT is lost",
-    async (lostMessage, expectedCountBeforeRetry) => {
-        const { client, accountId } = await server.createAccount();
-        const items = [buildTransaction(), buildTransaction()];
-        proxy.dropNextCommit(lostMessage);
-        expect((await client.put("/transactions").send({ items })).serverError).toBe(true);
-        expect((await client.get("/transactions")).body.items).toHaveLength(expectedCountBeforeRetry);
+    ["dropRequest", 0],
+    ["dropResponse", 2],
+])("stores a retried batch once after fault=%s at its COMMIT", async (fault, expectedCountBeforeRetry) => {
+    const { client, accountId } = await server.createAccount();
+    const items = [buildTransaction(), buildTransaction()];
+    proxy.failNextCommit(fault);
+    expect((await client.put("/transactions").send({ items })).serverError).toBe(true);
+    expect((await client.get("/transactions")).body.items).toHaveLength(expectedCountBeforeRetry);
 
-        await client.put("/transactions").send({ items }).expect(200);
-        expect((await client.get("/transactions")).body.items).toEqual(items);
-        const { rows } = await server.pool.query("SELECT record_count FROM accounts WHERE id = $1", [
-            accountId,
-        ]);
-        expect(rows).toEqual([{ record_count: items.length }]);
-    },
-);
+    await client.put("/transactions").send({ items }).expect(200);
+    expect((await client.get("/transactions")).body.items).toEqual(items);
+    const { rows } = await server.pool.query("SELECT record_count FROM accounts WHERE id = $1", [accountId]);
+    expect(rows).toEqual([{ record_count: items.length }]);
+});
+
+it("releases the account lock and the connection of a transaction whose peer went silent", async () => {
+    const otherServer = await startTestServer({ backend: "postgres" });
+    const { client, accountId } = await server.createAccount();
+    const otherRecord = buildTransaction();
+    const [stalledResponse] = await Promise.all([
+        client.put("/transactions").send({ items: [buildTransaction()] }),
+        proxy
+            .failNextCommit("stall")
+            .then(() => otherServer.repositories.transactions.putRecords(accountId, [otherRecord])),
+    ]).finally(otherServer.close);
+
+    expect(stalledResponse.serverError).toBe(true);
+    expect((await client.get("/transactions")).body.items).toEqual([otherRecord]);
+});
 
 it("keeps a device's write pending during an outage and syncs it to the same account afterwards", async () => {
     const runtime = await startTestRuntime(createTestDevice(server.url));

@@ -2,6 +2,7 @@ import { execFileSync } from "node:child_process";
 import { once } from "node:events";
 import { mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { request as createHttpsRequest } from "node:https";
+import { connect } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
@@ -16,6 +17,11 @@ const postAccount = (url: string) => supertest(url).post("/accounts").send(NEW_A
 
 it("does not start without TLS files or a trusted proxy", async () => {
     await expect(startProductionServer({})).rejects.toThrow(/exitCode=1: Set TLS_CERT_FILE.*TRUSTED_PROXIES/);
+});
+
+it("names the variable of a TLS file that it cannot read", async () => {
+    const start = startProductionServer({ TLS_CERT_FILE: "missing.pem", TLS_KEY_FILE: "missing.pem" });
+    await expect(start).rejects.toThrow("exitCode=1: TLS_CERT_FILE: ENOENT");
 });
 
 describe("with TLS files", () => {
@@ -66,6 +72,8 @@ describe("with TLS files", () => {
     });
 
     it("finishes an active request after SIGTERM, refuses new ones and exits with 0", async () => {
+        // A connection that never starts its handshake must not keep the process alive.
+        await once(connect(Number(new URL(server.url).port), "127.0.0.1").resume(), "connect");
         const request = createHttpsRequest(`${server.url}/accounts`, {
             method: "POST",
             ca: certificate,

@@ -6,7 +6,7 @@ import type { AddressInfo } from "node:net";
 
 import { REQUEST_TIMEOUT_MS } from "@dinkhata/domain/limits";
 
-import type { ServerConfig } from "./config";
+import { ConfigError, type ServerConfig } from "./config";
 
 export interface HttpServer {
     url: string;
@@ -20,10 +20,23 @@ type ListenConfig = Pick<ServerConfig, "HOST" | "PORT" | "TLS_CERT_FILE" | "TLS_
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
 
+function readTlsFile(variableName: string, path: string): Buffer {
+    try {
+        return readFileSync(path);
+    } catch (error) {
+        throw new ConfigError(`${variableName}: ${(error as Error).message}`);
+    }
+}
+
 export async function startHttpServer(listener: RequestListener, config: ListenConfig): Promise<HttpServer> {
     const { HOST, PORT, TLS_CERT_FILE, TLS_KEY_FILE } = config;
     const tls = TLS_CERT_FILE &&
-        TLS_KEY_FILE && { cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE) };
+        TLS_KEY_FILE && {
+            cert: readTlsFile("TLS_CERT_FILE", TLS_CERT_FILE),
+            key: readTlsFile("TLS_KEY_FILE", TLS_KEY_FILE),
+            // closeAllConnections misses a connection in its handshake, which by default delays a shutdown for 120 s.
+            handshakeTimeout: REQUEST_TIMEOUT_MS,
+        };
     const server = tls ? createHttpsServer(tls, listener) : createHttpServer(listener);
     server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
     await once(server.listen(PORT, HOST), "listening");

@@ -21,6 +21,10 @@ export function createPool(config: ServerConfig, logger: Logger): Pool {
         max: config.DATABASE_POOL_SIZE,
         connectionTimeoutMillis: REQUEST_TIMEOUT_MS,
         statement_timeout: 3 * REQUEST_TIMEOUT_MS,
+        // The database enforces statement_timeout, so that does not end a query on a silent connection.
+        query_timeout: 4 * REQUEST_TIMEOUT_MS,
+        // Releases the account lock of an instance that became unreachable inside a transaction.
+        idle_in_transaction_session_timeout: 2 * REQUEST_TIMEOUT_MS,
         types: createTypeParsers(),
     });
     const logConnectionError = (error: Error): void => logger.warn({ error }, "database connection lost");
