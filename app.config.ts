@@ -52,7 +52,6 @@ export default {
         "./plugins/withoutPushEntitlement",
         "./plugins/withAccentColor",
         "./plugins/withAsyncStorageSize",
-        "./plugins/withOptionalHardware",
         "./plugins/withoutDataExtraction",
         ["expo-audio", { microphonePermission: MICROPHONE_PURPOSE, enableBackgroundPlayback: false }],
         // The template's debug manifest overrides this value, for Metro and a local server.

@@ -1,21 +1,12 @@
 import { render, waitFor } from "@testing-library/react-native";
-import { NativeModules } from "react-native";
+
+import { dateDialog, timeDialog } from "./mocks/androidDialogs";
+import { AndroidDateTimePicker } from "../../src/adapters/AndroidDateTimePicker";
 
 const INITIAL_DATE = new Date("2027-01-07T08:30:00.000Z");
 const SELECTED_DAY = new Date("2027-01-03T08:30:00.000Z");
 const SELECTED_TIME = new Date("2027-01-03T15:45:00.000Z");
 const DISMISSAL = { action: "dismissedAction" };
-
-// The library's JavaScript runs against these native modules, which must exist before it is imported.
-const dateDialog = { open: jest.fn() };
-const timeDialog = { open: jest.fn() };
-Object.assign(NativeModules, {
-    RNCDatePicker: dateDialog,
-    RNCTimePicker: timeDialog,
-    RNCMaterialDatePicker: {},
-    RNCMaterialTimePicker: {},
-});
-const { AndroidDateTimePicker } = jest.requireActual("../../src/adapters/AndroidDateTimePicker");
 
 beforeEach(() => {
     dateDialog.open
