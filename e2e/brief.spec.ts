@@ -1,5 +1,6 @@
 import type { AppDriver } from "./support/AppDriver";
 import { expect, test } from "./support/fixtures";
+import { deliverMessage, openTrackedHome } from "./support/smsInbox";
 import { buildPayment } from "../__tests__/brief/briefFixtures";
 import { SERVER_CONTROLS_PATH } from "../dev/serverControls";
 
@@ -77,6 +78,23 @@ test("acceptance check 8: a notification opens a brief that totals yesterday's t
         { date: "2027-01-08", spent_total: "1520.50" },
     ]);
     await expectNextDelivery(app, "2027-01-09T02:30:00.000Z");
+});
+
+test("starts on Home with a brief that includes an SMS received while the app was closed", async ({
+    app,
+}) => {
+    await openTrackedHome(app, [{ sender: "VM-HDFCBK", body: "Rs 250.00 debited at CAFE MOCHA" }]);
+    await expect.poll(async () => (await app.readDeviceStorage()).brief).toBeDefined();
+    await app.openTab("Settings");
+    await app.setControls({ isInBackground: true });
+    await deliverMessage(app, { sender: "VM-HDFCBK", body: "Rs 99.50 debited at CITY BAKERY" });
+    await app.setTime("2027-01-08T08:00:00+05:30");
+    expect(JSON.stringify(await app.readDeviceStorage())).not.toContain("CITY BAKERY");
+
+    const firstResponse = app.page.waitForResponse("**/briefs");
+    await app.page.reload();
+    expect(await (await firstResponse).json()).toMatchObject({ date: "2027-01-08", spentTotal: "349.50" });
+    await expect(getCard(app)).toContainText("Spent yesterday₹349.50");
 });
 
 test("shows attention items and daily bars, and clears a due item once it is paid", async ({ app }) => {
@@ -181,7 +199,7 @@ test("does not relabel totals after a currency change", async ({ app, backend })
     await app.checkScreen("brief-currency");
 });
 
-test("shows a blocked permission in Settings, and follows the brief time", async ({ app, backend }) => {
+test("follows the permission, the brief time and the deletion of all data", async ({ app, backend }) => {
     await app.openHome({ platform: "ios" });
     await setNotifications(app, { promptOutcome: "blocked" });
     await app.openTab("Settings");
@@ -203,6 +221,12 @@ test("shows a blocked permission in Settings, and follows the brief time", async
         .poll(() => backend.queryRows("SELECT brief_time FROM accounts"))
         .toEqual([{ brief_time: "21:15" }]);
     await app.checkScreen("brief-settings");
+
+    await app.pressButton("Delete all my data");
+    await app.getField("Type DELETE to confirm").fill("DELETE");
+    await app.pressButton("Delete everything");
+    await expect(app.getButton("Start")).toBeVisible();
+    expect((await readNotifications(app)).scheduled).toBeNull();
 });
 
 test("follows a change of the device's time zone", async ({ app, backend }) => {

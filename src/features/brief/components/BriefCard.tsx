@@ -1,6 +1,6 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { describeEmptyDay, isEmptyDay } from "@dinkhata/domain/brief/summarizeDay";
 import { CATEGORY_LABELS } from "@dinkhata/domain/categories/category";
@@ -13,8 +13,12 @@ import { AppText } from "../../../components/AppText";
 import { type Theme, useStyles, useTheme } from "../../../theme/theme";
 import type { BriefView } from "../services/buildBriefView";
 
+/** Fits the longest word. With less room beside the bars, the text takes its own row. */
+const MIN_EMPTY_TEXT_WIDTH = 100;
+
 export function BriefCard({ view }: { view: BriefView }): ReactElement {
     const { colors } = useTheme();
+    const { fontScale } = useWindowDimensions();
     const styles = useStyles(createStyles);
     const { summary, currency, dayText, otherCurrencyCount } = view;
     const figures = {
@@ -33,7 +37,11 @@ export function BriefCard({ view }: { view: BriefView }): ReactElement {
         >
             <View style={styles.headline}>
                 {isEmptyDay(summary) ? (
-                    <AppText variant="sheetTitle" color="onHero" style={styles.emptyText}>
+                    <AppText
+                        variant="sheetTitle"
+                        color="onHero"
+                        style={[styles.emptyText, { flexBasis: MIN_EMPTY_TEXT_WIDTH * fontScale }]}
+                    >
                         {describeEmptyDay(dayText, currency, otherCurrencyCount)}
                     </AppText>
                 ) : (
@@ -74,7 +82,7 @@ const createStyles = ({ fonts, spacing, radius }: Theme) =>
             borderRadius: radius.sheet,
         },
         headline: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.m },
-        emptyText: { flex: 1, marginBottom: spacing.xs },
+        emptyText: { flexGrow: 1, flexShrink: 1, marginBottom: spacing.xs },
         figures: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.s, columnGap: spacing.m },
         figure: { minWidth: "28%", maxWidth: "100%" },
         value: { fontFamily: fonts.bold, fontVariant: ["tabular-nums"] },
