@@ -6,6 +6,7 @@ import { createApp } from "@dinkhata/server/createApp";
 import { createPostgresRepositories } from "@dinkhata/server/database/createPostgresRepositories";
 import { createPool } from "@dinkhata/server/database/pool";
 import type { ServerDependencies } from "@dinkhata/server/dependencies";
+import { createAssistant } from "@dinkhata/server/features/chat/createAssistant";
 import type { SpeechRecognizer } from "@dinkhata/server/features/voice/speechRecognizer";
 import { startHttpServer } from "@dinkhata/server/httpServer";
 import { createLogger } from "@dinkhata/server/logger";
@@ -57,8 +58,9 @@ export async function startTestServer({
     const repositories =
         backend === "postgres" ? createPostgresRepositories(pool) : createInMemoryRepositories();
     const clock = createTestClock();
+    const assistant = createAssistant(config);
     const server = await startHttpServer(
-        createApp({ repositories, clock, speechRecognizer, logger, config, ...overrides }),
+        createApp({ repositories, clock, speechRecognizer, assistant, logger, config, ...overrides }),
         config,
     );
 

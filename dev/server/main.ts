@@ -11,6 +11,7 @@ import { createApp } from "@dinkhata/server/createApp";
 import { createPostgresRepositories } from "@dinkhata/server/database/createPostgresRepositories";
 import { createPool } from "@dinkhata/server/database/pool";
 import { runMigrations } from "@dinkhata/server/database/runMigrations";
+import { createAssistant } from "@dinkhata/server/features/chat/createAssistant";
 import { createSpeechRecognizer } from "@dinkhata/server/features/voice/createSpeechRecognizer";
 import { startHttpServer } from "@dinkhata/server/httpServer";
 import { createLogger } from "@dinkhata/server/logger";
@@ -38,6 +39,7 @@ async function main(): Promise<void> {
         repositories: pool ? createPostgresRepositories(pool) : createInMemoryRepositories(),
         clock: faultInjection.clock,
         speechRecognizer,
+        assistant: createAssistant(config),
         logger,
         config,
     });

@@ -31,6 +31,10 @@ const environmentSchema = z.object({
     SPEECH_API_URL: serviceUrlSchema.optional(),
     SPEECH_API_MODEL: z.string().default("whisper-1"),
     SPEECH_API_KEY: z.string().optional(),
+    /** The full URL of an OpenAI-compatible chat completions endpoint, for messages that no rule answers. */
+    CHAT_API_URL: serviceUrlSchema.optional(),
+    CHAT_API_MODEL: z.string().default("default"),
+    CHAT_API_KEY: z.string().optional(),
 });
 
 export type ServerConfig = z.infer<typeof environmentSchema> & { requiresHttps: boolean };

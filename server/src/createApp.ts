@@ -8,6 +8,7 @@ import { transactionCollection } from "@dinkhata/domain/schemas/transaction";
 import type { ServerDependencies } from "./dependencies";
 import { createAccountRouter, createRegistrationRouter } from "./features/accounts/accountRoutes";
 import { createBriefRouter } from "./features/briefs/briefRoutes";
+import { createChatRouter } from "./features/chat/chatRoutes";
 import { createHealthRouter } from "./features/health/healthRoutes";
 import { createRecordRouter } from "./features/records/recordRoutes";
 import { createVoiceRouter } from "./features/voice/voiceRoutes";
@@ -41,6 +42,7 @@ export function createApp(dependencies: ServerDependencies): Express {
     app.use(createRecordRouter(mealCollection, repositories.meals));
     app.use(createRecordRouter(memoryCollection, repositories.memories));
     app.use(createBriefRouter(dependencies));
+    app.use(createChatRouter(dependencies));
     app.use(createVoiceRouter(dependencies));
 
     app.use(() => {

@@ -7,6 +7,8 @@ import type { Transaction } from "@dinkhata/domain/schemas/transaction";
 import type { ServerConfig } from "./config";
 import type { AccountRepository } from "./features/accounts/accountRepository";
 import type { BriefRepository } from "./features/briefs/briefRepository";
+import type { Assistant } from "./features/chat/assistant";
+import type { ChatRepository } from "./features/chat/chatRepository";
 import type { RecordRepository } from "./features/records/recordRepository";
 import type { SpeechRecognizer } from "./features/voice/speechRecognizer";
 
@@ -18,6 +20,7 @@ export interface Repositories {
     meals: RecordRepository<Meal>;
     memories: RecordRepository<Memory>;
     briefs: BriefRepository;
+    chat: ChatRepository;
 }
 
 export interface ServerClock {
@@ -28,6 +31,7 @@ export interface ServerDependencies {
     repositories: Repositories;
     clock: ServerClock;
     speechRecognizer: SpeechRecognizer;
+    assistant: Assistant;
     logger: Logger;
     config: ServerConfig;
 }

@@ -3,6 +3,7 @@ import { createApp } from "./createApp";
 import { createPostgresRepositories } from "./database/createPostgresRepositories";
 import { createPool } from "./database/pool";
 import { runMigrations } from "./database/runMigrations";
+import { createAssistant } from "./features/chat/createAssistant";
 import { createSpeechRecognizer } from "./features/voice/createSpeechRecognizer";
 import { startHttpServer } from "./httpServer";
 import { createLogger } from "./logger";
@@ -19,6 +20,7 @@ async function main(): Promise<void> {
         repositories: createPostgresRepositories(pool),
         clock: { getNow: () => new Date() },
         speechRecognizer,
+        assistant: createAssistant(config),
         logger,
         config,
     });

@@ -6,6 +6,7 @@ import type { Repositories } from "@dinkhata/server/dependencies";
 import type { AccountDataById } from "./accountData";
 import { createInMemoryAccountRepository } from "./accountRepository";
 import { createInMemoryBriefRepository } from "./briefRepository";
+import { createInMemoryChatRepository } from "./chatRepository";
 import { createInMemoryRecordRepository } from "./recordRepository";
 
 /** Satisfies `loadConfig` for a server that opens no database connection. */
@@ -14,12 +15,14 @@ export const UNUSED_DATABASE_URL = "postgres://localhost/unused";
 export function createInMemoryRepositories(): Repositories {
     const accounts: AccountDataById = new Map();
     const transactions = createInMemoryRecordRepository(accounts, transactionCollection);
+    const memories = createInMemoryRecordRepository(accounts, memoryCollection);
     return {
         checkConnection: () => Promise.resolve(),
         accounts: createInMemoryAccountRepository(accounts),
         transactions,
         meals: createInMemoryRecordRepository(accounts, mealCollection),
-        memories: createInMemoryRecordRepository(accounts, memoryCollection),
+        memories,
         briefs: createInMemoryBriefRepository(accounts, transactions),
+        chat: createInMemoryChatRepository(accounts, transactions, memories),
     };
 }

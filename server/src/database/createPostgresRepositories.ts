@@ -3,6 +3,7 @@ import type { Pool } from "pg";
 import type { Repositories } from "../dependencies";
 import { createAccountRepository } from "../features/accounts/accountRepository";
 import { createBriefRepository } from "../features/briefs/briefRepository";
+import { createChatRepository } from "../features/chat/chatRepository";
 import { createRecordRepository } from "../features/records/recordRepository";
 import { MEAL_TABLE, MEMORY_TABLE, TRANSACTION_TABLE } from "../features/records/recordTables";
 
@@ -14,5 +15,6 @@ export function createPostgresRepositories(pool: Pool): Repositories {
         meals: createRecordRepository(pool, MEAL_TABLE),
         memories: createRecordRepository(pool, MEMORY_TABLE),
         briefs: createBriefRepository(pool),
+        chat: createChatRepository(pool),
     };
 }

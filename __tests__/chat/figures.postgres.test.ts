@@ -1,0 +1,102 @@
+import { createChatClient } from "./chatClient";
+import { SAMPLE_LEDGER } from "./sampleLedger";
+import { TEST_NOW } from "../support/testClock";
+import { BACKENDS, startTestServer, type TestServer } from "../support/testServer";
+
+describe.each(BACKENDS)("built-in answers on %s", (backend) => {
+    let server: TestServer;
+    beforeAll(async () => void (server = await startTestServer({ backend })));
+    beforeEach(() => server.clock.setNow(TEST_NOW));
+    afterAll(() => server.close());
+
+    const askAboutSample = async (text: string) =>
+        (await createChatClient(server, SAMPLE_LEDGER)).askQuestion(text);
+
+    it.each([
+        ["how much did I spend?", "You spent ₹17,202.50 this month (1 to 7 Jan), in 8 payments."],
+        ["kal kitna kharcha hua", "You spent ₹502.50 yesterday (6 Jan)"],
+        [
+            "spending in November",
+            "₹649 from 1 to 30 Nov 2026, in 1 payment. That leaves out 1 payment in another currency.",
+        ],
+        ["food last month", "₹1,500 on Food last month (1 to 31 Dec 2026)"],
+        ["how much on swiggy", "₹1,022.50 on SWIGGYINSTAMART and Swiggy this month"],
+        ["how much on ola", "₹310 on OLA this month"],
+        ["bigbasket in December", "₹1,200 on BIG BASKET"],
+        ["Ramesh ko kitna diya", "₹500 on Ramesh Kumar"],
+        [
+            "how much on petrol",
+            "no spending with “petrol” in the name this month (1 to 7 Jan). Some may be under other names: all of Transport came to ₹390.",
+        ],
+        ["what did I earn this month", "You received ₹90,700 this month"],
+        ["Priya ne kitna diya", "You received ₹700 from Priya"],
+        ["how much has Priya sent", "You received ₹700 from Priya"],
+        [
+            "where does my money go",
+            "The largest was ₹15,000 (Rent).\n\nBy category:\n• Rent: ₹15,000\n• Food: ₹1,312.50",
+        ],
+        [
+            "am I spending more than last month?",
+            "From 1 to 7 Dec 2026 it was ₹15,300, so over the same days it's ₹1,902.50 more now.",
+        ],
+        ["compare November to December", "That's ₹16,500 more last month"],
+        ["what's my brief", "₹502.50"],
+        ["summary of last month", "You spent ₹17,149 last month"],
+        ["what bills are coming up", "• Netflix, about ₹649: Sun, 10 Jan\n• Rent, about ₹15,000: Wed, 3 Feb"],
+        ["what is an EMI?", "equated monthly instalment"],
+        ["I spent 200 on chai", "nothing was recorded"],
+        ["send 500 to my friend", "cannot move money"],
+        ["which stock should I buy", "don't give investment advice"],
+    ])("answers %j", async (text, expectedText) => {
+        expect(await askAboutSample(text)).toContain(expectedText);
+    });
+
+    it.each([
+        "how much did I spend except rent",
+        "how much did I not spend on food",
+        "how much would I have spent if I skipped Swiggy",
+        "how much will I spend this month",
+        "how much did I spend on food for Diwali",
+        "how much did I spend on my birthday",
+        "how much did I spend at Zzyzx",
+        "how much did my wife spend",
+        "how much did I spend lsat month",
+        "spend on constructor __proto__ %' OR 1=1 --",
+        "tell me a joke",
+    ])("gives no figure for %j", async (text) => {
+        expect(await askAboutSample(text)).not.toContain("₹");
+    });
+
+    it("completes a follow-up from the previous question", async () => {
+        const chat = await createChatClient(server, SAMPLE_LEDGER);
+        await chat.askQuestion("how much on food?");
+        expect(await chat.askQuestion("and last month?")).toContain("₹1,500 on Food last month");
+        expect(await chat.askQuestion("what about bills?")).toContain("₹649 on Bills last month");
+        expect(await chat.askQuestion("how much today?")).toContain("You spent ₹250 today");
+        await chat.askQuestion("total without rent");
+        expect(await chat.askQuestion("and last month?")).not.toContain("₹");
+    });
+
+    it.each([
+        ["Asia/Kolkata", "last month", "2027-01-31T18:30:00.000Z", "2027-02-28T18:30:00.000Z"],
+        ["America/New_York", "yesterday", "2025-03-09T05:00:00.000Z", "2025-03-10T04:00:00.000Z"],
+        ["America/New_York", "yesterday", "2025-11-02T04:00:00.000Z", "2025-11-03T05:00:00.000Z"],
+    ])("in %s, %j runs from %s up to %s", async (timezone, phrase, start, end) => {
+        server.clock.setNow(end);
+        const rows = [Date.parse(start) - 1, Date.parse(start), Date.parse(end) - 1, Date.parse(end)].map(
+            (epochMs, index) => ({
+                amount: `${10 ** index}.00`,
+                occurredAt: new Date(epochMs).toISOString(),
+            }),
+        );
+        const chat = await createChatClient(server, rows, { timezone });
+        expect(await chat.askQuestion(`spending ${phrase}`)).toContain(`You spent ₹110 ${phrase}`);
+    });
+
+    it("moves day boundaries when the timezone changes", async () => {
+        const chat = await createChatClient(server, [{ occurredAt: "2027-01-06T20:00:00.000Z" }]);
+        expect(await chat.askQuestion("spending today")).toContain("₹250 today");
+        await chat.client.patch("/accounts/me").send({ timezone: "Europe/London" }).expect(200);
+        expect(await chat.askQuestion("spending yesterday")).toContain("₹250 yesterday");
+    });
+});

@@ -1,0 +1,97 @@
+import { MAX_CHAT_MESSAGE_LENGTH, MAX_MEMORY_COUNT } from "@dinkhata/domain/limits";
+
+import { createChatClient } from "./chatClient";
+import { SAMPLE_LEDGER } from "./sampleLedger";
+import { buildMemory } from "../support/records";
+import { TEST_NOW } from "../support/testClock";
+import { BACKENDS, startTestServer, type TestServer } from "../support/testServer";
+
+describe.each(BACKENDS)("memories on %s", (backend) => {
+    let server: TestServer;
+    let chat: Awaited<ReturnType<typeof createChatClient>>;
+    beforeAll(async () => void (server = await startTestServer({ backend })));
+    beforeEach(async () => {
+        server.clock.setNow(TEST_NOW);
+        chat = await createChatClient(server, SAMPLE_LEDGER);
+    });
+    afterAll(() => server.close());
+
+    const listFacts = async () => (await chat.listMemories()).map(({ fact }) => fact);
+
+    it("saves a fact once, whatever its wording and timing", async () => {
+        const replies = await Promise.all(
+            [1, 2, 3].map(() => chat.askQuestion("Remember that I prefer cash.")),
+        );
+        expect(replies.filter((text) => text.startsWith("Saved."))).toHaveLength(1);
+        expect(await chat.askQuestion("i prefer CASH")).toContain("I already remember that");
+        expect(await listFacts()).toEqual(["I prefer cash"]);
+    });
+
+    it.each([
+        [
+            "keep my food under 6000 a month",
+            "food today?",
+            "This month (1 to 7 Jan) you've used ₹1,312.50 of ₹6,000: ₹4,687.50 left.",
+        ],
+        ["khane ka kharcha 1000 se kam rakhna hai", "how much on food", "₹1,312.50 of ₹1,000: ₹312.50 over."],
+        [
+            "I don't want to spend more than 2k a week on Swiggy",
+            "swiggy total",
+            "This week (4 to 7 Jan) you've used ₹422.50 of ₹2,000",
+        ],
+        ["I want to keep my spending to twenty thousand a month", "total spent", "₹17,202.50 of ₹20,000"],
+        ["my rent is due on the 5th", "any bills coming up?", "“My rent is due on the 5th”"],
+        ["I want to save 10000 every month", "how much did I save", "“I want to save 10000 every month”"],
+    ])("uses %j for %j until it is deleted", async (statement, question, expectedText) => {
+        await chat.askQuestion(statement);
+        expect(await chat.askQuestion(question)).toContain(expectedText);
+        expect(await chat.askQuestion("how much on transport")).not.toContain("You told me");
+        await chat.deleteMemories();
+        expect(await chat.askQuestion(question)).not.toContain("You told me");
+        expect(await chat.askQuestion("what do you remember?")).toContain("no memories");
+    });
+
+    it.each([
+        "I don't have a food budget of 5000",
+        "my budget for the Goa trip is 30000",
+        "keep food under 6000 and shopping under 3000",
+        "keep groceries under 4000",
+        "keep food under $200",
+        "keep my spending under 9000 excluding rent",
+        "keep food under 500 on weekends",
+    ])("saves %j without computing a progress", async (statement) => {
+        expect(await chat.askQuestion(statement)).toMatch(/^Saved\. I'll remember: “.*”\.$/);
+    });
+
+    it("replaces a limit on the same subject and cycle", async () => {
+        await chat.askQuestion("keep my food under 6000 a month");
+        await chat.askQuestion("keep food under 300 a day");
+        expect(await chat.askQuestion("my food budget is 5000")).toContain("replaces your earlier limit");
+        expect(await listFacts()).toEqual(["Keep food under 300 a day", "My food budget is 5000"]);
+    });
+
+    it("ends a limit for this month at the month's end", async () => {
+        expect(await chat.askQuestion("keep food under 2000 this month")).toContain("₹687.50 left");
+        server.clock.setNow("2027-01-31T18:30:00.000Z");
+        expect(await chat.askQuestion("how much on food")).not.toContain("you've used");
+    });
+
+    it.each(["I will check later", "I don't understand", "remember", `remember that ${"long ".repeat(50)}`])(
+        "saves nothing for message %#",
+        async (text) => {
+            expect(await chat.askQuestion(text)).not.toContain("Saved");
+            expect(await listFacts()).toEqual([]);
+        },
+    );
+
+    it("refuses a memory beyond MAX_MEMORY_COUNT, and lists as many as fit", async () => {
+        const items = Array.from({ length: MAX_MEMORY_COUNT }, () =>
+            buildMemory({ fact: "tea ".repeat(50) }),
+        );
+        await chat.client.put("/memories").send({ items }).expect(200);
+        expect(await chat.askQuestion("I prefer cash")).toContain("haven't saved this one");
+        const listText = await chat.askQuestion("what do you remember");
+        expect(listText).toContain("Memories has 46 more.");
+        expect(listText.length).toBeLessThanOrEqual(MAX_CHAT_MESSAGE_LENGTH);
+    });
+});

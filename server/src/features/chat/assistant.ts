@@ -1,0 +1,32 @@
+import type { Account } from "@dinkhata/domain/schemas/account";
+import type { Memory } from "@dinkhata/domain/schemas/memory";
+import type { LocalDate } from "@dinkhata/domain/time/localDay";
+
+import type { ChatRepository, ChatTurn } from "./chatRepository";
+import type { BriefRepository } from "../briefs/briefRepository";
+
+export interface ReplyContext {
+    account: Account;
+    now: Date;
+    today: LocalDate;
+    /** Without tombstones, last written first. */
+    memories: readonly Memory[];
+    /** Today's turns, oldest first, without those that saved or could have quoted a deleted memory. */
+    history: readonly ChatTurn[];
+    repositories: { chat: Pick<ChatRepository, "listMerchantTotals">; briefs: BriefRepository };
+    /** Aborts at the reply's deadline. */
+    signal: AbortSignal;
+}
+
+export interface Reply {
+    text: string;
+    /** Every memory that the message or `text` could reveal. */
+    usedMemories?: readonly Memory[];
+    /** Stored together with the turn. */
+    memoryWrites?: Memory[];
+}
+
+export interface Assistant {
+    /** Resolves to storable text of at most MAX_CHAT_MESSAGE_LENGTH, or rejects. */
+    composeReply(text: string, context: ReplyContext): Promise<Reply>;
+}

@@ -1,0 +1,151 @@
+import type { Pool, PoolClient } from "pg";
+
+import type { Amount } from "@dinkhata/domain/money/amount";
+import type { Memory } from "@dinkhata/domain/schemas/memory";
+import type { PushResult } from "@dinkhata/domain/schemas/sync";
+import type { Transaction } from "@dinkhata/domain/schemas/transaction";
+import type { TimeRange, Timestamp } from "@dinkhata/domain/time/localDay";
+
+import type { ChatQuota } from "./chatQuota";
+import { HttpError } from "../../httpError";
+import { runWithAccountLock } from "../accounts/accountRepository";
+import { writeRecords } from "../records/recordRepository";
+import { MEMORY_TABLE } from "../records/recordTables";
+
+/** A user's message and its reply. */
+export interface ChatTurn {
+    id: string;
+    text: string;
+    replyId: string;
+    replyText: string;
+    /** The memories that the turn saved or could have quoted. */
+    memoryIds: string[];
+    createdAt: Timestamp;
+}
+
+export interface TurnState {
+    /** Defined when the message was already answered. */
+    turn: ChatTurn | undefined;
+    quota: ChatQuota | undefined;
+    /** Without tombstones, last written first. */
+    memories: Memory[];
+}
+
+export interface TurnCommit {
+    turn: ChatTurn;
+    quota: ChatQuota;
+    memoryWrites: Memory[];
+}
+
+/** The visible transactions that share a currency, direction, category and merchant. */
+export interface MerchantTotal extends Pick<Transaction, "currency" | "direction" | "category" | "merchant"> {
+    total: Amount;
+    transactionCount: number;
+    largestAmount: Amount;
+}
+
+export interface ChatRepository {
+    findQuota(accountId: string): Promise<ChatQuota | undefined>;
+    /** Returns the newest `limit` turns, oldest first. */
+    listTurns(accountId: string, limit: number): Promise<ChatTurn[]>;
+    readTurnState(accountId: string, turnId: string): Promise<TurnState>;
+    /** Reads the state again under the account's lock, and atomically stores what `planCommit` returns. */
+    commitTurn(
+        accountId: string,
+        turnId: string,
+        planCommit: (state: TurnState) => TurnCommit | undefined,
+    ): Promise<void>;
+    listMerchantTotals(accountId: string, range: TimeRange): Promise<MerchantTotal[]>;
+}
+
+/** A reply that announces a memory must not be stored without it. */
+export function assertMemoriesStored(results: readonly PushResult<Memory>[]): void {
+    for (const result of results) {
+        if (result.status === "rejected") throw new HttpError(409, result.error.code, result.error.message);
+    }
+}
+
+const TURN_COLUMNS = `id, text, reply_id AS "replyId", reply_text AS "replyText",
+    memory_ids AS "memoryIds", created_at AS "createdAt"`;
+
+async function findQuota(client: Pool | PoolClient, accountId: string): Promise<ChatQuota | undefined> {
+    const { rows } = await client.query<ChatQuota>(
+        `SELECT day, used_count AS "usedCount", day_ends_at AS "dayEndsAt"
+         FROM chat_quotas WHERE account_id = $1`,
+        [accountId],
+    );
+    return rows[0];
+}
+
+async function readTurnState(
+    client: Pool | PoolClient,
+    accountId: string,
+    turnId: string,
+): Promise<TurnState> {
+    // The quota is read first: if it counts a concurrent copy of this message, the next query finds that turn.
+    const quota = await findQuota(client, accountId);
+    const turns = await client.query<ChatTurn>(
+        `SELECT ${TURN_COLUMNS} FROM chat_turns WHERE account_id = $1 AND id = $2`,
+        [accountId, turnId],
+    );
+    const memories = await client.query<Memory>(
+        `SELECT ${MEMORY_TABLE.selectList} FROM memories
+         WHERE account_id = $1 AND deleted_at IS NULL ORDER BY sequence DESC`,
+        [accountId],
+    );
+    return { turn: turns.rows[0], quota, memories: memories.rows };
+}
+
+async function writeCommit(
+    client: PoolClient,
+    accountId: string,
+    { turn, quota, memoryWrites }: TurnCommit,
+): Promise<void> {
+    if (memoryWrites.length > 0)
+        assertMemoriesStored(await writeRecords(client, MEMORY_TABLE, accountId, memoryWrites));
+    await client.query(
+        `INSERT INTO chat_turns (account_id, id, text, reply_id, reply_text, memory_ids, created_at)
+         VALUES ($1, $2, $3, $4, $5, $6, $7)`,
+        [accountId, turn.id, turn.text, turn.replyId, turn.replyText, turn.memoryIds, turn.createdAt],
+    );
+    await client.query(
+        `INSERT INTO chat_quotas (account_id, day, used_count, day_ends_at) VALUES ($1, $2, $3, $4)
+         ON CONFLICT (account_id) DO UPDATE SET day = $2, used_count = $3, day_ends_at = $4`,
+        [accountId, quota.day, quota.usedCount, quota.dayEndsAt],
+    );
+}
+
+export function createChatRepository(pool: Pool): ChatRepository {
+    return {
+        findQuota: (accountId) => findQuota(pool, accountId),
+        readTurnState: (accountId, turnId) => readTurnState(pool, accountId, turnId),
+
+        async listTurns(accountId, limit) {
+            const { rows } = await pool.query<ChatTurn>(
+                `SELECT ${TURN_COLUMNS} FROM chat_turns WHERE account_id = $1 ORDER BY sequence DESC LIMIT $2`,
+                [accountId, limit],
+            );
+            return rows.reverse();
+        },
+
+        commitTurn(accountId, turnId, planCommit) {
+            return runWithAccountLock(pool, accountId, async (client) => {
+                const commit = planCommit(await readTurnState(client, accountId, turnId));
+                if (commit) await writeCommit(client, accountId, commit);
+            });
+        },
+
+        async listMerchantTotals(accountId, { start, end }) {
+            const { rows } = await pool.query<MerchantTotal>(
+                `SELECT currency, direction, category, merchant, sum(amount) AS total,
+                     count(*)::integer AS "transactionCount", max(amount) AS "largestAmount"
+                 FROM transactions
+                 WHERE account_id = $1 AND deleted_at IS NULL AND NOT hidden
+                     AND occurred_at >= $2 AND occurred_at < $3
+                 GROUP BY currency, direction, category, merchant`,
+                [accountId, start, end],
+            );
+            return rows;
+        },
+    };
+}

@@ -1,0 +1,102 @@
+import type { Category } from "@dinkhata/domain/categories/category";
+import { findSpendingCategory } from "@dinkhata/domain/categories/classifyCategory";
+import { MERCHANT_KEYWORDS } from "@dinkhata/domain/categories/merchantKeywords";
+import { createPhraseIndex, matchPhrase, splitTerms } from "@dinkhata/domain/categories/phraseIndex";
+
+import { PERIOD_MARKER } from "./extractPeriods";
+import {
+    CATEGORY_NAMES,
+    CATEGORY_PARTS,
+    FILLER_WORDS,
+    UNSUPPORTED_WORDS,
+    type UnsupportedReason,
+} from "./subjectWords";
+import { listClassTerms } from "./wordPattern";
+
+/** What a question is about. A "product", such as petrol, is a part of a category that has no total of its own. */
+export type Subject =
+    | { kind: "category" | "product"; name: string; category: Category }
+    | { kind: "merchant" | "unknown"; name: string; category?: never };
+
+type WordRole = "filler" | "name" | UnsupportedReason;
+
+const FILLER_CLASSES = [
+    ...(["LEAD_IN", "QUESTION", "AUXILIARY", "SHOW", "HISTORY", "MONEY", "GOAL", "SAVE", "SPEND"] as const),
+    ...(["INCOME", "HOW_MUCH", "SUPERLATIVE", "COMPARISON", "COMPARATIVE", "SUMMARY"] as const),
+];
+/** "Next month" and "per day" also hold a period word, so `period` comes last. */
+const REASON_PRIORITY: readonly UnsupportedReason[] = [
+    "forecast",
+    "exclusion",
+    "paymentMethod",
+    "calculation",
+    "period",
+];
+/** These select money in and also narrow it. */
+const INCOME_SOURCES = splitTerms("salary, bonus, refund, refunds, cashback");
+const KNOWN_MERCHANTS: ReadonlySet<string> = new Set(
+    Object.values(MERCHANT_KEYWORDS)
+        .flat()
+        .flatMap((term) => [term, `${term}s`, term.replaceAll(" ", "")]),
+);
+
+function indexCategories(table: typeof CATEGORY_NAMES): ReadonlyMap<string, Category> {
+    return new Map(table.flatMap(([category, terms]) => splitTerms(terms).map((term) => [term, category])));
+}
+
+const CATEGORIES_BY_NAME = indexCategories(CATEGORY_NAMES);
+const CATEGORIES_BY_PART = indexCategories([...CATEGORY_PARTS, ["income", INCOME_SOURCES.join()]]);
+
+function assignRole(terms: Iterable<string>, role: WordRole): [string, WordRole][] {
+    return Array.from(terms, (term) => [term, role]);
+}
+
+const ROLE_INDEX = createPhraseIndex([
+    ...assignRole(KNOWN_MERCHANTS, "name"),
+    ...assignRole([...FILLER_CLASSES.flatMap(listClassTerms), ...splitTerms(FILLER_WORDS)], "filler"),
+    ...assignRole([".", "?", PERIOD_MARKER], "filler"),
+    ...assignRole([...CATEGORIES_BY_NAME.keys(), ...CATEGORIES_BY_PART.keys()], "name"),
+    ...Object.entries(UNSUPPORTED_WORDS).flatMap(([reason, terms]) =>
+        assignRole(splitTerms(terms), reason as UnsupportedReason),
+    ),
+]);
+
+function createSubject(name: string): Subject {
+    const category = CATEGORIES_BY_NAME.get(name);
+    if (category) return { kind: "category", name: category, category };
+    if ([name, ...name.split(" ")].some((term) => KNOWN_MERCHANTS.has(term)))
+        return { kind: "merchant", name };
+    const parentCategory = CATEGORIES_BY_PART.get(name) ?? findSpendingCategory(name);
+    // "Sharma dhaba" is a name, although "dhaba" alone is a kind of business.
+    const isProduct =
+        CATEGORIES_BY_PART.has(name) || name.split(" ").every((word) => findSpendingCategory(word));
+    return parentCategory && isProduct
+        ? { kind: "product", name, category: parentCategory }
+        : { kind: "unknown", name };
+}
+
+/**
+ * Accounts for every word of the `remainder` of `extractPeriods`: a word that is not known to be harmless becomes
+ * a subject or an `unsupportedReason`, so that no qualifier is silently dropped.
+ */
+export function extractSubjects(remainder: string): {
+    subjects: Subject[];
+    unsupportedReason?: UnsupportedReason;
+} {
+    const words = remainder.replace(/(?<=top |biggest |largest )(?:\d\d?|three|five|ten) /, "").split(" ");
+    const reasons = new Set<WordRole>();
+    let nameText = "";
+    for (let index = 0; index < words.length;) {
+        const isNumber = /^\d[\d,./:-]*k?$/.test(words[index] ?? "");
+        const match = matchPhrase(ROLE_INDEX, words, index);
+        const role = match?.value ?? (isNumber ? "calculation" : "name");
+        const end = match?.end ?? index + 1;
+        reasons.add(role);
+        nameText += role === "name" ? ` ${words.slice(index, end).join(" ")}` : ",";
+        index = end;
+    }
+    return {
+        subjects: [...new Set(splitTerms(nameText).filter(Boolean))].map(createSubject),
+        unsupportedReason: REASON_PRIORITY.find((reason) => reasons.has(reason)),
+    };
+}

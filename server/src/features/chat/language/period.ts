@@ -1,0 +1,68 @@
+import moment from "moment";
+
+import { addDays, countDaysBetween, type LocalDate } from "@dinkhata/domain/time/localDay";
+
+export type PeriodUnit = "day" | "week" | "month" | "year";
+
+/** Local days from `firstDate` to `lastDate`, both included. */
+export interface Period {
+    firstDate: LocalDate;
+    lastDate: LocalDate;
+    /** Set when the period is one calendar day, week, month or year. */
+    unit?: PeriodUnit;
+}
+
+/** The earliest date that `timestampSchema` accepts. */
+export const EARLIEST_DATE: LocalDate = "1900-01-01";
+
+const DATE_FORMAT = "YYYY-MM-DD";
+
+export function addUnits(date: LocalDate, count: number, unit: PeriodUnit): LocalDate {
+    return moment.utc(date).add(count, unit).format(DATE_FORMAT);
+}
+
+/** Returns the calendar unit that is `offset` units from the one that contains `date`. Weeks start on Monday. */
+export function getCalendarPeriod(unit: PeriodUnit, date: LocalDate, offset = 0): Period {
+    const start = moment.utc(date).startOf(unit === "week" ? "isoWeek" : unit);
+    const firstDate = addUnits(start.format(DATE_FORMAT), offset, unit);
+    return { unit, firstDate, lastDate: addDays(addUnits(firstDate, 1, unit), -1) };
+}
+
+export function clampPeriod(period: Period, maxDate: LocalDate): Period {
+    return period.lastDate > maxDate ? { ...period, lastDate: maxDate } : period;
+}
+
+export function getCurrentPeriod(unit: PeriodUnit, today: LocalDate): Period {
+    return clampPeriod(getCalendarPeriod(unit, today), today);
+}
+
+export function countDays({ firstDate, lastDate }: Period): number {
+    return countDaysBetween(firstDate, lastDate) + 1;
+}
+
+export function getPrecedingPeriod(period: Period): Period {
+    const { unit, firstDate } = period;
+    if (unit) return getCalendarPeriod(unit, firstDate, -1);
+    return { firstDate: addDays(firstDate, -countDays(period)), lastDate: addDays(firstDate, -1) };
+}
+
+function formatDates({ firstDate, lastDate }: Period, today: LocalDate): string {
+    const isSameYear = firstDate.slice(0, 4) === lastDate.slice(0, 4);
+    const isCurrentYear = firstDate.slice(0, 4) === today.slice(0, 4);
+    const lastText = moment.utc(lastDate).format(isCurrentYear ? "D MMM" : "D MMM YYYY");
+    if (firstDate === lastDate) return lastText;
+    const sameYearFormat = firstDate.slice(0, 7) === lastDate.slice(0, 7) ? "D" : "D MMM";
+    return `${moment.utc(firstDate).format(isSameYear ? sameYearFormat : "D MMM YYYY")} to ${lastText}`;
+}
+
+/** Returns an adverbial that names the dates: "this month (1 to 7 Jan)", "on 5 Jan", "from 1 to 30 Nov 2026". */
+export function describePeriod(period: Period, today: LocalDate): string {
+    const { unit, firstDate, lastDate } = period;
+    if (firstDate === EARLIEST_DATE) return "in all your records";
+    const dates = formatDates(period, today);
+    if (unit && firstDate === getCalendarPeriod(unit, today).firstDate)
+        return `${unit === "day" ? "today" : `this ${unit}`} (${dates})`;
+    if (unit && firstDate === getCalendarPeriod(unit, today, -1).firstDate)
+        return `${unit === "day" ? "yesterday" : `last ${unit}`} (${dates})`;
+    return `${firstDate === lastDate ? "on" : "from"} ${dates}`;
+}

@@ -1,0 +1,110 @@
+import { DAILY_MESSAGE_LIMIT } from "@dinkhata/domain/limits";
+
+import { HELP_TEXT } from "./replyText";
+import { ASKS_FOR_BALANCE, ASKS_HOW_TO_SAVE, ASKS_TO_RECORD } from "../language/intentRules";
+
+/** A pattern of `createMatcher` for a term, and its definition. No entry holds a rate or limit that can change. */
+export const DEFINITIONS: readonly (readonly [term: string, text: string])[] = [
+    [
+        "upi",
+        "UPI (Unified Payments Interface) moves money between bank accounts at once, through an app on your phone. You enter your UPI PIN to pay, never to receive money.",
+    ],
+    [
+        "emi|emis",
+        "An EMI (equated monthly instalment) is the fixed amount that you repay on a loan each month. Part of it is interest, and the rest reduces the loan.",
+    ],
+    [
+        "sip|sips",
+        "A SIP (systematic investment plan) puts a fixed amount into a mutual fund at regular intervals, usually monthly. Its value can fall as well as rise.",
+    ],
+    [
+        "mutual_fund|mutual_funds|index_fund|index_funds|elss",
+        "A mutual fund pools many people's money and invests it in shares, bonds or both. An index fund copies a market index, and an ELSS is a share fund with a lock-in. Returns aren't guaranteed.",
+    ],
+    [
+        "fd|fds|fixed_deposit|fixed_deposits",
+        "A fixed deposit (FD) keeps a sum with a bank for a set term at a set rate of interest. Taking it out early usually costs some of the interest.",
+    ],
+    [
+        "rd|recurring_deposit",
+        "A recurring deposit (RD) takes a fixed amount each month for a set term, at a set rate of interest.",
+    ],
+    [
+        "ppf|epf|pf|provident_fund",
+        "A provident fund is a long-term savings scheme set up by the government. EPF is paid in from salary by you and your employer; PPF is an account that you open yourself.",
+    ],
+    [
+        "credit_score|cibil",
+        "A credit score, such as CIBIL, sums up how you've repaid loans and cards. Paying on time and using only part of your card limit help it.",
+    ],
+    [
+        "credit_card|debit_card|minimum_due|minimum_amount_due",
+        "A debit card spends your own money, and a credit card borrows until its bill is due. If you pay only the minimum due, the rest is charged interest.",
+    ],
+    [
+        "emergency_fund",
+        "An emergency fund is money kept within easy reach for surprises, such as a lost job or a hospital bill. A common rule of thumb is three to six months of expenses.",
+    ],
+    [
+        "50/30/20|50-30-20|50_30_20",
+        "The 50/30/20 rule is a rough budget: half of your take-home pay for needs, 30% for wants and 20% for savings.",
+    ],
+    [
+        "budget|budgeting",
+        "A budget is a limit that you set on your spending for a period. Tell me a monthly limit for a category, and I'll show your progress when you ask about it.",
+    ],
+    ["inflation", "Inflation is the rise in prices over time, so that the same money buys less."],
+    [
+        "interest|compounding",
+        "Interest is the price of borrowed money, as a yearly percentage. Compound interest is also charged or earned on earlier interest, so it grows faster over time.",
+    ],
+    [
+        "neft|imps|rtgs",
+        "NEFT, IMPS and RTGS are bank transfers. IMPS is instant, NEFT settles in batches through the day, and RTGS settles large amounts one by one.",
+    ],
+    [
+        "autopay|auto_pay|auto_debit|mandate|nach",
+        "Autopay, or a mandate, lets a company take a regular payment from your account. You can review or cancel it in your bank or UPI app.",
+    ],
+    [
+        "otp|otps|one_time_password|pin|cvv",
+        "An OTP (one-time password), PIN or CVV proves that a payment or login is yours. Never share one, even with someone who says they're from your bank. Dinkhata never asks for them.",
+    ],
+    [
+        "kyc",
+        "KYC (know your customer) is a bank's check of your identity and address. A message that asks you to update KYC through a link is a common fraud.",
+    ],
+    [
+        "tds|income_tax",
+        "Income tax is charged on what you earn in a financial year. TDS (tax deducted at source) is the part that an employer or bank holds back before paying you.",
+    ],
+    [
+        "gst",
+        "GST (goods and services tax) is the tax in the price of most things that you buy. Its rate depends on the item.",
+    ],
+];
+
+/** Patterns of `createMatcher` for a whole question, and its answer. The first match wins. */
+export const TOPICS: readonly (readonly [patterns: readonly string[], text: string])[] = [
+    [
+        ASKS_TO_RECORD,
+        "I can't add or change transactions in chat, so nothing was recorded. Add one from the bar on Home, or tap one in Activity to change it.",
+    ],
+    [
+        ASKS_FOR_BALANCE,
+        "I can't see your bank balance, because Dinkhata never connects to your bank. I can tell you what you spent and received.",
+    ],
+    [
+        ASKS_HOW_TO_SAVE,
+        "Three habits help most people: put savings aside on payday, cancel subscriptions that you don't use, and set a limit for your largest category. Ask “Where does my money go?” to find yours.",
+    ],
+    [
+        ["privacy", "data|sms|messages & safe|secure|private|read|share|sell|store|stored|upload"],
+        "SMS text never leaves your phone. Your transactions, meals, memories and this chat are kept in your private account, and Settings can delete all of it.",
+    ],
+    [
+        ["HOW_MUCH messages|questions"],
+        `You can send ${DAILY_MESSAGE_LIMIT} messages a day, free. The count starts again at midnight.`,
+    ],
+    [["what can you|i do|ask|answer $", "who|what are you $"], HELP_TEXT],
+];

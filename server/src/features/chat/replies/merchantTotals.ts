@@ -1,0 +1,107 @@
+import { CATEGORIES_BY_DIRECTION, CATEGORY_LABELS } from "@dinkhata/domain/categories/category";
+import { type Amount, compareAmounts, sumAmounts } from "@dinkhata/domain/money/amount";
+import type { Direction } from "@dinkhata/domain/schemas/transaction";
+import { toMerchantKey } from "@dinkhata/domain/text/merchant";
+import { getDateRange } from "@dinkhata/domain/time/localDay";
+
+import type { ReplyContext } from "../assistant";
+import type { MerchantTotal } from "../chatRepository";
+import type { Subject } from "../language/extractSubjects";
+import type { Period } from "../language/period";
+
+/** A brand of this length also matches the start of a word, as in "SWIGGYINSTAMART". */
+const MIN_BRAND_PREFIX_LENGTH = 6;
+
+export interface PeriodTotals {
+    period: Period;
+    /** In the account's currency. */
+    rows: MerchantTotal[];
+    otherCurrencyRows: MerchantTotal[];
+}
+
+export interface RankedTotal {
+    label: string;
+    total: Amount;
+}
+
+export async function loadTotals(
+    { repositories, account }: ReplyContext,
+    period: Period,
+): Promise<PeriodTotals> {
+    const range = getDateRange(period.firstDate, period.lastDate, account.timezone);
+    const rows = await repositories.chat.listMerchantTotals(account.id, range);
+    return {
+        period,
+        rows: rows.filter((row) => row.currency === account.currency),
+        otherCurrencyRows: rows.filter((row) => row.currency !== account.currency),
+    };
+}
+
+function toSingular(word: string): string {
+    return word.replace(/ies$/, "y").replace(/(?<=...)s$/, "");
+}
+
+/** Matches whole words and ignores the spaces between them: "big basket" is BIGBASKET, and "ola" is not Coca Cola. */
+function createNameFilter({ kind, name }: Subject): (row: MerchantTotal) => boolean {
+    const target = toSingular(toMerchantKey(name).replaceAll(" ", ""));
+    const allowsPrefix = kind === "merchant" && target.length >= MIN_BRAND_PREFIX_LENGTH;
+    return ({ merchant }) =>
+        toMerchantKey(merchant)
+            .split(" ")
+            .some((_word, startIndex, words) => {
+                let text = "";
+                for (let index = startIndex; index < words.length && text.length < target.length; index += 1)
+                    text += words[index];
+                return toSingular(text) === target || (allowsPrefix && text.startsWith(target));
+            });
+}
+
+/** Money in has no "rent" category, so "rent received" is searched for as a name. */
+export function isCategorySubject(subject: Subject, direction: Direction): boolean {
+    return subject.kind === "category" && CATEGORIES_BY_DIRECTION[direction].includes(subject.category);
+}
+
+export function selectRows(
+    rows: readonly MerchantTotal[],
+    direction: Direction,
+    subject?: Subject,
+): MerchantTotal[] {
+    const directionRows = rows.filter((row) => row.direction === direction);
+    if (!subject) return directionRows;
+    return directionRows.filter(
+        isCategorySubject(subject, direction)
+            ? (row) => row.category === subject.category
+            : createNameFilter(subject),
+    );
+}
+
+export function sumRows(rows: readonly MerchantTotal[]): Amount {
+    return sumAmounts(rows.map((row) => row.total));
+}
+
+export function countTransactions(rows: readonly MerchantTotal[]): number {
+    return rows.reduce((count, row) => count + row.transactionCount, 0);
+}
+
+function compareRankedTotals(left: RankedTotal, right: RankedTotal): number {
+    return compareAmounts(right.total, left.total) || left.label.localeCompare(right.label);
+}
+
+/** Merges labels that differ only in case or punctuation, under the spelling with the largest total. */
+function rankTotals(entries: RankedTotal[]): RankedTotal[] {
+    const totalsByKey = new Map<string, RankedTotal>();
+    for (const entry of entries.sort(compareRankedTotals)) {
+        const key = toMerchantKey(entry.label);
+        const merged = totalsByKey.get(key);
+        totalsByKey.set(key, merged ? { ...merged, total: sumAmounts([merged.total, entry.total]) } : entry);
+    }
+    return [...totalsByKey.values()].sort(compareRankedTotals);
+}
+
+export function rankCategories(rows: readonly MerchantTotal[]): RankedTotal[] {
+    return rankTotals(rows.map(({ category, total }) => ({ label: CATEGORY_LABELS[category], total })));
+}
+
+export function rankMerchants(rows: readonly MerchantTotal[]): RankedTotal[] {
+    return rankTotals(rows.flatMap(({ merchant, total }) => (merchant ? [{ label: merchant, total }] : [])));
+}
