@@ -1,7 +1,2 @@
-export function ChatScreen(): null {
-    return null;
-}
-
-export function MemoriesScreen(): null {
-    return null;
-}
+export { ChatScreen } from "./screens/ChatScreen";
+export { MemoriesScreen } from "./screens/MemoriesScreen";

@@ -1,0 +1,60 @@
+import { Fragment, type ReactElement, type ReactNode, useRef } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+
+import type { ChatMessage } from "@dinkhata/domain/schemas/chat";
+import { formatRelativeDate } from "@dinkhata/domain/time/formatTime";
+import { toLocalDate } from "@dinkhata/domain/time/localDay";
+
+import { MessageBubble } from "./MessageBubble";
+import { AppText } from "../../../components/AppText";
+import { useLocalDay } from "../../../dependencies/useLocalDay";
+import { type Theme, useStyles } from "../../../theme/theme";
+
+interface MessageThreadProps {
+    messages: readonly ChatMessage[];
+    /** Follows the last message. */
+    children: ReactNode;
+}
+
+export function MessageThread({ messages, children }: MessageThreadProps): ReactElement {
+    const styles = useStyles(createStyles);
+    const { today, timezone } = useLocalDay();
+    const scrollViewRef = useRef<ScrollView>(null);
+    const dates = messages.map(({ createdAt }) => toLocalDate(createdAt, timezone));
+    const scrollToEnd = (): void => scrollViewRef.current?.scrollToEnd({ animated: false });
+    return (
+        <ScrollView
+            ref={scrollViewRef}
+            tabIndex={0}
+            onContentSizeChange={scrollToEnd}
+            // The keyboard shrinks this view, which would hide the newest message.
+            onLayout={scrollToEnd}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+        >
+            {messages.map(({ id, role, text }, index) => (
+                <Fragment key={id}>
+                    {dates[index] !== dates[index - 1] && (
+                        <AppText
+                            role="heading"
+                            variant="label"
+                            color="textSecondary"
+                            align="center"
+                            style={styles.date}
+                        >
+                            {formatRelativeDate(dates[index] ?? today, today)}
+                        </AppText>
+                    )}
+                    <MessageBubble author={role} text={text} />
+                </Fragment>
+            ))}
+            {children}
+        </ScrollView>
+    );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+    StyleSheet.create({
+        content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.l, gap: spacing.s },
+        date: { marginTop: spacing.m },
+    });
