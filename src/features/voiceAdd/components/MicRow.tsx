@@ -8,7 +8,7 @@ import { MicButton } from "./MicButton";
 import { AppText } from "../../../components/AppText";
 import { Icon } from "../../../components/Icon";
 import { type Theme, useStyles } from "../../../theme/theme";
-import { useInitialFocus } from "../hooks/useInitialFocus";
+import { useAccessibilityFocus } from "../hooks/useAccessibilityFocus";
 import { useReducedMotion } from "../hooks/useReducedMotion";
 import { CANCEL_DISTANCE } from "../services/captureState";
 import { type CaptureState, shouldCancelOnRelease } from "../services/voiceState";
@@ -26,7 +26,8 @@ function formatSeconds(seconds: number): string {
 /** The button stays mounted from a notice to the recording that it starts, because it holds the touch. */
 export function MicRow({ capture, idleHint }: MicRowProps): ReactElement {
     const styles = useStyles(createStyles);
-    const buttonRef = useInitialFocus();
+    // Moving the focus to a notice's button would interrupt the announcement of the notice.
+    const buttonRef = useAccessibilityFocus(capture !== undefined);
     const cancelProgress = capture?.cancelProgress ?? 0;
     const translateX = useReducedMotion() ? 0 : -cancelProgress * CANCEL_DISTANCE;
     const isCancelling = capture && shouldCancelOnRelease(capture);

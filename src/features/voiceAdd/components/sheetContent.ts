@@ -37,7 +37,12 @@ const PHASE_CONTENT: Record<Exclude<ActiveVoiceState["phase"], "notice">, SheetC
 };
 
 const NOTICE_CONTENT: Record<VoiceNotice, SheetContent> = {
-    permissionGranted: { title: "Microphone is ready", message: EXAMPLE, icon: Check, micHint: RECORD_HINT },
+    permissionGranted: {
+        title: "Microphone is ready",
+        message: "Now hold the mic and say what you spent.",
+        icon: Check,
+        micHint: RECORD_HINT,
+    },
     permissionDenied: {
         title: "Voice needs the microphone",
         message: "Allow it when your phone asks. Dinkhata listens only while you record.",
