@@ -88,7 +88,7 @@ body {
             0 0 0 1px #8884,
             0 12px 40px #0003;
     }
-    body > div:not([id]) > div {
+    body > div:not([id]) [aria-modal] {
         overflow: hidden;
         border-radius: 28px;
     }

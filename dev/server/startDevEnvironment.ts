@@ -2,10 +2,16 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { join } from "node:path";
+import { setTimeout as waitForMs } from "node:timers/promises";
 
 import { exitWithError, waitForShutdownSignal } from "@dinkhata/server/processLifecycle";
 
 import { spawnDevServer } from "./spawnDevServer";
+
+async function waitUntilReachable(url: string): Promise<void> {
+    while (!(await fetch(url, { method: "HEAD" }).catch(() => undefined)))
+        await waitForMs(250, undefined, { ref: false });
+}
 
 async function main(): Promise<void> {
     const server = await spawnDevServer({
@@ -36,7 +42,8 @@ async function main(): Promise<void> {
             },
         },
     );
-    console.log(`\n  App: http://localhost:${webPort}\n  API: ${server.url}\n`);
+    const appUrl = `http://localhost:${webPort}`;
+    void waitUntilReachable(appUrl).then(() => console.log(`\n  App: ${appUrl}\n  API: ${server.url}\n`));
 
     await Promise.race([waitForShutdownSignal(), once(bundler, "exit")]);
     process.exitCode = bundler.exitCode ?? 0;
