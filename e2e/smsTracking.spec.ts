@@ -1,8 +1,13 @@
 import { expect, test } from "./support/fixtures";
-import { deliverMessage, openTrackedHome, openTrackingSetup, setInboxState } from "./support/smsInbox";
+import {
+    CAFE_ALERT,
+    deliverMessage,
+    openTrackedHome,
+    openTrackingSetup,
+    setInboxState,
+} from "./support/smsInbox";
 import { buildMessage } from "../dev/sms/messageTemplates";
 
-const CAFE_ALERT = { sender: "VM-HDFCBK", body: "Rs 250.00 debited at CAFE MOCHA" };
 /** Longer than any test, so that a read stays pending. */
 const ENDLESS_DELAY_MS = 3_600_000;
 

@@ -3,6 +3,8 @@ import { expect } from "@playwright/test";
 import type { AppDriver } from "./AppDriver";
 import type { InboxState, IncomingMessage } from "../../dev/sms/memorySmsInbox";
 
+export const CAFE_ALERT = { sender: "VM-HDFCBK", body: "Rs 250.00 debited at CAFE MOCHA" };
+
 export function deliverMessage({ page }: AppDriver, message: IncomingMessage) {
     return page.evaluate((value) => window.dinkhataDev.smsInbox.deliverMessage(value), message);
 }

@@ -1,10 +1,8 @@
 import { listMerchantWords } from "@dinkhata/domain/duplicates/merchantWords";
 
-import type { BucketFields } from "../../../../state/storedAlert";
+import type { BucketFields, StoredAlert } from "../../../../state/storedAlert";
 import type { StoredTransaction } from "../../../../state/transactionRecords";
-
-/** Lower values are better, and an earlier item outweighs all later ones. Undefined means no match. */
-export type MatchRank = readonly number[] | undefined;
+import { getInstitutionName } from "../senders/resolveSender";
 
 /** Returns the payment as it was first reported, before any edit. An imported row has only its current values. */
 export function getReportedPayment(row: StoredTransaction): BucketFields {
@@ -20,27 +18,20 @@ export function hasSharedMerchantWord(left: StoredTransaction, right: StoredTran
     return listMerchantWords(left.merchant).some((word) => rightWords.includes(word));
 }
 
-/** Index order differs after a restart, so the content of the rows breaks a tie. */
-function getTieBreaker({ alerts, dedupeKey }: StoredTransaction): string {
-    return JSON.stringify([
-        alerts?.[0]?.receivedAtMs,
-        alerts?.[0]?.checksum,
-        alerts?.[0]?.senderHeader,
-        dedupeKey,
-    ]);
+export function hasSameInstitution(left: StoredAlert, right: StoredAlert): boolean {
+    const [leftName, rightName] = [left, right].map(
+        ({ senderHeader }) => getInstitutionName(senderHeader) ?? senderHeader,
+    );
+    return leftName === rightName;
 }
 
-export function selectBestMatch(
-    rows: readonly StoredTransaction[],
-    rankMatch: (row: StoredTransaction) => MatchRank,
-): StoredTransaction | undefined {
-    let best: { row: StoredTransaction; rank: readonly number[] } | undefined;
-    for (const row of rows) {
-        const rank = rankMatch(row);
-        if (!rank) continue;
-        const difference = rank.map((value, index) => value - (best?.rank[index] ?? 0)).find(Boolean);
-        if (!best || (difference ? difference < 0 : getTieBreaker(row) < getTieBreaker(best.row)))
-            best = { row, rank };
-    }
-    return best?.row;
+type Referenced = Pick<StoredAlert, "referenceHash">;
+
+export function hasSameReference(left: Referenced, right: Referenced): boolean {
+    return left.referenceHash !== undefined && left.referenceHash === right.referenceHash;
+}
+
+/** False when either reference is missing. */
+export function hasDifferentReference(left: Referenced, right: Referenced): boolean {
+    return Boolean(left.referenceHash && right.referenceHash) && !hasSameReference(left, right);
 }

@@ -1,17 +1,18 @@
 import { type MatchableTransaction, matchDuplicates } from "@dinkhata/domain/duplicates/matchDuplicates";
 
-import { hasSameReference, type ParsedAlert } from "./parsedAlert";
+import { hasSameReference } from "./compareRows";
+import type { ParsedAlert } from "./parsedAlert";
 import type { StagedRows } from "./stagedRows";
 import type { StoredTransaction } from "../../../../state/transactionRecords";
 
 /**
- * Returns the imported row that records the payment of `parsed` and has no alert yet. The alerts that follow
- * it in `page` compete for the same rows, so that it does not take the next day's row from that day's alert.
+ * Returns the imported row that records the payment of `parsed` and has no alert yet. Later `knownAlerts`
+ * compete for the same rows, so that it does not take the next day's row from that day's alert.
  */
 export function findImportedRow(
     rows: StagedRows,
     parsed: ParsedAlert,
-    page: readonly ParsedAlert[],
+    knownAlerts: readonly ParsedAlert[],
     timezone: string,
 ): StoredTransaction | undefined {
     const { alert } = parsed;
@@ -27,8 +28,8 @@ export function findImportedRow(
         return isOnStatement ? { ...other.row, referenceHash: other.alert.referenceHash } : other.row;
     }
 
-    const competingAlerts = page
-        .slice(page.indexOf(parsed))
+    const competingAlerts = knownAlerts
+        .slice(knownAlerts.indexOf(parsed))
         .filter((other) => other.alert.senderKind === alert.senderKind)
         .filter((other) => other.alert.amount === alert.amount || hasSameReference(other.alert, alert));
     return matchDuplicates(competingAlerts.map(toMatchable), [...new Set(candidates)], timezone)[0];

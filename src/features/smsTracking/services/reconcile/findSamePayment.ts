@@ -1,11 +1,21 @@
 import { REFERENCE_WINDOW_DAYS } from "@dinkhata/domain/duplicates/matchDuplicates";
 import { DAY_MS, MINUTE_MS } from "@dinkhata/domain/time/localDay";
 
-import { hasSameAmount, hasSharedMerchantWord, type MatchRank, selectBestMatch } from "./compareRows";
-import { hasDifferentReference, hasSameReference, type ParsedAlert } from "./parsedAlert";
+import { hasDifferentReference, hasSameAmount, hasSameReference, hasSharedMerchantWord } from "./compareRows";
+import type { ParsedAlert } from "./parsedAlert";
+import { type Match, selectBestMatch } from "./selectBestMatch";
 import type { StagedRows } from "./stagedRows";
 import { DOUBLE_ALERT_WINDOW_MS, type StoredAlert } from "../../../../state/storedAlert";
 import type { StoredTransaction } from "../../../../state/transactionRecords";
+
+/** Strongest first. The alerts of a named double alert share a word of the merchant. */
+const DUPLICATE_EVIDENCE = [
+    "reference",
+    "namedDoubleAlert",
+    "dedupeKey",
+    "dedupeKeyWithoutAlert",
+    "unnamedDoubleAlert",
+] as const;
 
 function getIntervalMs(left: StoredAlert, right: StoredAlert): number {
     return Math.abs(left.receivedAtMs - right.receivedAtMs);
@@ -42,14 +52,19 @@ function isDoubleAlert({ alert, row }: ParsedAlert, existing: StoredTransaction)
     );
 }
 
-function rankSamePayment(parsed: ParsedAlert, existing: StoredTransaction): MatchRank {
+function matchSamePayment(
+    parsed: ParsedAlert,
+    existing: StoredTransaction,
+): Match<(typeof DUPLICATE_EVIDENCE)[number]> {
     const { alert, row } = parsed;
     const hasSameDedupeKey = existing.dedupeKey === row.dedupeKey;
     const [firstAlert] = existing.alerts ?? [];
     if (!existing.alerts || !firstAlert) {
         // The row was typed, imported or restored from the server. Only a deleted SMS row blocks its alert.
         const isDiscarded = existing.deletedAt !== null && existing.source !== "sms";
-        return hasSameDedupeKey && !isDiscarded && !hasDifferentReference(existing, alert) ? [3] : undefined;
+        return hasSameDedupeKey && !isDiscarded && !hasDifferentReference(existing, alert)
+            ? ["dedupeKeyWithoutAlert", 0]
+            : undefined;
     }
     if (!hasSameAmount(firstAlert, alert) || firstAlert.direction !== alert.direction) return undefined;
     // A bank and a payment app number one payment differently; two banks or two apps do not.
@@ -60,9 +75,10 @@ function rankSamePayment(parsed: ParsedAlert, existing: StoredTransaction): Matc
 
     const intervalMs = getIntervalMs(firstAlert, alert);
     const isReferenced = [existing, ...existing.alerts].some((recorded) => hasSameReference(recorded, alert));
-    if (isReferenced && intervalMs <= REFERENCE_WINDOW_DAYS * DAY_MS) return [0, intervalMs];
-    if (isDoubleAlert(parsed, existing)) return [hasSharedMerchantWord(existing, row) ? 1 : 4, intervalMs];
-    return hasSameDedupeKey ? [2, intervalMs] : undefined;
+    if (isReferenced && intervalMs <= REFERENCE_WINDOW_DAYS * DAY_MS) return ["reference", intervalMs];
+    if (isDoubleAlert(parsed, existing))
+        return [hasSharedMerchantWord(existing, row) ? "namedDoubleAlert" : "unnamedDoubleAlert", intervalMs];
+    return hasSameDedupeKey ? ["dedupeKey", intervalMs] : undefined;
 }
 
 /** Returns the row that already records the payment of `parsed`, by reference, dedupeKey or double alert. */
@@ -72,5 +88,5 @@ export function findSamePayment(rows: StagedRows, parsed: ParsedAlert): StoredTr
         ...rows.findByKey("dedupeKey", parsed.row.dedupeKey),
         ...rows.findNearby("alertBucket", parsed.alert),
     ];
-    return selectBestMatch(candidates, (existing) => rankSamePayment(parsed, existing));
+    return selectBestMatch(candidates, DUPLICATE_EVIDENCE, (existing) => matchSamePayment(parsed, existing));
 }

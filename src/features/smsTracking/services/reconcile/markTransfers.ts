@@ -1,25 +1,31 @@
 import {
     getReportedPayment,
+    hasDifferentReference,
     hasSameAmount,
+    hasSameInstitution,
+    hasSameReference,
     hasSharedMerchantWord,
-    type MatchRank,
-    selectBestMatch,
 } from "./compareRows";
-import { hasDifferentReference, hasSameReference } from "./parsedAlert";
+import { type Match, selectBestMatch } from "./selectBestMatch";
 import type { StagedRows } from "./stagedRows";
 import { DOUBLE_ALERT_WINDOW_MS, SETTLEMENT_WINDOW_MS } from "../../../../state/storedAlert";
 import type { StoredTransaction } from "../../../../state/transactionRecords";
-import { getInstitutionName } from "../senders/resolveSender";
+
+/** Strongest first. */
+const PAIR_EVIDENCE = [
+    "reference",
+    "namedTopUp",
+    "unnamedTopUp",
+    "namedReturn",
+    "unnamedReturn",
+    "returnOfCompletedTransfer",
+] as const;
 
 function hasSharedReference(left: StoredTransaction, right: StoredTransaction): boolean {
     const rightReports = [right, ...(right.alerts ?? [])];
     return [left, ...(left.alerts ?? [])].some((report) =>
         rightReports.some((other) => hasSameReference(report, other)),
     );
-}
-
-function listInstitutions({ alerts = [] }: StoredTransaction): string[] {
-    return alerts.map(({ senderHeader }) => getInstitutionName(senderHeader) ?? senderHeader);
 }
 
 /** The wallet confirms the top-up, while the bank may report it as a payment to some UPI id. */
@@ -37,29 +43,34 @@ function isReturn({ paymentKind }: StoredTransaction): boolean {
 /** Recognises money that came back without the reference of its payment. */
 function isReturnPair(debit: StoredTransaction, credit: StoredTransaction): boolean {
     if (!isReturn(credit)) return false;
-    const debitInstitutions = listInstitutions(debit);
-    if (!listInstitutions(credit).some((name) => debitInstitutions.includes(name))) return false;
+    if (!credit.alerts?.some((alert) => debit.alerts?.some((other) => hasSameInstitution(alert, other))))
+        return false;
     const isSameMerchant = !debit.merchant || !credit.merchant || hasSharedMerchantWord(debit, credit);
     if (credit.paymentKind === "refund") return debit.isTransfer === true && isSameMerchant;
     const isOwnMoney = debit.isTransfer === true || debit.paymentKind === "cashWithdrawal";
     return isOwnMoney || (isSameMerchant && !hasDifferentReference(debit, credit));
 }
 
-function rankPair(debit: StoredTransaction, credit: StoredTransaction): MatchRank {
+function matchPair(
+    debit: StoredTransaction,
+    credit: StoredTransaction,
+): Match<(typeof PAIR_EVIDENCE)[number]> {
     const [sent, received] = [getReportedPayment(debit), getReportedPayment(credit)];
     if (sent.direction !== "out" || received.direction !== "in" || !hasSameAmount(sent, received))
         return undefined;
     const delayMs = received.receivedAtMs - sent.receivedAtMs;
     const intervalMs = Math.abs(delayMs);
-    if (credit.pairing || debit.pairing === "return") return undefined;
-    if (!debit.pairing) {
-        if (hasSharedReference(debit, credit)) return [0, intervalMs];
-        if (intervalMs <= DOUBLE_ALERT_WINDOW_MS && isTopUpPair(debit, credit))
-            return [debit.paymentKind === "walletTopUp" ? 1 : 2, intervalMs];
-    }
+    const isDebitAvailable = !debit.pairing || (debit.pairing === "transfer" && isReturn(credit));
+    if (credit.pairing || !isDebitAvailable) return undefined;
+
+    if (hasSharedReference(debit, credit)) return ["reference", intervalMs];
+    if (intervalMs <= DOUBLE_ALERT_WINDOW_MS && isTopUpPair(debit, credit))
+        return [debit.paymentKind === "walletTopUp" ? "namedTopUp" : "unnamedTopUp", intervalMs];
     // The alert of an instant reversal can overtake that of its payment.
     const isInWindow = delayMs >= -DOUBLE_ALERT_WINDOW_MS && delayMs <= SETTLEMENT_WINDOW_MS;
-    return isInWindow && isReturnPair(debit, credit) ? [debit.pairing ? 4 : 3, intervalMs] : undefined;
+    if (!isInWindow || !isReturnPair(debit, credit)) return undefined;
+    if (debit.pairing) return ["returnOfCompletedTransfer", intervalMs];
+    return [hasSharedMerchantWord(debit, credit) ? "namedReturn" : "unnamedReturn", intervalMs];
 }
 
 function findCounterpart(rows: StagedRows, row: StoredTransaction): StoredTransaction | undefined {
@@ -70,7 +81,9 @@ function findCounterpart(rows: StagedRows, row: StoredTransaction): StoredTransa
         ...(row.alerts ?? []).flatMap(({ referenceHash }) => rows.findByKey("referenceHash", referenceHash)),
         ...rows.findNearby(indexName, { ...payment, direction: isDebit ? "in" : "out" }),
     ];
-    return selectBestMatch(candidates, (other) => (isDebit ? rankPair(row, other) : rankPair(other, row)));
+    return selectBestMatch(candidates, PAIR_EVIDENCE, (other) =>
+        isDebit ? matchPair(row, other) : matchPair(other, row),
+    );
 }
 
 /** A row is hidden only when it first becomes a transfer, so one that the user has unhidden stays visible. */
@@ -79,21 +92,31 @@ function hideTransfer(rows: StagedRows, row: StoredTransaction): StoredTransacti
     return rows.reviseRow(row, { isTransfer: true, hidden: true });
 }
 
+function pairRow(
+    rows: StagedRows,
+    row: StoredTransaction,
+    counterpart: StoredTransaction,
+): StoredTransaction {
+    const pairedRow = rows.putRow({
+        ...row,
+        pairing: isReturn(row) || isReturn(counterpart) ? "return" : "transfer",
+    });
+    // If the user counts the payment as spending, its return must count too.
+    const isUnhidden = counterpart.isTransfer && !counterpart.hidden && counterpart.deletedAt === null;
+    return isReturn(row) && isUnhidden ? pairedRow : hideTransfer(rows, pairedRow);
+}
+
 /** Hides `inputRow` if it moves the user's own money, together with the opposite half if that is known. */
 export function markTransfers(rows: StagedRows, inputRow: StoredTransaction): void {
     const isOwnMoney = inputRow.paymentKind === "walletTopUp" || inputRow.paymentKind === "cardBillPayment";
-    const row = isOwnMoney ? hideTransfer(rows, inputRow) : inputRow;
-    const counterpart = findCounterpart(rows, row);
-    if (!counterpart) return;
-    const pairing = isReturn(row) || isReturn(counterpart) ? "return" : "transfer";
-    for (const [half, otherHalf] of [
-        [row, counterpart],
-        [counterpart, row],
-    ] as const) {
-        const linkedHalf = rows.putRow({ ...half, pairing });
-        // The user counts the payment as spending, so its return must count too.
-        const offsetsVisibleDebit =
-            isReturn(half) && otherHalf.isTransfer && !otherHalf.hidden && otherHalf.deletedAt === null;
-        if (!offsetsVisibleDebit) hideTransfer(rows, linkedHalf);
+    let row = isOwnMoney ? hideTransfer(rows, inputRow) : inputRow;
+    // A debit can have two counterparts: the credit of its transfer, and a later reversal.
+    for (
+        let counterpart = findCounterpart(rows, row);
+        counterpart;
+        counterpart = findCounterpart(rows, row)
+    ) {
+        pairRow(rows, counterpart, row);
+        row = pairRow(rows, row, counterpart);
     }
 }

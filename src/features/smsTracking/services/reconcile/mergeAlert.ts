@@ -7,10 +7,11 @@ import type { StoredTransaction } from "../../../../state/transactionRecords";
 /** Bounds the size of a row. A further alert changes nothing, so it needs no record. */
 const MAX_ALERTS_PER_ROW = 4;
 
-const MACHINE_IDENTIFIER = /@|\d{4}/;
+/** A UPI id, a masked number or a terminal id. */
+const MACHINE_IDENTIFIER = /^\S*(?:@|\d{4})\S*$/;
 /** A bank often names the app or gateway that collected the money instead of the shop. */
 const INTERMEDIARY =
-    /^(?:paytm|one ?97|phone ?pe|amazon ?pay|mobikwik|freecharge|payu|cashfree|razorpay|billdesk)\b/i;
+    /^(?:paytm|one ?97|phone ?pe|amazon ?pay|mobikwik|freecharge|payu|cashfree|razorpay|billdesk)(?: (?:communications?|india|limited|ltd|payments?|private|pvt|services|software))*$/i;
 
 function scoreMerchant(merchant: string): number {
     if (merchant === "") return 0;

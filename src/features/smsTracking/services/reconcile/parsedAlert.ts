@@ -58,14 +58,3 @@ export async function createParsedAlert(
     });
     return { alert, row };
 }
-
-type Referenced = Pick<StoredAlert, "referenceHash">;
-
-export function hasSameReference(left: Referenced, right: Referenced): boolean {
-    return left.referenceHash !== undefined && left.referenceHash === right.referenceHash;
-}
-
-/** A missing reference differs from none. */
-export function hasDifferentReference(left: Referenced, right: Referenced): boolean {
-    return Boolean(left.referenceHash && right.referenceHash) && !hasSameReference(left, right);
-}

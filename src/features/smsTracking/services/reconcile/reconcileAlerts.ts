@@ -8,6 +8,8 @@ import type { ScanCounts } from "../../../../state/smsTrackingState";
 import type { StoredTransaction, TransactionQueries } from "../../../../state/transactionRecords";
 
 export interface ReconcileOptions {
+    /** The alerts that follow. They are not recorded yet, but they compete for imported rows. */
+    nextPage: readonly ParsedAlert[];
     now: Date;
     timezone: string;
     hidesCashWithdrawals: boolean;
@@ -21,9 +23,10 @@ export interface Reconciliation extends Pick<ScanCounts, "addedCount" | "duplica
 export function reconcileAlerts(
     transactions: TransactionQueries,
     page: readonly ParsedAlert[],
-    { now, timezone, hidesCashWithdrawals }: ReconcileOptions,
+    { nextPage, now, timezone, hidesCashWithdrawals }: ReconcileOptions,
 ): Reconciliation {
     const rows = createStagedRows(transactions, now);
+    const knownAlerts = [...page, ...nextPage];
     let addedCount = 0;
 
     function recordAlert(parsed: ParsedAlert): StoredTransaction {
@@ -34,7 +37,7 @@ export function reconcileAlerts(
             parsed.alert.senderKind === "bank" &&
             existing.alerts?.every(({ senderKind }) => senderKind === "payment");
         const importedRow =
-            !existing || isFirstBankAlert ? findImportedRow(rows, parsed, page, timezone) : undefined;
+            !existing || isFirstBankAlert ? findImportedRow(rows, parsed, knownAlerts, timezone) : undefined;
         if (existing && importedRow) {
             const redundantRow = mergeAlert(rows, existing, parsed);
             if (redundantRow.deletedAt === null) rows.reviseRow(redundantRow, { hidden: true });

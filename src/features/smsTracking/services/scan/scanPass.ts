@@ -33,22 +33,25 @@ async function scanEnvelopes(
     const { writer, transactions, smsTracking } = context.stores;
     const { clock } = context.dependencies;
     const pageCount = Math.max(1, Math.ceil(allEnvelopes.length / BODY_PAGE_SIZE));
+    const slicePage = (pageIndex: number): SmsEnvelope[] =>
+        allEnvelopes.slice(pageIndex * BODY_PAGE_SIZE, (pageIndex + 1) * BODY_PAGE_SIZE);
+
+    if (!shouldContinue()) return;
+    let nextPage = await readAlerts(context, inbox, slicePage(0));
     for (let pageIndex = 0; pageIndex < pageCount && shouldContinue(); pageIndex += 1) {
-        const envelopes = allEnvelopes.slice(pageIndex * BODY_PAGE_SIZE, (pageIndex + 1) * BODY_PAGE_SIZE);
-        const { alerts, ...readCounts } = await readAlerts(context, inbox, envelopes);
+        const { alerts, ...readCounts } = nextPage;
+        nextPage = await readAlerts(context, inbox, slicePage(pageIndex + 1));
         await writer.runBatch((batch) => {
             if (!shouldContinue()) return;
             const state = smsTracking.getState();
             const { changedRows, ...rowCounts } = reconcileAlerts(transactions.getState(), alerts, {
+                nextPage: nextPage.alerts,
                 now: clock.getNow(),
                 timezone: clock.getTimezone(),
                 hidesCashWithdrawals: state.cashWithdrawalPolicy === "exclude",
             });
-            const page = {
-                envelopes,
-                counts: { ...readCounts, ...rowCounts },
-                isLast: pageIndex === pageCount - 1,
-            };
+            const counts = { ...readCounts, ...rowCounts };
+            const page = { envelopes: slicePage(pageIndex), counts, isLast: pageIndex === pageCount - 1 };
             batch.putRecords(transactions, changedRows);
             batch.setValue(smsTracking, getStateChanges(page, state));
         });

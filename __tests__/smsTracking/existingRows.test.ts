@@ -1,0 +1,105 @@
+import {
+    buildAlert,
+    buildPayments,
+    DAY_MINUTES,
+    getMinuteTime,
+    startTrackedDevice,
+    type TrackedDevice,
+} from "./trackedDevice";
+import { BODY_PAGE_SIZE } from "../../src/features/smsTracking/services/scan/scanPass";
+import { addTransaction, deleteTransaction } from "../../src/state/transactionActions";
+import { buildNewTransaction } from "../support/testDevice";
+
+/** Imports a payment of 20.00, dated 2 hours before the alerts of day `dayIndex`. */
+async function importRow(app: TrackedDevice, dayIndex: number, merchant: string, reference?: string) {
+    const occurredAt = getMinuteTime(dayIndex * DAY_MINUTES - 120);
+    const referenceHash = reference && (await app.device.hashText(reference));
+    return addTransaction(
+        app.runtime,
+        buildNewTransaction({ source: "csv", merchant, occurredAt, referenceHash }),
+    );
+}
+
+function listVisibleSources(app: TrackedDevice) {
+    return app
+        .listRows()
+        .filter((row) => !row.hidden && row.deletedAt === null)
+        .map((row) => row.source);
+}
+
+it("matches an imported row with one alert only, across scans and rescans", async () => {
+    const app = await startTrackedDevice();
+    await importRow(app, 0, "SHARMA TEA");
+    await app.scanMessages(buildAlert("cardPurchase", 0, 20, "SHARMA TEA STALL"));
+    expect(listVisibleSources(app)).toEqual(["csv"]);
+    await app.scanMessages(buildAlert("cardPurchase", 200, 20, "SHARMA TEA STALL"));
+    await app.repeatBackfill();
+    expect(listVisibleSources(app)).toEqual(["csv", "sms"]);
+});
+
+it("does not restore the alert of an imported row that was then deleted", async () => {
+    const app = await startTrackedDevice();
+    const { id } = await importRow(app, 0, "SHARMA TEA");
+    await app.scanMessages(buildAlert("cardPurchase", 0, 20, "SHARMA TEA STALL"));
+    await deleteTransaction(app.runtime, id);
+    await app.repeatBackfill();
+    expect(app.describeRows()).toEqual([]);
+});
+
+it("matches by reference whatever the merchant, and never across references", async () => {
+    const app = await startTrackedDevice();
+    await importRow(app, 0, "SHARMA TEA", "700000000002");
+    await app.scanMessages(
+        buildAlert("upiDebit", 0, 20, "SHARMA TEA STALL", 1),
+        buildAlert("upiDebit", 60, 20, "RAMESH", 2),
+    );
+    expect(app.describeRows()).toEqual(["-20.00 SHARMA TEA", "-20.00 SHARMA TEA STALL"]);
+});
+
+it.each([0, BODY_PAGE_SIZE - 1])(
+    "leaves a statement's first row to that day's alert after %i other alerts",
+    async (otherCount) => {
+        const teaAlerts = [1, 2, 3].map((dayIndex) =>
+            buildAlert("cardPurchase", dayIndex * DAY_MINUTES, 20, "SHARMA TEA"),
+        );
+        const app = await startTrackedDevice([...buildPayments(otherCount), ...teaAlerts]);
+        for (const dayIndex of [2, 3]) await importRow(app, dayIndex, "SHARMA TEA");
+        await app.scanInbox();
+        expect(listVisibleSources(app).slice(otherCount)).toEqual(["sms", "csv", "csv"]);
+    },
+);
+
+it.each([
+    ["bank", 0, 1],
+    ["payment app", 1, 0],
+])(
+    "counts an imported payment once when the alert of the %s comes first",
+    async (_name, bankMinute, appMinute) => {
+        const messages = [
+            buildAlert("upiDebit", bankMinute, 20, "RAMESH K", 1),
+            buildAlert("appPayment", appMinute, 20, "TEA STALL", 2),
+        ];
+        const app = await startTrackedDevice(bankMinute === 0 ? messages : messages.reverse());
+        await importRow(app, 0, "RAMESH K", "700000000001");
+        await app.scanInbox();
+        await app.repeatBackfill();
+        expect(listVisibleSources(app)).toEqual(["csv"]);
+    },
+);
+
+it.each([
+    [false, "manual"],
+    [true, "sms"],
+])(
+    "keeps one row when a typed row with isDeleted=%s has the alert's dedupeKey",
+    async (isDeleted, expectedSource) => {
+        const app = await startTrackedDevice();
+        const { id } = await addTransaction(
+            app.runtime,
+            buildNewTransaction({ occurredAt: getMinuteTime(0) }),
+        );
+        if (isDeleted) await deleteTransaction(app.runtime, id);
+        await app.scanMessages(buildAlert("cardPurchase", 0.5, 20, "CHAI"));
+        expect(listVisibleSources(app)).toEqual([expectedSource]);
+    },
+);

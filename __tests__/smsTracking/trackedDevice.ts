@@ -1,0 +1,97 @@
+import { DAY_MS, MINUTE_MS } from "@dinkhata/domain/time/localDay";
+
+import { createMemorySmsInbox, type IncomingMessage } from "../../dev/sms/memorySmsInbox";
+import { buildMessage, type TemplateName } from "../../dev/sms/messageTemplates";
+import { createSmsScanner } from "../../src/features/smsTracking/services/scan/smsScanner";
+import { enableTracking } from "../../src/features/smsTracking/services/trackingActions";
+import { type AppRuntime, loadAppRuntime } from "../../src/runtime/appRuntime";
+import { updateSettings } from "../../src/state/accountActions";
+import { TEST_NOW } from "../support/testClock";
+import { createTestDevice, startTestRuntime } from "../support/testDevice";
+
+export const DAY_MINUTES = DAY_MS / MINUTE_MS;
+
+/** Minute 0 is 40 days before TEST_NOW. */
+export function getMinuteTime(minute: number) {
+    return new Date(Date.parse(TEST_NOW) - 40 * DAY_MS + minute * MINUTE_MS).toISOString();
+}
+
+export function buildAlert(
+    template: TemplateName,
+    minute: number,
+    amount: number,
+    name = "",
+    referenceId = 0,
+) {
+    return buildMessage(template, { amount, name, referenceId, receivedAt: getMinuteTime(minute) });
+}
+
+export function buildTextMessage(minute: number, body: string, sender = "VM-HDFCBK") {
+    return { sender, body, receivedAt: getMinuteTime(minute) };
+}
+
+/** Returns alerts of unrelated payments, 10 minutes apart. */
+export function buildPayments(count: number) {
+    return Array.from({ length: count }, (_item, index) =>
+        buildAlert("upiDebit", index * 10, 101 + index, "KIRANA", 1000 + index),
+    );
+}
+
+export type TrackedDevice = Awaited<ReturnType<typeof startTrackedDevice>>;
+
+/** Starts an app that has tracking on and has not scanned yet. */
+export async function startTrackedDevice(messages: IncomingMessage[] = [], device = createTestDevice()) {
+    const inbox = createMemorySmsInbox(device.clock);
+    inbox.replaceMessages(messages);
+
+    function attachScanner(runtime: AppRuntime) {
+        const { stores } = runtime;
+        const scanner = createSmsScanner(runtime, inbox);
+        const listRows = () => stores.transactions.getState().listWithTombstones();
+        return {
+            ...scanner,
+            device,
+            inbox,
+            runtime,
+            stores,
+            listRows,
+            /** Returns lines such as "-250.00 CAFE MOCHA (transfer)", sorted, without tombstones. */
+            describeRows: () =>
+                listRows()
+                    .filter((row) => row.deletedAt === null)
+                    .map(({ direction, amount, merchant, hidden, isTransfer }) =>
+                        [
+                            (direction === "out" ? "-" : "+") + amount,
+                            merchant,
+                            hidden && (isTransfer ? "(transfer)" : "(hidden)"),
+                        ]
+                            .filter(Boolean)
+                            .join(" "),
+                    )
+                    .sort(),
+            async scanMessages(...newMessages: IncomingMessage[]) {
+                for (const message of newMessages) inbox.storeMessage(message);
+                await scanner.scanInbox();
+            },
+            async repeatBackfill() {
+                await updateSettings(stores, { trackingEnabled: false });
+                await enableTracking(stores);
+                await scanner.scanInbox();
+            },
+        };
+    }
+
+    const runtime = await startTestRuntime(device);
+    await enableTracking(runtime.stores);
+    return { ...attachScanner(runtime), restartApp: async () => attachScanner(await loadAppRuntime(device)) };
+}
+
+/** Runs `operation` when the scanner requests page `pageIndex` of bodies, before the inbox answers. */
+export function interceptRead({ inbox }: TrackedDevice, pageIndex: number, operation: () => unknown) {
+    const { readBodies } = inbox;
+    let callIndex = 0;
+    return jest.spyOn(inbox, "readBodies").mockImplementation(async (envelopes) => {
+        if (callIndex++ === pageIndex) await operation();
+        return readBodies(envelopes);
+    });
+}
