@@ -49,26 +49,38 @@ export type TransactionIndexName =
     | "senderHeader"
     | "mealId"
     | "alertBucket"
-    | "settlementBucket"
+    | "debitBucket"
+    | "returnBucket"
     | "importBucket";
 export type TransactionStore = RecordStore<StoredTransaction, TransactionIndexName>;
 export type TransactionQueries = RecordQueries<StoredTransaction, TransactionIndexName>;
+
+export function isReturn({ paymentKind }: StoredTransaction): boolean {
+    return paymentKind === "reversal" || paymentKind === "refund";
+}
+
+function listBucketKeys({ alerts = [] }: StoredTransaction, windowMs: number): string[] {
+    return alerts.map((alert) => getBucketKey(alert, windowMs));
+}
 
 export const TRANSACTION_RECORDS: RecordDefinition<StoredTransaction, TransactionIndexName> = {
     collection: transactionCollection,
     schema: storedTransactionSchema,
     getTimestamp: (row) => row.occurredAt,
+    // An index is built in one task on first use, so each covers only the rows that its queries need.
     indexes: {
-        dedupeKey: (row) => [row.dedupeKey],
+        senderHeader: (row) => [row.senderHeader],
+        mealId: (row) => [row.mealId],
+        // `alertBucket` finds the rows that have alerts.
+        dedupeKey: (row) => (row.alerts ? [] : [row.dedupeKey]),
         referenceHash: ({ referenceHash, alerts = [] }) => [
             referenceHash,
             ...alerts.map((alert) => alert.referenceHash),
         ],
-        senderHeader: (row) => [row.senderHeader],
-        mealId: (row) => [row.mealId],
-        alertBucket: ({ alerts = [] }) => alerts.map((alert) => getBucketKey(alert, DOUBLE_ALERT_WINDOW_MS)),
-        settlementBucket: ({ alerts = [] }) =>
-            alerts.map((alert) => getBucketKey(alert, SETTLEMENT_WINDOW_MS)),
+        alertBucket: (row) => listBucketKeys(row, DOUBLE_ALERT_WINDOW_MS),
+        debitBucket: (row) =>
+            row.alerts?.[0]?.direction === "out" ? listBucketKeys(row, SETTLEMENT_WINDOW_MS) : [],
+        returnBucket: (row) => (isReturn(row) ? listBucketKeys(row, SETTLEMENT_WINDOW_MS) : []),
         // Imported rows that no alert has matched yet.
         importBucket: (row) =>
             row.source === "csv" && !row.alerts

@@ -2,14 +2,15 @@ import Ban from "lucide-react-native/icons/ban";
 import Landmark from "lucide-react-native/icons/landmark";
 import MessageSquareText from "lucide-react-native/icons/message-square-text";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 
 import { SetupHeading } from "./SetupHeading";
 import { Card } from "../../../components/Card";
 import { ListRow } from "../../../components/ListRow";
 import { BACKFILL_DAYS } from "../services/scan/scanCursor";
 
-export function TrackingDisclosure(): ReactElement {
+/** `children` appear below the heading. */
+export function TrackingDisclosure({ children }: { children: ReactNode }): ReactElement {
     return (
         <>
             <SetupHeading
@@ -17,6 +18,7 @@ export function TrackingDisclosure(): ReactElement {
                 title="Log payments without typing"
                 message={`Dinkhata reads bank and payment SMS alerts from the last ${BACKFILL_DAYS} days, and new ones as they arrive.`}
             />
+            {children}
             <Card>
                 <ListRow
                     icon={Landmark}

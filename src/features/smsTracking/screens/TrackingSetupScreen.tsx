@@ -42,11 +42,6 @@ export function TrackingSetupScreen({ onDone }: { onDone: () => void }): ReactEl
             </>
         ) : (
             <>
-                {refusal && (
-                    <Notice tone="attention" icon={Info}>
-                        {REFUSAL_TEXTS[refusal]}
-                    </Notice>
-                )}
                 {refusal === "blocked" ? (
                     <Button label="Open phone settings" onPress={openSystemSettings} />
                 ) : (
@@ -56,8 +51,16 @@ export function TrackingSetupScreen({ onDone }: { onDone: () => void }): ReactEl
             </>
         );
     return (
-        <Screen footer={footer}>
-            <TrackingDisclosure />
+        // The key resets the scroll position, so that a new notice is in view.
+        <Screen key={refusal} footer={footer}>
+            <TrackingDisclosure>
+                {" "}
+                {refusal && (
+                    <Notice tone="attention" icon={Info}>
+                        {REFUSAL_TEXTS[refusal]}
+                    </Notice>
+                )}
+            </TrackingDisclosure>
         </Screen>
     );
 }

@@ -9,7 +9,7 @@ import {
 import { type Match, selectBestMatch } from "./selectBestMatch";
 import type { StagedRows } from "./stagedRows";
 import { DOUBLE_ALERT_WINDOW_MS, SETTLEMENT_WINDOW_MS } from "../../../../state/storedAlert";
-import type { StoredTransaction } from "../../../../state/transactionRecords";
+import { isReturn, type StoredTransaction } from "../../../../state/transactionRecords";
 
 /** Strongest first. */
 const PAIR_EVIDENCE = [
@@ -34,10 +34,6 @@ function isTopUpPair(debit: StoredTransaction, credit: StoredTransaction): boole
     if (debit.paymentKind === "walletTopUp") return true;
     const isFromBankOnly = debit.alerts?.every(({ senderKind }) => senderKind === "bank") ?? false;
     return debit.paymentKind === "payment" && isFromBankOnly && credit.alerts?.[0]?.senderKind === "payment";
-}
-
-function isReturn({ paymentKind }: StoredTransaction): boolean {
-    return paymentKind === "reversal" || paymentKind === "refund";
 }
 
 /** Recognises money that came back without the reference of its payment. */
@@ -76,10 +72,12 @@ function matchPair(
 function findCounterpart(rows: StagedRows, row: StoredTransaction): StoredTransaction | undefined {
     const payment = getReportedPayment(row);
     const isDebit = payment.direction === "out";
-    const indexName = isDebit || isReturn(row) ? "settlementBucket" : "alertBucket";
+    const oppositePayment = { ...payment, direction: isDebit ? "in" : "out" } as const;
     const candidates = [
         ...(row.alerts ?? []).flatMap(({ referenceHash }) => rows.findByKey("referenceHash", referenceHash)),
-        ...rows.findNearby(indexName, { ...payment, direction: isDebit ? "in" : "out" }),
+        ...rows.findNearby("alertBucket", oppositePayment),
+        ...(isDebit ? rows.findNearby("returnBucket", oppositePayment) : []),
+        ...(isReturn(row) ? rows.findNearby("debitBucket", oppositePayment) : []),
     ];
     return selectBestMatch(candidates, PAIR_EVIDENCE, (other) =>
         isDebit ? matchPair(row, other) : matchPair(other, row),

@@ -15,7 +15,8 @@ import { reviseRecord } from "../../../../storage/storedRecord";
 
 const BUCKET_WINDOWS_MS = {
     alertBucket: DOUBLE_ALERT_WINDOW_MS,
-    settlementBucket: SETTLEMENT_WINDOW_MS,
+    debitBucket: SETTLEMENT_WINDOW_MS,
+    returnBucket: SETTLEMENT_WINDOW_MS,
     importBucket: SETTLEMENT_WINDOW_MS,
 };
 
