@@ -1,4 +1,8 @@
+import { randomUUID } from "node:crypto";
+
 import supertest from "supertest";
+
+import { DAILY_MESSAGE_LIMIT } from "@dinkhata/domain/limits";
 
 import { startProductionServer } from "./productionServer";
 import { createTemporaryDatabase, dropTemporaryDatabase } from "../../dev/server/localDatabase";
@@ -30,7 +34,9 @@ afterAll(async () => {
 /** Creates an account on the first instance and returns its client for each instance. */
 async function createClients() {
     const clients = servers.map(({ url }) => supertest.agent(url).set("X-Forwarded-Proto", "https"));
-    const { body } = await clients[0].post("/accounts").send({ timezone: "Asia/Kolkata" }).expect(201);
+    // The processes use the real clock. In this zone, the quota's midnight is at least 6 hours away.
+    const timezone = Math.abs(new Date().getUTCHours() - 11.5) < 6 ? "UTC" : "Etc/GMT-12";
+    const { body } = await clients[0].post("/accounts").send({ timezone }).expect(201);
     return clients.map((client) => client.auth(body.token, { type: "bearer" }));
 }
 
@@ -81,4 +87,16 @@ it("keeps the latest of concurrent edits that arrive at both instances, newest f
     );
     for (const client of clients)
         expect((await client.get("/transactions")).body.items).toEqual([versions[0]]);
+});
+
+it("grants DAILY_MESSAGE_LIMIT replies in total, not per instance", async () => {
+    const clients = await createClients();
+    const responses = await Promise.all(
+        Array.from({ length: 2 * DAILY_MESSAGE_LIMIT }, (_, index) =>
+            clients[index % 2].post("/chat").send({ id: randomUUID(), text: "How much did I spend today?" }),
+        ),
+    );
+    expect(responses.map(({ status }) => status).sort()).toEqual(
+        [200, 429].flatMap((status) => Array(DAILY_MESSAGE_LIMIT).fill(status)),
+    );
 });

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { escapeIdentifier } from "pg";
 import supertest from "supertest";
 
@@ -12,6 +14,7 @@ const PRIVATE_AMOUNT = "987.65";
 const YESTERDAY = "2027-01-06T08:30:00.000Z";
 const LATER = "2027-01-07T09:00:00.000Z";
 
+const OWNER_MESSAGE = { id: randomUUID(), text: `How much did I spend at ${PRIVATE_TEXT}?` };
 const OWNER_RECORDS = {
     transactions: buildTransaction({ merchant: PRIVATE_TEXT, amount: PRIVATE_AMOUNT, occurredAt: YESTERDAY }),
     meals: buildMeal({ description: PRIVATE_TEXT, cost: PRIVATE_AMOUNT }),
@@ -46,6 +49,13 @@ const REQUESTS_BY_ROUTE = {
     ...buildRecordRequests("meals", buildMeal()),
     ...buildRecordRequests("memories", buildMemory()),
     "POST /briefs": [{}],
+    "GET /chat": [{}],
+    "POST /chat": [
+        "How much did I spend yesterday?",
+        "What was my biggest expense?",
+        "What do you remember about me?",
+        "Forget everything",
+    ].map((text) => ({ body: { id: OWNER_MESSAGE.id, text } })),
     "POST /voice": [{ body: Buffer.from("recording") }],
 };
 
@@ -65,6 +75,7 @@ beforeAll(async () => {
         await owner.client.put(`/${name}/${record.id}`).send(record).expect(200);
     }
     await owner.client.post("/briefs").expect(200);
+    await owner.client.post("/chat").send(OWNER_MESSAGE).expect(200);
 });
 afterAll(() => server.close());
 
