@@ -50,6 +50,8 @@ test("a revoked permission pauses tracking, and resuming catches up", async ({ a
     await deliverMessage(app, CAFE_ALERT);
     await app.pressButton("Resume");
     await app.pressButton("Turn on tracking");
+    await expect(app.getText("Tracking is back on")).toBeVisible();
+    await app.checkScreen("tracking-resumed");
     await app.pressButton("Continue");
     await expect(app.getTransactionRows("CAFE MOCHA")).toHaveCount(1);
     await expect(app.getText(/^Tracking is paused/)).toHaveCount(0);

@@ -74,6 +74,31 @@ const CASES: [title: string, messages: IncomingMessage[], expectedRows: string[]
         ["-320.00 DOMINOS", "-320.00 UBER"],
     ],
     [
+        "a payment that one bank reports under two headers counts once, and its repeat counts again",
+        [0, 2].flatMap((minute) => [
+            buildAlert("cashWithdrawal", minute, 2000),
+            buildTextMessage(
+                minute + 0.5,
+                "Your A/c XX7730 is debited by Rs 2,000.00. Avl Bal Rs 9,100.00",
+                "AD-CBSSBI",
+            ),
+        ]),
+        ["-2000.00 Cash withdrawal", "-2000.00 Cash withdrawal"],
+    ],
+    [
+        "two headers of one bank that name different merchants are two payments",
+        [
+            buildTextMessage(0, "Rs 90 debited at UBER", "AD-SBIUPI"),
+            buildTextMessage(1, "Rs 90 debited at ZEPTO", "AD-CBSSBI"),
+        ],
+        ["-90.00 UBER", "-90.00 ZEPTO"],
+    ],
+    [
+        "equal amounts in different currencies are two payments",
+        [buildTextMessage(0, "USD 20.00 spent at GITHUB"), buildTextMessage(0, "Rs 20.00 spent at GITHUB")],
+        ["-20.00 GITHUB", "-20.00 GITHUB"],
+    ],
+    [
         "two interleaved double alerts are two payments",
         [
             buildAlert("upiDebit", 0, 20, "TEA STALL", 1),

@@ -7,14 +7,15 @@ import { Button } from "../../../components/Button";
 import type { StoredTransaction } from "../../../state/transactionRecords";
 
 export function SmsTransactionActions({ transaction }: { transaction: StoredTransaction }): ReactElement {
-    const { source, hidden, paymentKind } = transaction;
+    const { source, hidden, paymentKind, isTransfer } = transaction;
     const [openDialog, setOpenDialog] = useState<"notATransaction" | "cashWithdrawal">();
     const closeDialog = (): void => setOpenDialog(undefined);
 
     const [wasHidden, setWasHidden] = useState(hidden);
     if (hidden !== wasHidden) {
         setWasHidden(hidden);
-        if (hidden && paymentKind === "cashWithdrawal" && !openDialog) setOpenDialog("cashWithdrawal");
+        if (hidden && paymentKind === "cashWithdrawal" && !isTransfer && !openDialog)
+            setOpenDialog("cashWithdrawal");
     }
 
     return (

@@ -1,5 +1,6 @@
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import Info from "lucide-react-native/icons/info";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { Button } from "../../../components/Button";
 import { Notice } from "../../../components/Notice";
@@ -8,6 +9,7 @@ import { useDependencies } from "../../../dependencies/DependenciesContext";
 import { BackfillProgress } from "../components/BackfillProgress";
 import { BackfillSummary } from "../components/BackfillSummary";
 import { ScanFailureNotice } from "../components/ScanFailureNotice";
+import { SetupHeading } from "../components/SetupHeading";
 import { TrackingDisclosure } from "../components/TrackingDisclosure";
 import { type PermissionRefusal, useEnableTracking } from "../hooks/useEnableTracking";
 import { useTrackingPhase } from "../hooks/useSmsScanner";
@@ -21,11 +23,21 @@ export function TrackingSetupScreen({ onDone }: { onDone: () => void }): ReactEl
     const { openSystemSettings } = useDependencies();
     const phase = useTrackingPhase();
     const { requestTracking, isRequesting, refusal } = useEnableTracking();
+    // After a pause, the stored counts are those of an old backfill.
+    const [wasPaused] = useState(phase === "paused");
 
     if (phase === "active" || phase === "rescanning") {
         return (
             <Screen key="summary" footer={<Button label="Continue" onPress={onDone} />}>
-                <BackfillSummary />
+                {wasPaused ? (
+                    <SetupHeading
+                        icon={CircleCheck}
+                        title="Tracking is back on"
+                        message="Payments from while it was paused are added too."
+                    />
+                ) : (
+                    <BackfillSummary />
+                )}
             </Screen>
         );
     }

@@ -18,6 +18,10 @@ export function hasSharedMerchantWord(left: StoredTransaction, right: StoredTran
     return listMerchantWords(left.merchant).some((word) => rightWords.includes(word));
 }
 
+export function hasCompatibleMerchant(left: StoredTransaction, right: StoredTransaction): boolean {
+    return left.merchant === "" || right.merchant === "" || hasSharedMerchantWord(left, right);
+}
+
 export function hasSameInstitution(left: StoredAlert, right: StoredAlert): boolean {
     const [leftName, rightName] = [left, right].map(
         ({ senderHeader }) => getInstitutionName(senderHeader) ?? senderHeader,

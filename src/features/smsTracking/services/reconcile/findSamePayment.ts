@@ -1,7 +1,14 @@
 import { REFERENCE_WINDOW_DAYS } from "@dinkhata/domain/duplicates/matchDuplicates";
 import { DAY_MS, MINUTE_MS } from "@dinkhata/domain/time/localDay";
 
-import { hasDifferentReference, hasSameAmount, hasSameReference, hasSharedMerchantWord } from "./compareRows";
+import {
+    hasCompatibleMerchant,
+    hasDifferentReference,
+    hasSameAmount,
+    hasSameInstitution,
+    hasSameReference,
+    hasSharedMerchantWord,
+} from "./compareRows";
 import type { ParsedAlert } from "./parsedAlert";
 import { type Match, selectBestMatch } from "./selectBestMatch";
 import type { StagedRows } from "./stagedRows";
@@ -44,12 +51,14 @@ function isTopUpAndPurchase(bankRow: StoredTransaction, walletRow: StoredTransac
 
 function isDoubleAlert({ alert, row }: ParsedAlert, existing: StoredTransaction): boolean {
     const [bankRow, walletRow] = alert.senderKind === "bank" ? [row, existing] : [existing, row];
-    if (!existing.alerts || isTopUpAndPurchase(bankRow, walletRow)) return false;
-    return existing.alerts.every(
-        (recorded) =>
-            recorded.senderKind !== alert.senderKind &&
-            getIntervalMs(recorded, alert) <= DOUBLE_ALERT_WINDOW_MS,
-    );
+    return (existing.alerts ?? []).every((recorded) => {
+        if (getIntervalMs(recorded, alert) > DOUBLE_ALERT_WINDOW_MS) return false;
+        if (recorded.senderKind !== alert.senderKind) return !isTopUpAndPurchase(bankRow, walletRow);
+        // A bank's channel (UPI, ATM) and its account system can each report the payment under their own header.
+        const isOtherHeader =
+            recorded.senderHeader !== alert.senderHeader && hasSameInstitution(recorded, alert);
+        return isOtherHeader && hasCompatibleMerchant(existing, row);
+    });
 }
 
 function matchSamePayment(

@@ -1,5 +1,6 @@
 import {
     getReportedPayment,
+    hasCompatibleMerchant,
     hasDifferentReference,
     hasSameAmount,
     hasSameInstitution,
@@ -41,7 +42,7 @@ function isReturnPair(debit: StoredTransaction, credit: StoredTransaction): bool
     if (!isReturn(credit)) return false;
     if (!credit.alerts?.some((alert) => debit.alerts?.some((other) => hasSameInstitution(alert, other))))
         return false;
-    const isSameMerchant = !debit.merchant || !credit.merchant || hasSharedMerchantWord(debit, credit);
+    const isSameMerchant = hasCompatibleMerchant(debit, credit);
     if (credit.paymentKind === "refund") return debit.isTransfer === true && isSameMerchant;
     const isOwnMoney = debit.isTransfer === true || debit.paymentKind === "cashWithdrawal";
     return isOwnMoney || (isSameMerchant && !hasDifferentReference(debit, credit));
