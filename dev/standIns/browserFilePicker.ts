@@ -1,3 +1,13 @@
+import { getDocumentAsync } from "expo-document-picker";
+
 import type { FilePicker } from "../../src/dependencies/filePicker";
 
-export const browserFilePicker: FilePicker = {};
+/** expo-file-system has no web implementation, so the browser's own `File` is read. */
+export const browserFilePicker: FilePicker = {
+    async pickTextFile(maxByteCount) {
+        const { assets } = await getDocumentAsync({ base64: false });
+        const file = assets?.[0]?.file;
+        if (!file) return null;
+        return { name: file.name, text: file.size > maxByteCount ? null : await file.text() };
+    },
+};

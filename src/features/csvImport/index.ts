@@ -1,3 +1,1 @@
-export function CsvImportScreen(): null {
-    return null;
-}
+export { CsvImportScreen } from "./screens/CsvImportScreen";

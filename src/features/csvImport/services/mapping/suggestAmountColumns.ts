@@ -60,27 +60,17 @@ function inferFromValues(table: StatementTable): AmountColumns {
     return { amount: amount?.column, balance };
 }
 
-/** A Dr/Cr column directly after the balance gives the sign of the balance, unless it has debits. */
-function findDirectionColumn(
-    table: StatementTable,
-    { amount, balance }: AmountColumns,
-): TableColumn | undefined {
-    const countMarkers = ({ values }: TableColumn): number =>
-        new Set(values.flatMap((value) => parseDirectionCell(value) ?? [])).size;
-    const followsBalance = ({ index }: TableColumn): boolean => index - 1 === balance?.index;
-    const candidates = table.columns.filter(
-        (column) =>
-            column !== amount &&
-            [undefined, "direction", "type"].includes(column.role) &&
-            (hasMostly(column, parseDirectionCell) ||
-                (column.role === "direction" && column.values.length > 0)),
-    );
-    return (
-        findMaximum(
-            candidates.filter((column) => !followsBalance(column)),
-            countMarkers,
-        ) ?? candidates.find((column) => column.values.some((value) => parseDirectionCell(value) === "debit"))
-    );
+/** The balance can have a Dr/Cr column of its own, which follows it and seldom varies. */
+function findDirectionColumn(table: StatementTable, amount: TableColumn, balance?: TableColumn): TableColumn | undefined {
+    function hasMarker({ values }: TableColumn, marker: "debit" | "credit"): boolean {
+        return values.some((value) => parseDirectionCell(value) === marker);
+    }
+    const candidates = table.columns
+        .filter((column) => column !== amount && [undefined, "direction", "type"].includes(column.role))
+        .filter((column) => hasMostly(column, column.role === "direction" ? Boolean : parseDirectionCell))
+        .filter((column) => column.index - 1 !== balance?.index || hasMarker(column, "debit"))
+        .sort((left, right) => Math.abs(left.index - amount.index) - Math.abs(right.index - amount.index));
+    return candidates.find((column) => hasMarker(column, "debit") && hasMarker(column, "credit")) ?? candidates[0];
 }
 
 /** Uses the header where it names the columns, and otherwise the values. */
@@ -100,5 +90,5 @@ export function suggestAmountColumns(table: StatementTable): AmountColumns {
         const otherSide = isAdjacent && isPartial ? columns.amount : undefined;
         return { debit: debit ?? otherSide, credit: credit ?? otherSide, balance: columns.balance };
     }
-    return columns.amount ? { ...columns, direction: findDirectionColumn(table, columns) } : columns;
+    return columns.amount ? { ...columns, direction: findDirectionColumn(table, columns.amount, columns.balance) } : columns;
 }

@@ -12,15 +12,18 @@ import { isTextCell } from "../table/classifyRow";
 import type { StatementTable, TableColumn } from "../table/readTable";
 
 const CURRENCY_LINE = /\bcurrency\W+([a-z]{3})\b/i;
+/** A column of such values names the source of funds, whatever its header says. */
+const OWN_ACCOUNT = /^(?:(?!to |from )\w+ ){0,2}(?:wallet|account)$/i;
 
-/** Returns the column of text with the most letters in its distinct values. */
-function inferDescriptionColumn(columns: readonly TableColumn[]): TableColumn | undefined {
-    return findMaximum(
-        columns.filter(
-            (column) =>
-                [undefined, "type", "reference"].includes(column.role) && hasMostly(column, isTextCell),
-        ),
-        ({ values }) => [...new Set(values.slice(0, SAMPLE_SIZE))].join("").replace(/\d/g, "").length,
+/** Without a clear label, it returns the column of text that has the most letters in its distinct values. */
+function selectDescriptionColumn(columns: readonly TableColumn[]): TableColumn | undefined {
+    const candidates = columns.filter((column) => !hasMostly(column, (value) => OWN_ACCOUNT.test(value)));
+    const textColumns = candidates.filter(
+        (column) => [undefined, "remark", "type", "reference"].includes(column.role) && hasMostly(column, isTextCell),
+    );
+    return (
+        selectLabelledColumn(candidates, "description") ??
+        findMaximum(textColumns, ({ values }) => [...new Set(values.slice(0, SAMPLE_SIZE).map((value) => value.replace(/\d/g, "")))].join("").length)
     );
 }
 
@@ -45,7 +48,7 @@ export function suggestMapping(
     const columns = table.columns.filter((column) => column !== direction && column.values.length > 0);
     const date =
         selectLabelledColumn(columns, "date") ?? columns.find((column) => hasMostly(column, isDateCell));
-    const description = selectLabelledColumn(columns, "description") ?? inferDescriptionColumn(columns);
+    const description = selectDescriptionColumn(columns);
     const otherColumns = columns.filter((column) => column !== date && column !== description);
     // Beside "Amount (INR)", a currency column gives the currency of the purchase and not of the amount.
     const labelCurrency = findCurrency((amount ?? debit ?? credit)?.label ?? "");

@@ -12,14 +12,13 @@ const SIGNATURES: readonly [StatementErrorCode, RegExp][] = [
 ];
 const SIGNATURE_LENGTH = 512;
 
-export function assertFileSize(byteCount: number): void {
-    if (byteCount > MAX_CSV_BYTES)
-        throw new StatementError("tooLarge", `byteCount=${byteCount} exceeds MAX_CSV_BYTES=${MAX_CSV_BYTES}`);
-}
-
 /** Judges by content, because banks also give tab-separated text the extension ".xls". */
 export function assertDelimitedText(text: string): void {
-    assertFileSize(text.length);
+    if (text.length > MAX_CSV_BYTES)
+        throw new StatementError(
+            "tooLarge",
+            `text.length=${text.length} exceeds MAX_CSV_BYTES=${MAX_CSV_BYTES}`,
+        );
     const code = SIGNATURES.find(([, pattern]) => pattern.test(text.slice(0, SIGNATURE_LENGTH)))?.[0];
     if (code) throw new StatementError(code, `text has the signature of format=${code}`);
     if (!/[^\s,;"]/.test(text)) throw new StatementError("empty", "text has no cell with a value");

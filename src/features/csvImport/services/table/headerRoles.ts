@@ -1,6 +1,6 @@
 import type { ColumnRole } from "../mapping/columnMapping";
 
-export type HeaderRole = ColumnRole | "balance" | "ignored";
+export type HeaderRole = ColumnRole | "balance" | "remark" | "ignored";
 
 export interface HeaderMatch {
     role: HeaderRole;
@@ -47,7 +47,7 @@ const HEADER_RULES: readonly [role: HeaderRole, rank: number, pattern: RegExp][]
         /\b(?:details?|merchant|payee|beneficiary|counterparty|destination|transaction remarks?)\b/,
     ],
     ["description", 2, /\b(?:name|party|item|title|to)\b|^transactions?$/],
-    ["description", 3, /\b(?:remarks?|memo|notes?|comments?)\b/],
+    ["remark", 0, /\b(?:remarks?|memo|notes?|comments?)\b/],
 ];
 
 const MAX_LABEL_LENGTH = 60;

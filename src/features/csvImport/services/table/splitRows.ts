@@ -28,13 +28,18 @@ function cleanCell(cell: string): string {
     return text.replace(/^="(.*)"$|^'(.*?)'?$|,+$/, "$1$2").trim();
 }
 
-function splitLine(line: string, delimiter: string): string[] {
+function parseLine(line: string, delimiter: string): { fields: string[]; errorIndex?: number } {
     const { data, errors } = Papa.parse<string[]>(line, { delimiter, newline: "\n" });
-    if (errors.length === 0) return data[0] ?? [];
-    // The quote that opens the malformed field is dropped, so that later quoted fields stay whole.
-    const fieldIndex = errors[0]?.index ?? 1;
-    const repairedLine = line.slice(0, fieldIndex - 1) + line.slice(fieldIndex);
-    return Papa.parse<string[]>(repairedLine, { delimiter, newline: "\n" }).data[0] ?? [];
+    return { fields: data[0] ?? [], errorIndex: errors[0]?.index };
+}
+
+function splitMisquotedLine(line: string, delimiter: string): string[] {
+    const { fields, errorIndex } = parseLine(line, delimiter);
+    // A spreadsheet that did not know the delimiter saves the line as quoted, comma-separated cells.
+    if (fields.length === 1 && line.startsWith('"')) return parseLine(parseLine(line, ",").fields.join(), delimiter).fields;
+    if (errorIndex === undefined) return fields;
+    // Only the quote that opens the malformed field is dropped, so that later quoted fields stay whole.
+    return parseLine(line.slice(0, errorIndex - 1) + line.slice(errorIndex), delimiter).fields;
 }
 
 /** Papa Parse needs one kind of line break, and accepts a quote only as the first character of a field. */
@@ -83,15 +88,11 @@ export function splitRows(fileText: string, delimiter: string): TextRow[] {
         newline: "\n",
         step({ data: fields, errors, meta }) {
             const lines = text.slice(startIndex, meta.cursor).replace(/\n$/, "").split("\n");
-            const [firstField = ""] = fields;
-            if (errors.length > 0) {
-                // An unbalanced quote would otherwise absorb the following rows.
-                lines.forEach((line, index) => addRow(splitLine(line, delimiter), lineNumber + index));
+            if (errors.length === 0 && (fields.length > 1 || lines.length > 1 || text[startIndex] !== '"')) {
+                addRow(fields, lineNumber);
             } else {
-                // A spreadsheet that did not know the delimiter saves a line as one quoted cell.
-                const isQuotedLine =
-                    fields.length === 1 && lines.length === 1 && firstField.includes(delimiter);
-                addRow(isQuotedLine ? splitLine(firstField, delimiter) : fields, lineNumber);
+                // Line by line, because an unbalanced quote would otherwise absorb the following rows.
+                lines.forEach((line, index) => addRow(splitMisquotedLine(line, delimiter), lineNumber + index));
             }
             startIndex = meta.cursor;
             lineNumber += lines.length;

@@ -1,0 +1,74 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { CATEGORY_LABELS, getTransactionTitle } from "@dinkhata/domain/categories/category";
+import type { TransactionSource } from "@dinkhata/domain/schemas/transaction";
+import { formatDate } from "@dinkhata/domain/time/formatTime";
+import { type LocalDate, toLocalDate } from "@dinkhata/domain/time/localDay";
+
+import { AppText } from "../../../components/AppText";
+import { SwitchRow } from "../../../components/SwitchRow";
+import { TransactionSummary } from "../../../components/TransactionSummary";
+import type { StoredTransaction } from "../../../state/transactionRecords";
+import { type Theme, useStyles } from "../../../theme/theme";
+import type { PlannedRow } from "../services/importRows";
+
+const SOURCE_PHRASES: Record<TransactionSource, string> = {
+    sms: "from an SMS",
+    manual: "that you added",
+    voice: "that you added",
+    csv: "from an earlier import",
+};
+
+interface PreviewRowProps {
+    row: PlannedRow;
+    today: LocalDate;
+    timezone: string;
+    isForced: boolean;
+    onForcedChange: (isForced: boolean) => void;
+}
+
+function describeDuplicate(existing: StoredTransaction): string {
+    if (existing.deletedAt !== null) return "Duplicate of a transaction you deleted";
+    return `Duplicate of ${getTransactionTitle(existing)} ${SOURCE_PHRASES[existing.source]}`;
+}
+
+export function PreviewRow({
+    row,
+    today,
+    timezone,
+    isForced,
+    onForcedChange,
+}: PreviewRowProps): ReactElement {
+    const styles = useStyles(createStyles);
+    const { transaction, duplicateOf } = row;
+    const details = [
+        transaction.isTransfer ? "Transfer" : CATEGORY_LABELS[transaction.category],
+        formatDate(toLocalDate(transaction.occurredAt, timezone), today),
+    ];
+    return (
+        <View style={styles.row}>
+            <View accessible>
+                <TransactionSummary transaction={transaction} details={details.join(" · ")} />
+                {duplicateOf && (
+                    <AppText variant="metadataStrong" color="attention" style={styles.flag}>
+                        {describeDuplicate(duplicateOf)}
+                    </AppText>
+                )}
+            </View>
+            {duplicateOf && <SwitchRow title="Import anyway" value={isForced} onChange={onForcedChange} />}
+        </View>
+    );
+}
+
+const createStyles = ({ colors, spacing, radius }: Theme) =>
+    StyleSheet.create({
+        row: { paddingVertical: spacing.xs / 2 },
+        flag: {
+            alignSelf: "flex-start",
+            paddingHorizontal: spacing.m,
+            paddingVertical: spacing.xs,
+            borderRadius: radius.input,
+            backgroundColor: colors.attentionContainer,
+        },
+    });

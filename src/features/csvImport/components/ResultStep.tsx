@@ -1,0 +1,78 @@
+import { useNavigation } from "@react-navigation/native";
+import Ban from "lucide-react-native/icons/ban";
+import Check from "lucide-react-native/icons/check";
+import Copy from "lucide-react-native/icons/copy";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { ReactElement } from "react";
+
+import { formatCount } from "@dinkhata/domain/text/formatCount";
+
+import { ErrorList } from "./ErrorList";
+import { Button } from "../../../components/Button";
+import { Card } from "../../../components/Card";
+import { ListRow } from "../../../components/ListRow";
+import { Screen } from "../../../components/Screen";
+import type { StatementFile } from "../hooks/useImportJob";
+import type { ImportCounts } from "../services/importRows";
+
+export function ResultStep({ file, counts }: { file: StatementFile; counts: ImportCounts }): ReactElement {
+    const navigation = useNavigation();
+    const { importedCount, duplicateCount, transferCount } = counts;
+    const { errors, errorCount, incompleteCount } = file.statement;
+    const transferNote = `Includes ${formatCount(transferCount, "transfer")} of your own money, left out of totals. See Hidden in Activity.`;
+
+    const footer = (
+        <>
+            <Button
+                label="See transactions"
+                onPress={() =>
+                    navigation.navigate(
+                        "Tabs",
+                        { screen: "Activity", params: { filter: "all" } },
+                        { pop: true },
+                    )
+                }
+            />
+            <Button variant="text" label="Done" onPress={() => navigation.goBack()} />
+        </>
+    );
+    return (
+        <Screen
+            title={importedCount > 0 ? "Import finished" : "Nothing new to add"}
+            subtitle={file.name}
+            hasBackButton
+            footer={footer}
+        >
+            <Card>
+                <ListRow
+                    icon={Check}
+                    title={`${formatCount(importedCount, "transaction")} imported`}
+                    description={transferCount > 0 ? transferNote : undefined}
+                />
+                <ListRow
+                    icon={Copy}
+                    title={
+                        formatCount(duplicateCount, "duplicate") +
+                        (duplicateCount > 0 ? ", not imported" : "")
+                    }
+                />
+                <ListRow
+                    icon={TriangleAlert}
+                    title={formatCount(errorCount, "error")}
+                    description={
+                        errorCount > 0
+                            ? "Skipped. Fix the file and import it again to add what's missing."
+                            : undefined
+                    }
+                />
+                {incompleteCount > 0 && (
+                    <ListRow
+                        icon={Ban}
+                        title={`${formatCount(incompleteCount, "failed or pending payment")}, not imported`}
+                    />
+                )}
+            </Card>
+            <ErrorList errors={errors} />
+        </Screen>
+    );
+}

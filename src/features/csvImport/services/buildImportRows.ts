@@ -1,0 +1,69 @@
+import type { Category } from "@dinkhata/domain/categories/category";
+import { classifyCategory } from "@dinkhata/domain/categories/classifyCategory";
+import { parseNarration } from "@dinkhata/domain/narration/parseNarration";
+
+import type { StatementTransaction } from "./rows/createRowReader";
+import {
+    applyCategoryCorrection,
+    type CategoryCorrections,
+    guessCategory,
+} from "../../../state/categoryCorrections";
+import { createTransaction } from "../../../state/createTransaction";
+import type { StoreContext } from "../../../state/storeContext";
+import type { StoredTransaction } from "../../../state/transactionRecords";
+
+/** Rows that are built between two renders of the progress bar. */
+const CHUNK_SIZE = 100;
+
+function selectCategory(
+    corrections: CategoryCorrections,
+    row: StatementTransaction,
+    merchant: string,
+): Category {
+    const { direction, narration, typeLabel } = row;
+    const merchantCategory = guessCategory(corrections, merchant, direction);
+    if (merchantCategory !== "other") return merchantCategory;
+    // A payment to a person has its purpose in the remark, as in "IMPS-…-K RAO-…-JAN RENT".
+    const category = classifyCategory(`${typeLabel} ${narration}`, direction);
+    return applyCategoryCorrection(corrections, { merchant, direction, category }).category;
+}
+
+async function buildImportRow(context: StoreContext, row: StatementTransaction): Promise<StoredTransaction> {
+    const { stores, dependencies } = context;
+    const { amount, direction, currency, occurredAt, typeLabel } = row;
+    const narration = parseNarration(row.narration || typeLabel);
+    const { merchant } = narration;
+    const paymentKind =
+        narration.kind === "payment" && typeLabel ? parseNarration(typeLabel).kind : narration.kind;
+    // The narration has the reference that the bank's alert prints. The column can hold another number.
+    const reference = narration.reference ?? row.reference;
+    const isTransfer = paymentKind === "cardBillPayment" || paymentKind === "walletTopUp";
+    return createTransaction(context, {
+        amount,
+        direction,
+        currency,
+        occurredAt,
+        merchant,
+        category: selectCategory(stores.categoryCorrections.getState(), row, merchant),
+        source: "csv",
+        hidden: isTransfer,
+        ...(isTransfer && { isTransfer }),
+        ...(reference !== null && { referenceHash: await dependencies.hashText(reference) }),
+    });
+}
+
+/** Builds one unsaved transaction per row of `statementRows`, in the same order. */
+export async function buildImportRows(
+    context: StoreContext,
+    statementRows: readonly StatementTransaction[],
+    onProgress?: (builtCount: number) => void,
+): Promise<StoredTransaction[]> {
+    const rows: StoredTransaction[] = [];
+    while (rows.length < statementRows.length) {
+        await new Promise((resolve) => setTimeout(resolve));
+        const chunk = statementRows.slice(rows.length, rows.length + CHUNK_SIZE);
+        rows.push(...(await Promise.all(chunk.map((row) => buildImportRow(context, row)))));
+        onProgress?.(rows.length);
+    }
+    return rows;
+}
