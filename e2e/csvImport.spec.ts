@@ -1,5 +1,6 @@
 import type { AppDriver } from "./support/AppDriver";
 import { expect, test } from "./support/fixtures";
+import { openTrackedHome } from "./support/smsInbox";
 
 const HEADER = "Date,Narration,Chq./Ref.No.,Withdrawal Amt.,Deposit Amt.,Closing Balance";
 const STATEMENT = `Account No :50100777123456
@@ -33,6 +34,29 @@ async function previewFile(app: AppDriver, content: string) {
 function selectOption(app: AppDriver, pickerName: string, label: string) {
     return app.page.getByRole("combobox", { name: pickerName, exact: true }).selectOption({ label });
 }
+
+test("acceptance check 9: a row that duplicates an SMS transaction is not imported", async ({
+    app,
+    backend,
+}) => {
+    await openTrackedHome(app, [{ sender: "VM-HDFCBK", body: "Rs 250.00 debited at CAFE MOCHA" }]);
+    await previewFile(
+        app,
+        `${HEADER}
+06/01/27,POS 416021XXXXXX7781 RELIANCE FRESH,0000700611112210,250.00,,9750.00
+07/01/27,UPI-CAFE MOCHA INDIRANAGAR-MOCHA@OKAXIS-UTIB0000100-700711112211-UPI,0000700711112211,250.00,,9500.00`,
+    );
+    await expect(app.getText("Duplicate of CAFE MOCHA from an SMS")).toBeVisible();
+    await app.checkScreen("import-sms-duplicate");
+    await app.pressButton("Import 1 transaction");
+    await expect(app.getText("1 duplicate, not imported")).toBeVisible();
+    await expect
+        .poll(() => backend.queryRows("SELECT merchant, source FROM transactions ORDER BY merchant"))
+        .toEqual([
+            { merchant: "CAFE MOCHA", source: "sms" },
+            { merchant: "RELIANCE FRESH", source: "csv" },
+        ]);
+});
 
 test("imports a statement, lists its errors and uploads no narration", async ({ app, backend }) => {
     const requestBodies: string[] = [];

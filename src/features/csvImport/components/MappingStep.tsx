@@ -19,7 +19,7 @@ import { Screen } from "../../../components/Screen";
 import type { StatementFile } from "../hooks/useImportJob";
 import { type ColumnMapping, type ColumnRole, LAYOUT_ROLES } from "../services/mapping/columnMapping";
 
-const OPTIONAL_ROLES: readonly ColumnRole[] = ["time", "reference", "type", "status", "currency"];
+const OPTIONAL_ROLES: readonly ColumnRole[] = ["time", "payer", "reference", "type", "status", "currency"];
 
 interface MappingStepProps {
     file: StatementFile;

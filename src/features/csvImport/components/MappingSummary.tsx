@@ -30,7 +30,7 @@ function formatTotal({ transactions, mapping }: ParsedStatement, direction: Dire
 }
 
 function describeProblem({ transactions, errors: [firstError], errorCount }: ParsedStatement): string {
-    const example = firstError ? ` Line ${firstError.lineNumber}: ${describeRowFault(firstError)}` : "";
+    const example = firstError ? ` Line\u00A0${firstError.lineNumber}: ${describeRowFault(firstError)}` : "";
     return transactions.length === 0
         ? `No row can be read with these columns. Check them below.${example}`
         : `${formatCount(errorCount, "row")} can't be read and will be skipped.${example}`;

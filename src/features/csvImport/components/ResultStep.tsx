@@ -41,6 +41,7 @@ export function ResultStep({ file, counts }: { file: StatementFile; counts: Impo
             title={importedCount > 0 ? "Import finished" : "Nothing new to add"}
             subtitle={file.name}
             hasBackButton
+            hasFooterDivider
             footer={footer}
         >
             <Card>

@@ -16,6 +16,7 @@ export const ROLE_LABELS: Record<ColumnRole, string> = {
     credit: "Money in",
     direction: "Dr/Cr",
     time: "Time",
+    payer: "Received from",
     reference: "Reference",
     type: "Type",
     status: "Status",

@@ -38,6 +38,8 @@ async function buildImportRow(context: StoreContext, row: StatementTransaction):
     // The narration has the reference that the bank's alert prints. The column can hold another number.
     const reference = narration.reference ?? row.reference;
     const isTransfer = paymentKind === "cardBillPayment" || paymentKind === "walletTopUp";
+    const isExcludedCash =
+        paymentKind === "cashWithdrawal" && stores.smsTracking.getState().cashWithdrawalPolicy === "exclude";
     return createTransaction(context, {
         amount,
         direction,
@@ -46,7 +48,8 @@ async function buildImportRow(context: StoreContext, row: StatementTransaction):
         merchant,
         category: selectCategory(stores.categoryCorrections.getState(), row, merchant),
         source: "csv",
-        hidden: isTransfer,
+        paymentKind,
+        hidden: isTransfer || isExcludedCash,
         ...(isTransfer && { isTransfer }),
         ...(reference !== null && { referenceHash: await dependencies.hashText(reference) }),
     });

@@ -4,6 +4,11 @@ function getPairKey({ referenceHash, amount, currency }: StoredTransaction): str
     return [referenceHash, amount, currency].join("|");
 }
 
+/** The user counts such a row in the totals, so its opposite half must count too. */
+function isUnhiddenTransfer({ isTransfer = false, hidden }: StoredTransaction): boolean {
+    return isTransfer && !hidden;
+}
+
 /**
  * Returns the rows, new or stored, that form an out and an in with one reference and amount: a reversal,
  * or a transfer between the user's own accounts. Each pair includes a row of `newRows`.
@@ -22,7 +27,8 @@ export function findTransferPairs(
     const referencedRows = newRows.filter((row) => row.referenceHash);
     for (const referenceHash of new Set(referencedRows.map((row) => row.referenceHash ?? ""))) {
         for (const row of transactions.findByKey("referenceHash", referenceHash))
-            if (row.deletedAt === null) getUnpairedRows({ ...row, referenceHash })[row.direction].push(row);
+            if (row.deletedAt === null && !isUnhiddenTransfer(row))
+                getUnpairedRows({ ...row, referenceHash })[row.direction].push(row);
     }
 
     const pairedRows = new Set<StoredTransaction>();

@@ -42,7 +42,7 @@ export function planImport(
             duplicateOf: duplicates[index],
             isIncluded: includedRows.has(row),
         })),
-        // A row that is already a transfer keeps its `hidden`, which the user may have changed.
+
         revisedRows: [...pairedRows]
             .filter((row) => !includedRows.has(row) && !row.isTransfer)
             .map((row) => reviseRecord(row, TRANSFER_FIELDS, clock.getNow())),

@@ -34,7 +34,7 @@ const AMOUNT_PARTS = /^(\D*?)((?:(?<![A-Z])\.)?\d(?:[\d.,'’ ]*\d)?)(\D*)$/;
 const MARKER = /[A-Z]+\$?|[^\s.?]/g;
 /** Digits that a spreadsheet adds when it prints a binary float, as in 412.49999999999994. */
 const FLOAT_ARTIFACT = /\.\d\d(?:00+|0{6}\d+|9{6}\d+)$/;
-const PLACEHOLDER = /^(?:(?:₹|rs\.?|inr)? ?[-–—*=]*|n\/?a|nil|null|none|nan)$/i;
+const PLACEHOLDER = /^(?:(?:₹|rs\.?|inr)? ?[-–—*=]+|n\/?a|nil|null|none|nan)?$/i;
 
 /** True for the ways in which statements write "no value". */
 export function isBlankCell(cell: string): boolean {

@@ -20,7 +20,7 @@ const SPREADSHEET_EPOCH = "1899-12-30";
 
 /** A time with dots needs seconds or a meridiem, and must not be the whole cell, to differ from a date. */
 const TIME =
-    /(?:^(?=\d\d?:)|t|[\s,-]+(?=\d\d?:)|\s+(?:at )?)(\d\d?)(?::|\.(?=\d\d(?:\.\d\d\b| ?[ap])))(\d\d)(?:[:.](\d\d)(?:\.\d+)?)? ?(?:([ap])\.?m\b\.?)? ?(?:ist|hrs|(?:utc|gmt)?([+-]\d\d:?\d\d)|(z|utc|gmt))?/;
+    /(?:^(?=\d\d?:)|t|[\s,|-]+(?=\d\d?:)|\s+(?:at )?)(\d\d?)(?::|\.(?=\d\d(?:\.\d\d\b| ?[ap])))(\d\d)(?:[:.](\d\d)(?:\.\d+)?)? ?(?:([ap])\.?m\b\.?)? ?(?:ist|hrs|(?:utc|gmt)?([+-][01]\d:?[0-5]\d)|(z|utc|gmt))?/;
 const WEEKDAY_OR_ORDINAL = /\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|(?<=\d)(?:st|nd|rd|th)\b/g;
 const DATE_PARTS =
     /^[\s,]*(\d{1,4}(?!\d)|[a-z]{3,9})[\s,./–-]*(\d\d?(?!\d)|[a-z]{3,9})[\s,./'’–-]*(\d{1,4})[\s,.]*$/;

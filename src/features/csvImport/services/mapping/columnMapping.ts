@@ -7,6 +7,7 @@ export type ColumnRole =
     | "date"
     | "time"
     | "description"
+    | "payer"
     | "amount"
     | "debit"
     | "credit"

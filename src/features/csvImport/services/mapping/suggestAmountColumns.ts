@@ -33,10 +33,13 @@ function listNumericColumns(table: StatementTable): NumericColumn[] {
 
 /** True when nearly every row has a value in exactly one of the two columns. */
 function areComplementary(left: NumericColumn, right: NumericColumn): boolean {
-    const exclusiveValues = left.numbers.filter(
-        (value, index) => (value === 0) !== (right.numbers[index] === 0),
+    const leftCount = left.numbers.filter(Boolean).length;
+    const rightCount = right.numbers.filter(Boolean).length;
+    const sharedCount = left.numbers.filter((value, index) => value && right.numbers[index]).length;
+    return (
+        sharedCount < Math.min(leftCount, rightCount) / 2 &&
+        leftCount + rightCount >= 0.75 * left.numbers.length
     );
-    return exclusiveValues.length >= 0.75 * left.numbers.length;
 }
 
 function inferFromValues(table: StatementTable): AmountColumns {
@@ -61,7 +64,11 @@ function inferFromValues(table: StatementTable): AmountColumns {
 }
 
 /** The balance can have a Dr/Cr column of its own, which follows it and seldom varies. */
-function findDirectionColumn(table: StatementTable, amount: TableColumn, balance?: TableColumn): TableColumn | undefined {
+function findDirectionColumn(
+    table: StatementTable,
+    amount: TableColumn,
+    balance?: TableColumn,
+): TableColumn | undefined {
     function hasMarker({ values }: TableColumn, marker: "debit" | "credit"): boolean {
         return values.some((value) => parseDirectionCell(value) === marker);
     }
@@ -70,7 +77,10 @@ function findDirectionColumn(table: StatementTable, amount: TableColumn, balance
         .filter((column) => hasMostly(column, column.role === "direction" ? Boolean : parseDirectionCell))
         .filter((column) => column.index - 1 !== balance?.index || hasMarker(column, "debit"))
         .sort((left, right) => Math.abs(left.index - amount.index) - Math.abs(right.index - amount.index));
-    return candidates.find((column) => hasMarker(column, "debit") && hasMarker(column, "credit")) ?? candidates[0];
+    return (
+        candidates.find((column) => hasMarker(column, "debit") && hasMarker(column, "credit")) ??
+        candidates[0]
+    );
 }
 
 /** Uses the header where it names the columns, and otherwise the values. */
@@ -90,5 +100,7 @@ export function suggestAmountColumns(table: StatementTable): AmountColumns {
         const otherSide = isAdjacent && isPartial ? columns.amount : undefined;
         return { debit: debit ?? otherSide, credit: credit ?? otherSide, balance: columns.balance };
     }
-    return columns.amount ? { ...columns, direction: findDirectionColumn(table, columns.amount, columns.balance) } : columns;
+    return columns.amount
+        ? { ...columns, direction: findDirectionColumn(table, columns.amount, columns.balance) }
+        : columns;
 }

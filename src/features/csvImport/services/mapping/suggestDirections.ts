@@ -75,7 +75,7 @@ export function suggestDirections(
         const isLabelled = table.columns.some(({ role }) => role === "debit" || role === "credit");
         // A card's balance rises with a debit, so the balance alone does not overrule a header.
         const isSwapped = isLabelled
-            ? balanceScore < 0 && wordingScore < 0
+            ? balanceScore < 0 && wordingScore <= 0 && wordingScore + majorityScore < 0
             : ((isCardStatement(table) ? 0 : balanceScore) || wordingScore || majorityScore) < 0;
         return isSwapped
             ? { ...mapping, columns: { ...mapping.columns, debit: credit, credit: debit } }
@@ -86,6 +86,9 @@ export function suggestDirections(
     const usualMapping = { ...mapping, signRule: usualRule };
     if (!reverseRule) return usualMapping;
     const { balanceScore, wordingScore, majorityScore } = collectEvidence(table, usualMapping, balance);
-    const score = isCardStatement(table) ? wordingScore || majorityScore : balanceScore || wordingScore;
-    return score < 0 ? { ...mapping, signRule: reverseRule } : usualMapping;
+    // Wording alone is weak evidence: "Maid salary" is money out.
+    const isReversed = isCardStatement(table)
+        ? wordingScore + majorityScore < 0
+        : balanceScore < 0 || (balanceScore === 0 && wordingScore < 0 && majorityScore < 0);
+    return isReversed ? { ...mapping, signRule: reverseRule } : usualMapping;
 }

@@ -19,11 +19,17 @@ const OWN_ACCOUNT = /^(?:(?!to |from )\w+ ){0,2}(?:wallet|account)$/i;
 function selectDescriptionColumn(columns: readonly TableColumn[]): TableColumn | undefined {
     const candidates = columns.filter((column) => !hasMostly(column, (value) => OWN_ACCOUNT.test(value)));
     const textColumns = candidates.filter(
-        (column) => [undefined, "remark", "type", "reference"].includes(column.role) && hasMostly(column, isTextCell),
+        (column) =>
+            [undefined, "remark", "type", "reference"].includes(column.role) && hasMostly(column, isTextCell),
     );
     return (
         selectLabelledColumn(candidates, "description") ??
-        findMaximum(textColumns, ({ values }) => [...new Set(values.slice(0, SAMPLE_SIZE).map((value) => value.replace(/\d/g, "")))].join("").length)
+        findMaximum(
+            textColumns,
+            ({ values }) =>
+                [...new Set(values.slice(0, SAMPLE_SIZE).map((value) => value.replace(/\d/g, "")))].join("")
+                    .length,
+        )
     );
 }
 
@@ -61,6 +67,7 @@ export function suggestMapping(
             debit: debit?.index,
             credit: credit?.index,
             direction: direction?.index,
+            payer: selectLabelledColumn(otherColumns, "payer")?.index,
             time: selectLabelledColumn(otherColumns, "time")?.index,
             reference: selectLabelledColumn(otherColumns, "reference")?.index,
             type: selectLabelledColumn(otherColumns, "type")?.index,

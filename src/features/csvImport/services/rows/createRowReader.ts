@@ -5,8 +5,9 @@ import type { RowFault } from "./rowError";
 import { isAmountCell, isBlankCell } from "../cells/parseAmountCell";
 import { type DateCell, parseDateCell, parseTimeCell } from "../cells/parseDateCell";
 import { parseReferenceCell } from "../cells/parseReferenceCell";
-import { type ColumnMapping, getCell } from "../mapping/columnMapping";
+import { type ColumnMapping, getCell, LAYOUT_ROLES } from "../mapping/columnMapping";
 import { isTextCell } from "../table/classifyRow";
+import type { HeaderRole } from "../table/headerRoles";
 import type { StatementTable } from "../table/readTable";
 import type { TextRow } from "../table/splitRows";
 
@@ -20,6 +21,8 @@ export interface StatementTransaction extends Money {
     reference: string | null;
 }
 
+export type RowReader = (row: TextRow) => StatementTransaction | RowFault;
+
 export interface RowOptions {
     mapping: ColumnMapping;
     timezone: string;
@@ -31,6 +34,8 @@ export interface RowOptions {
 const DEFAULT_TIME = "12:00:00";
 /** Exports and spreadsheets append it to a date that has no time. */
 const MIDNIGHT = "00:00:00";
+const SPLIT_AMOUNT = /^[^\d\n]*[1-9]\d{0,2}(?:\n\d\d)*\n\d{3}(?![\d,])/;
+const TEXT_ROLES: readonly HeaderRole[] = ["description", "remark", "type"];
 
 /** Rejoins a narration that an unquoted delimiter split, or returns undefined if the pieces are not text. */
 function mergeNarration(
@@ -48,10 +53,25 @@ function mergeNarration(
     ];
 }
 
+/** Detects an unquoted "12,000" that became the cells "12" and "000" without leaving the table. */
+function hasSplitAmount(
+    table: StatementTable,
+    mapping: ColumnMapping,
+    { cells, fieldCount }: TextRow,
+): boolean {
+    return LAYOUT_ROLES[mapping.amountLayout].some((role) => {
+        const index = mapping.columns[role];
+        if (index === undefined || !SPLIT_AMOUNT.test(cells.slice(index, index + 4).join("\n"))) return false;
+        const nextRole = table.columns[index + 1]?.role ?? "ignored";
+        const hasLeadingZero = nextRole !== "ignored" && cells[index + 1]?.startsWith("0");
+        return fieldCount > table.usualFieldCount || TEXT_ROLES.includes(nextRole) || hasLeadingZero;
+    });
+}
+
 export function createRowReader(
     table: StatementTable,
     { mapping, timezone, lastDate }: RowOptions,
-): (row: TextRow) => StatementTransaction | RowFault {
+): RowReader {
     const readMoney = createMoneyReader(table, mapping);
     // toTimestamp is the slowest step of a row, and rows without a time share their result.
     const timestampCache = new Map<string, Timestamp>();
@@ -71,7 +91,8 @@ export function createRowReader(
         const money = readMoney(cells);
         if ("cause" in money) return money;
         if (dateCell.date > lastDate) return { cause: "futureDate", value: dateText };
-        const narration = getCell(cells, mapping, "description");
+        const payer = money.direction === "in" ? getCell(cells, mapping, "payer") : "";
+        const narration = isBlankCell(payer) ? getCell(cells, mapping, "description") : payer;
         if (narration.includes("\uFFFD")) return { cause: "invalidEncoding", value: narration };
         return {
             ...money,
@@ -83,12 +104,16 @@ export function createRowReader(
         };
     }
 
-    return ({ cells, lineNumber }) => {
-        const extraCells = cells.slice(table.columns.length);
+    const mappedWidths = Object.values(mapping.columns).map((index = 0) => index + 1);
+    const columnCount = Math.max(table.usualCellCount, ...mappedWidths);
+    return (row) => {
+        const { cells, lineNumber } = row;
+        const extraCells = cells.slice(columnCount);
         // A number beyond the last column shows that cells have shifted. Text there can be a note.
-        const result: StatementTransaction | RowFault = extraCells.some(isAmountCell)
-            ? { cause: "extraCells", value: "" }
-            : readCells(cells, lineNumber);
+        const result: StatementTransaction | RowFault =
+            extraCells.some(isAmountCell) || hasSplitAmount(table, mapping, row)
+                ? { cause: "extraCells", value: "" }
+                : readCells(cells, lineNumber);
         if (extraCells.length === 0 || !("cause" in result)) return result;
         const mergedCells = mergeNarration(cells, mapping.columns.description, extraCells.length);
         return mergedCells ? readCells(mergedCells, lineNumber) : result;

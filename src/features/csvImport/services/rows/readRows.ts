@@ -1,10 +1,14 @@
-import { createRowReader, type RowOptions, type StatementTransaction } from "./createRowReader";
+import {
+    createRowReader,
+    type RowOptions,
+    type RowReader,
+    type StatementTransaction,
+} from "./createRowReader";
 import type { RowError } from "./rowError";
-import { isAmountCell, isBlankCell } from "../cells/parseAmountCell";
-import { isDateCell } from "../cells/parseDateCell";
-import { type ColumnMapping, getCell, LAYOUT_ROLES } from "../mapping/columnMapping";
+import { isSummaryRow, readContinuation, resemblesTransaction } from "./rowKinds";
+import { type ColumnMapping, getCell } from "../mapping/columnMapping";
+import { hasDateAndAmount, isHeaderRow, isTextCell, listHeaderRoles } from "../table/classifyRow";
 import type { StatementTable } from "../table/readTable";
-import type { TextRow } from "../table/splitRows";
 
 export interface StatementRows {
     transactions: StatementTransaction[];
@@ -13,46 +17,24 @@ export interface StatementRows {
     incompleteCount: number;
 }
 
-/** The whole label must match, so that a merchant such as "TOTAL FUELS" is a transaction. */
-const SUMMARY_LABEL =
-    /^\W*(?:(?:opening|closing|previous|beginning|ending|available) bal(?:ance)?(?: as (?:on|of|at)\b.*)?|(?:bal(?:ance)? )?(?:[bc]\/f(?:wd)?|(?:brought|carried) forward)|balance(?: forward)?|(?:grand |sub ?-?|page |transaction )?totals?(?: (?:amount|debits?|credits?|withdrawals?|deposits?|dues?))*)(?:[^a-z]|\b(?:inr|rs|cr|dr)\b)*$/i;
+const LOAN_LABEL = /\b(?:loan|emi|tenure|instal+ments?)\b/i;
 const INCOMPLETE_STATUS = /fail|declin|reject|cancel|unsuccess|expired|pending|void/i;
-const EMBEDDED_DATE = /\d[-/.](?:\d\d?|[a-z]{3})[-/.]\d\d|\d [a-z]{3,9} \d\d/i;
-/** A longer cell in the date column is a sentence of the footer. */
-const MAX_MISTYPED_DATE_LENGTH = 24;
 
-function isSummaryRow({ cells }: TextRow, mapping: ColumnMapping): boolean {
-    if (SUMMARY_LABEL.test(getCell(cells, mapping, "description"))) return true;
-    return cells.some((cell) => SUMMARY_LABEL.test(cell)) && !isDateCell(getCell(cells, mapping, "date"));
-}
-
-/** Tells a transaction with a fault from a heading, note or footer. */
-function resemblesTransaction(
-    { cells }: TextRow,
-    mapping: ColumnMapping,
-    isInsideTable: boolean,
-    isAdjacent: boolean,
-): boolean {
-    const dateText = getCell(cells, mapping, "date");
-    const filledCount = cells.filter((cell) => !isBlankCell(cell)).length;
-    if (isDateCell(dateText)) return filledCount > 1;
-
-    const amountCells = LAYOUT_ROLES[mapping.amountLayout].map((role) => getCell(cells, mapping, role));
-    const hasAmount = amountCells.some(isAmountCell);
-    const hasNarration = !isBlankCell(getCell(cells, mapping, "description"));
-    if (hasAmount && /^\d/.test(dateText) && !isAmountCell(dateText)) return true;
-    if (!isInsideTable && !isAdjacent) return false;
-    // The cells of the row are in other columns, or it has another delimiter.
-    const isMisaligned = /^\d/.test(cells.join("")) && cells.some((cell) => EMBEDDED_DATE.test(cell));
-    if (isMisaligned || (isInsideTable && hasAmount && dateText !== "")) return true;
-    const hasContent = hasAmount || (dateText !== "" && !amountCells.every(isBlankCell));
-    return hasNarration && hasContent && dateText.length <= MAX_MISTYPED_DATE_LENGTH;
-}
-
-/** Returns the text of a row that only continues the narration of the row above, or "". */
-function readContinuation({ cells }: TextRow, mapping: ColumnMapping): string {
-    const narration = getCell(cells, mapping, "description");
-    return cells.every((cell) => cell === narration || isBlankCell(cell)) ? narration : "";
+/** Reports transactions above the header or in a second table, which the mapping does not describe. */
+function listOutsideErrors(table: StatementTable, mapping: ColumnMapping, readRow: RowReader): RowError[] {
+    let isTransactionTable = false;
+    return table.outsideRows.flatMap((row): RowError[] => {
+        if (isHeaderRow(row))
+            isTransactionTable =
+                listHeaderRoles(row.cells).includes("description") && !LOAN_LABEL.test(row.cells.join());
+        const result = readRow(row);
+        const isTransaction =
+            "narration" in result
+                ? isTextCell(result.narration)
+                : isTransactionTable && hasDateAndAmount(row);
+        if (!isTransaction || isSummaryRow(row, mapping, true)) return [];
+        return [{ cause: "outsideTable", value: "", lineNumber: row.lineNumber }];
+    });
 }
 
 export function readRows(table: StatementTable, options: RowOptions): StatementRows {
@@ -60,7 +42,7 @@ export function readRows(table: StatementTable, options: RowOptions): StatementR
     const readRow = createRowReader(table, options);
     const entries = table.rows.map((row) => ({
         row,
-        result: isSummaryRow(row, mapping) ? null : readRow(row),
+        result: isSummaryRow(row, mapping, row === table.dataRows.at(-1)) ? null : readRow(row),
     }));
     const lastIndex = entries.map(({ result }) => result !== null && !("cause" in result)).lastIndexOf(true);
     const output: StatementRows = { transactions: [], errors: [], incompleteCount: 0 };
@@ -90,11 +72,7 @@ export function readRows(table: StatementTable, options: RowOptions): StatementR
         }
     });
 
-    for (const row of table.outsideRows) {
-        const result = readRow(row);
-        if ("narration" in result && /[a-z]{3}/i.test(result.narration) && !isSummaryRow(row, mapping))
-            output.errors.push({ cause: "outsideTable", value: "", lineNumber: row.lineNumber });
-    }
+    output.errors.push(...listOutsideErrors(table, mapping, readRow));
     output.errors.sort((left, right) => left.lineNumber - right.lineNumber);
     return output;
 }

@@ -13,6 +13,7 @@ const CREDIT = String.raw`\b(?:cr|credits?|credited|deposits?|deposited|(?<=^|pa
 
 /** The first matching rule applies. Patterns see lower-case words that are separated by single spaces. */
 const HEADER_RULES: readonly [role: HeaderRole, rank: number, pattern: RegExp][] = [
+    ["balance", 1, /\b(?:opening|previous) bal/],
     ["balance", 0, /\b(?:bal|balance|outstanding|running total)\b/],
     [
         "ignored",
@@ -20,7 +21,11 @@ const HEADER_RULES: readonly [role: HeaderRole, rank: number, pattern: RegExp][]
         /\b(?:due|limit|rewards?|points?|coins|branch|instrument|holder|member|customer|rate|serial)\b/,
     ],
     ["ignored", 0, /\b(?:foreign|intl|international|original|forex|fx|fcy)\b.*\b(?:amount|amt|currency)\b/],
-    ["ignored", 0, /^(?:s[lr]?(?: ?no)?|no|(?:your )?(?:account|a c|card)(?: no| number| name| type)?)$/],
+    [
+        "ignored",
+        0,
+        /^(?:s[lr]?(?: ?no)?|no|(?:your )?(?:account|a c|card|bank)(?: no| number| name| type)?)$/,
+    ],
     ["date", 1, /^(?:val|value|post|posting|posted|settlement|statement|completed) (?:date?|dt|on)\b/],
     ["date", 0, /\b(?:date|dated|dt|datetime|timestamp)\b|दिनांक|तारीख/],
     ["time", 0, /\btime\b/],
@@ -33,6 +38,7 @@ const HEADER_RULES: readonly [role: HeaderRole, rank: number, pattern: RegExp][]
     ["direction", 0, new RegExp(`^(?!.*(?:amount|amt))(?=.*${DEBIT})(?=.*${CREDIT})`)],
     ["direction", 0, /\b(?:sign|indicator|direction|drcr|crdr)\b|^(?:d c|c d)$/],
     ["amount", 0, new RegExp(`^(?=.*${DEBIT})(?=.*${CREDIT})`)],
+    ["description", 1, /^(?:paid to|spent on)\b/],
     ["type", 0, /\b(?:activity|type|category)\b/],
     ["debit", 0, new RegExp(`${DEBIT}|^(?:paid|payments?)$|नामे|निकासी`)],
     ["credit", 0, new RegExp(`${CREDIT}|जमा`)],
@@ -40,11 +46,13 @@ const HEADER_RULES: readonly [role: HeaderRole, rank: number, pattern: RegExp][]
     ["amount", 0, /^(?=.*\b(?:amount|amt)\b).*\b(?:inr|rs|billing|billed)\b/],
     ["amount", 1, /\b(?:amount|amt)\b|राशि/],
     ["amount", 2, /^(?:(?:transaction )?value|total|price|cost|inr|rs)\b/],
-    ["currency", 0, /\b(?:currency|ccy)\b/],
+    ["payer", 0, /^(?:sender|payer|remitter|from)\b(?! to| receiver| payee)/],
+    ["currency", 0, /\b(?:billing|account) currency\b/],
+    ["currency", 1, /\b(?:currency|ccy)\b/],
     [
         "description",
         1,
-        /\b(?:details?|merchant|payee|beneficiary|counterparty|destination|transaction remarks?)\b/,
+        /\b(?:details?|merchant|payee|receiver|recipient|beneficiary|counterparty|destination|transaction remarks?)\b/,
     ],
     ["description", 2, /\b(?:name|party|item|title|to)\b|^transactions?$/],
     ["remark", 0, /\b(?:remarks?|memo|notes?|comments?)\b/],

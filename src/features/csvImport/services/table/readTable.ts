@@ -3,7 +3,13 @@ import { hasDateAndAmount, isHeaderRow } from "./classifyRow";
 import { type HeaderMatch, matchHeaderRole } from "./headerRoles";
 import { locateTable } from "./locateTable";
 import { splitRows, type TextRow } from "./splitRows";
-import { type DecimalSeparator, detectDecimalSeparator, isBlankCell } from "../cells/parseAmountCell";
+import {
+    type DecimalSeparator,
+    detectDecimalSeparator,
+    isAmountCell,
+    isBlankCell,
+} from "../cells/parseAmountCell";
+import { isDateCell } from "../cells/parseDateCell";
 import { findMaximum } from "../findMaximum";
 import { StatementError } from "../statementError";
 
@@ -23,6 +29,9 @@ export interface StatementTable {
     dataRows: TextRow[];
     /** The rows above the header, and those of other tables. */
     outsideRows: TextRow[];
+    /** A row above either count has a stray delimiter or an unlabelled cell. */
+    usualFieldCount: number;
+    usualCellCount: number;
     decimalSeparator: DecimalSeparator;
 }
 
@@ -46,18 +55,15 @@ function detectDelimiter(text: string): string {
     return findMaximum(delimiters, countTableRows) ?? ",";
 }
 
-function countColumns(labels: string[], dataRows: TextRow[]): number {
-    const widths = dataRows.map((row) => (labels.length > 0 ? row.cells.length : row.fieldCount));
-    const medianWidth = widths.sort((left, right) => left - right)[(widths.length - 1) >> 1] ?? 0;
-    const usedWidth = dataRows.reduce((width, row) => Math.max(width, row.cells.length), 0);
-    return Math.max(labels.length, Math.min(medianWidth, usedWidth));
+function getMedian(values: number[]): number {
+    return values.sort((left, right) => left - right)[(values.length - 1) >> 1] ?? 0;
 }
 
 /** Merged spreadsheet cells can leave a label above an empty column, next to its unlabelled values. */
 function alignLabels(labels: string[], valuesByColumn: string[][]): string[] {
     const alignedLabels = [...labels];
-    valuesByColumn.forEach((values, index) => {
-        if (labels[index] || values.length === 0) return;
+    valuesByColumn.slice(0, labels.length).forEach((values, index) => {
+        if (labels[index] || !values.some((value) => isAmountCell(value) || isDateCell(value))) return;
         const labelIndex = [index - 1, index + 1].find(
             (adjacentIndex) => alignedLabels[adjacentIndex] && valuesByColumn[adjacentIndex]?.length === 0,
         );
@@ -69,7 +75,8 @@ function alignLabels(labels: string[], valuesByColumn: string[][]): string[] {
 }
 
 function buildColumns(labels: string[], dataRows: TextRow[]): TableColumn[] {
-    const valuesByColumn = Array.from({ length: countColumns(labels, dataRows) }, (_, index) =>
+    const columnCount = dataRows.reduce((count, row) => Math.max(count, row.cells.length), labels.length);
+    const valuesByColumn = Array.from({ length: columnCount }, (_, index) =>
         dataRows.map(({ cells }) => cells[index] ?? "").filter((cell) => !isBlankCell(cell)),
     );
     const alignedLabels = alignLabels(labels, valuesByColumn);
@@ -90,10 +97,14 @@ export function readTable(text: string): StatementTable {
     // Dates that are bare numbers are recognised only once the date column is known.
     const dataRows = datedRows.length > 0 ? datedRows : rows;
     const tableRows = new Set(rows);
+    const fieldCount = getMedian(dataRows.map((row) => row.fieldCount));
+    const cellCount = getMedian(dataRows.map((row) => row.cells.length));
     return {
         columns: buildColumns(labels, dataRows),
         rows,
         dataRows,
+        usualFieldCount: Math.max(labels.length, fieldCount),
+        usualCellCount: labels.length > 0 ? Math.max(labels.length, cellCount) : fieldCount,
         outsideRows: fileRows.filter((row) => !tableRows.has(row)),
         decimalSeparator: detectDecimalSeparator(
             dataRows.slice(0, DECIMAL_SAMPLE_ROW_COUNT).flatMap((row) => row.cells),

@@ -36,7 +36,8 @@ function parseLine(line: string, delimiter: string): { fields: string[]; errorIn
 function splitMisquotedLine(line: string, delimiter: string): string[] {
     const { fields, errorIndex } = parseLine(line, delimiter);
     // A spreadsheet that did not know the delimiter saves the line as quoted, comma-separated cells.
-    if (fields.length === 1 && line.startsWith('"')) return parseLine(parseLine(line, ",").fields.join(), delimiter).fields;
+    if (fields.length === 1 && line.startsWith('"'))
+        return parseLine(parseLine(line, ",").fields.join(), delimiter).fields;
     if (errorIndex === undefined) return fields;
     // Only the quote that opens the malformed field is dropped, so that later quoted fields stay whole.
     return parseLine(line.slice(0, errorIndex - 1) + line.slice(errorIndex), delimiter).fields;
@@ -92,7 +93,9 @@ export function splitRows(fileText: string, delimiter: string): TextRow[] {
                 addRow(fields, lineNumber);
             } else {
                 // Line by line, because an unbalanced quote would otherwise absorb the following rows.
-                lines.forEach((line, index) => addRow(splitMisquotedLine(line, delimiter), lineNumber + index));
+                lines.forEach((line, index) =>
+                    addRow(splitMisquotedLine(line, delimiter), lineNumber + index),
+                );
             }
             startIndex = meta.cursor;
             lineNumber += lines.length;

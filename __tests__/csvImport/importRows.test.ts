@@ -1,0 +1,196 @@
+import fc from "fast-check";
+
+import { readStatement } from "./readStatement";
+import { buildImportRows } from "../../src/features/csvImport/services/buildImportRows";
+import { importRows } from "../../src/features/csvImport/services/importRows";
+import { type AppRuntime, loadAppRuntime } from "../../src/runtime/appRuntime";
+import { addTransaction, deleteTransaction, editTransaction } from "../../src/state/transactionActions";
+import {
+    buildNewTransaction,
+    createTestDevice,
+    startTestRuntime,
+    type TestDevice,
+} from "../support/testDevice";
+
+const CHAI_LINE = "07/01/2027,Chai,20,";
+
+let device: TestDevice;
+let runtime: AppRuntime;
+
+async function resetRuntime() {
+    device = createTestDevice();
+    runtime = await startTestRuntime(device);
+}
+beforeEach(resetRuntime);
+
+function buildRows(lines: string[], onProgress?: (builtCount: number) => void) {
+    const { transactions } = readStatement(["Date,Narration,Debit,Credit,Ref No", ...lines]);
+    return buildImportRows(runtime, transactions, onProgress);
+}
+
+async function importLines(...lines: string[]) {
+    return importRows(runtime, await buildRows(lines));
+}
+
+function listStoredRows() {
+    return runtime.stores.transactions.getState().listNewest().reverse();
+}
+
+it("stores a merchant, a category and a hashed reference, with long numbers masked", async () => {
+    await importLines(
+        "01/12/2026,UPI/DR/633511112201/ZOMATO/HDFC/zomato@hdfc/Order,412.50,,999911112201",
+        "02/12/2026,IMPS-633611112202-K RAO-SBIN-XXXXXXX4410-DEC RENT,18000,",
+        "03/12/2026,Gift for 9876501234,500,,5.14E+11",
+    );
+    expect(listStoredRows()).toMatchObject([
+        {
+            merchant: "ZOMATO",
+            category: "food",
+            source: "csv",
+            referenceHash: await device.hashText("633511112201"),
+        },
+        { merchant: "K RAO", category: "rent", syncState: "pending" },
+        { merchant: "Gift for ••1234" },
+    ]);
+    expect(listStoredRows()[2]).not.toHaveProperty("referenceHash");
+});
+
+it("applies the user's category correction, also when it is other", async () => {
+    const correction = buildNewTransaction({ merchant: "Zomato", category: "other" });
+    await addTransaction(runtime, correction, { isCategoryCorrection: true });
+    await importLines("01/12/2026,ZOMATO,412.50,");
+    expect(listStoredRows()[0]).toMatchObject({ source: "csv", category: "other" });
+});
+
+it("reports progress up to the row count", async () => {
+    const builtCounts: number[] = [];
+    await buildRows(Array(250).fill(CHAI_LINE), (builtCount) => builtCounts.push(builtCount));
+    expect(builtCounts).toEqual([100, 200, 250]);
+});
+
+it("stores 3,000 rows in one write, and none when that write fails", async () => {
+    const rows = await buildRows(Array(3000).fill(CHAI_LINE));
+    device.keyValueStore.onBeforeWrite = jest.fn().mockImplementationOnce(() => {
+        throw new Error("SQLITE_FULL");
+    });
+    await expect(importRows(runtime, rows)).rejects.toThrow("SQLITE_FULL");
+    expect(listStoredRows()).toEqual([]);
+    await importRows(runtime, rows);
+    expect(device.keyValueStore.onBeforeWrite).toHaveBeenCalledTimes(2);
+    runtime = await loadAppRuntime(device);
+    expect(listStoredRows()).toHaveLength(3000);
+});
+
+describe("duplicates", () => {
+    it("imports identical rows as separate payments, less those already recorded", async () => {
+        await addTransaction(runtime, buildNewTransaction({ source: "sms" }));
+        expect(await importLines(CHAI_LINE, CHAI_LINE, CHAI_LINE)).toMatchObject({
+            importedCount: 2,
+            duplicateCount: 1,
+        });
+    });
+
+    it("skips a row whose alert arrived after the preview, unless its id is in forcedIds", async () => {
+        const rows = await buildRows([CHAI_LINE]);
+        await addTransaction(runtime, buildNewTransaction({ source: "sms" }));
+        expect(await importRows(runtime, rows)).toMatchObject({ importedCount: 0 });
+        expect(await importRows(runtime, rows, new Set(rows.map(({ id }) => id)))).toMatchObject({
+            importedCount: 1,
+        });
+    });
+
+    it("ignores a deleted manual entry", async () => {
+        await deleteTransaction(runtime, (await addTransaction(runtime, buildNewTransaction())).id);
+        expect(await importLines(CHAI_LINE)).toMatchObject({ importedCount: 1 });
+    });
+
+    it("keeps a daily fare on both sides of two consecutive statements", async () => {
+        await importLines("29/11/2026,METRO,40,", "30/11/2026,METRO,40,");
+        expect(await importLines("01/12/2026,METRO,40,")).toMatchObject({ importedCount: 1 });
+    });
+
+    it("keeps monthly payments that repeat a loan number as their reference", async () => {
+        await importLines("05/11/2026,HOME LOAN,9000,,LN4400112233");
+        expect(await importLines("05/12/2026,HOME LOAN,9000,,LN4400112233")).toMatchObject({
+            importedCount: 1,
+        });
+    });
+
+    it("recognises a file after a spreadsheet has rounded its references", async () => {
+        await importLines("01/12/2026,METRO,40,,633511112201", "01/12/2026,METRO,40,,633511112202");
+        const counts = await importLines("1/12/26,METRO,40,,6.34E+11", "1/12/26,METRO,40,,633511000000");
+        expect(counts).toMatchObject({ importedCount: 0 });
+    });
+
+    it("adds nothing on a second import, whichever rows were edited or deleted", async () => {
+        const lineArbitrary = fc
+            .tuple(
+                fc.constantFrom("05/01/2027", "06/01/2027", "07/01/2027"),
+                fc.constantFrom("Chai", "Metro", ""),
+                fc.constantFrom("20,", ",20", "40,"),
+                fc.constantFrom("", "700511112201", "700511112202"),
+            )
+            .map((cells) => cells.join());
+        const edit = { amount: "7.00", merchant: "Renamed", occurredAt: "2026-03-01T06:30:00.000Z" };
+        await fc.assert(
+            fc.asyncProperty(fc.array(lineArbitrary, { minLength: 1 }), async (lines) => {
+                await resetRuntime();
+                await addTransaction(runtime, buildNewTransaction({ source: "sms" }));
+                await importLines(...lines);
+                for (const [index, { id }] of listStoredRows()
+                    .filter(({ source }) => source === "csv")
+                    .entries()) {
+                    if (index % 3 === 0) await deleteTransaction(runtime, id);
+                    if (index % 3 === 1) await editTransaction(runtime, id, edit);
+                }
+                runtime = await loadAppRuntime(device);
+                expect(await importLines(...lines)).toMatchObject({
+                    importedCount: 0,
+                    duplicateCount: lines.length,
+                });
+            }),
+        );
+    });
+});
+
+describe("transfers", () => {
+    const TRANSFER = { hidden: true, isTransfer: true };
+    const PAYMENT_LINE = "01/12/2026,UPI/DR/633511112201/K RAO/HDFC/rao@hdfc/Pay,700,";
+    const RETURN_LINE = "02/12/2026,UPI/CR/633511112201/K RAO/HDFC/rao@hdfc/Pay,,700";
+
+    it("hides card bill payments and wallet top-ups", async () => {
+        const counts = await importLines(
+            "01/12/2026,PAYMENT RECEIVED - THANK YOU,,9100",
+            "02/12/2026,CREDIT CARD BILL PAYMENT,9100,",
+            "03/12/2026,Added to wallet,,500",
+        );
+        expect(counts).toMatchObject({ importedCount: 3, transferCount: 3 });
+        expect(listStoredRows()).toMatchObject([TRANSFER, TRANSFER, TRANSFER]);
+    });
+
+    it("does not take a wallet that is the source of funds for a top-up", async () => {
+        const { transactions } = readStatement([
+            "Date,Activity,Source/Destination,Debit,Credit",
+            "01/12/2026,Paid for order,Food Wallet,60,",
+        ]);
+        expect(await buildImportRows(runtime, transactions)).toMatchObject([{ hidden: false }]);
+    });
+
+    it.each([
+        ["one file", [[PAYMENT_LINE, RETURN_LINE]]],
+        ["two files", [[PAYMENT_LINE], [RETURN_LINE]]],
+    ])("hides an out and an in with one reference and amount in %s", async (_, files) => {
+        for (const lines of files) await importLines(...lines);
+        expect(listStoredRows()).toMatchObject([TRANSFER, TRANSFER]);
+    });
+
+    it.each(["include", "exclude"] as const)(
+        "follows cashWithdrawalPolicy=%s",
+        async (cashWithdrawalPolicy) => {
+            const { writer, smsTracking } = runtime.stores;
+            await writer.runBatch((batch) => batch.setValue(smsTracking, { cashWithdrawalPolicy }));
+            await importLines("01/12/2026,ATM CASH WDL MG ROAD,2000,");
+            expect(listStoredRows()).toMatchObject([{ hidden: cashWithdrawalPolicy === "exclude" }]);
+        },
+    );
+});
