@@ -55,6 +55,11 @@ it("favours an account's merchant across tokens, and not its prefix alone", asyn
     ]);
 });
 
+it("gives every number word the same bias, even one in a merchant's name", () => {
+    const getBias = createVocabularyBias(["Seventy Hills"]);
+    expect(new Set(["seven ", "seventy ", "seventeen "].map(getBias)).size).toBe(1);
+});
+
 it("suppresses the end token before the first word", async () => {
     expect(await searchTexts(createModel({ "": { "<end>": 0.99, " bus": 0.01 } }))).toEqual(["bus"]);
 });

@@ -1,4 +1,5 @@
 import type { VocabularyBias } from "./vocabularyBias";
+import { NUMBER } from "../numberPatterns";
 import type { Hypothesis } from "../speechRecognizer";
 
 export const START_TOKEN_ID = 1;
@@ -32,6 +33,7 @@ const PRUNING_MARGIN = 7;
 const MIN_END_LOG_PROBABILITY = -2;
 /** Wider than PRUNING_MARGIN, because it applies before the bias. */
 const TOKEN_PRUNING_MARGIN = 12;
+const EARLIER_WORD_PATTERN = new RegExp(`\\b(?!${NUMBER}|(?:to|for)\\b)[a-z]+(?= \\S+ )`, "g");
 
 function listLikelyTokens(logits: Float32Array): { tokenId: number; logProbability: number }[] {
     const maxLogit = logits.reduce((left, right) => (right > left ? right : left));
@@ -58,23 +60,24 @@ function extendBeam(
     if (!/[a-z\d]/i.test(beam.text)) logits[END_TOKEN_ID] = -Infinity;
     return listLikelyTokens(logits).flatMap(({ tokenId, logProbability: tokenLogProbability }) => {
         const tokenText = tokenId === END_TOKEN_ID ? " " : tokenTexts[tokenId];
-        if (
-            tokenText === undefined ||
-            (tokenId === END_TOKEN_ID && tokenLogProbability < MIN_END_LOG_PROBABILITY)
-        )
-            return [];
+        const isPrematureEnd = tokenId === END_TOKEN_ID && tokenLogProbability < MIN_END_LOG_PROBABILITY;
+        if (tokenText === undefined || isPrematureEnd) return [];
         const text = beam.text + tokenText;
         const logProbability = beam.logProbability + tokenLogProbability;
         return { parentIndex, tokenId, text, logProbability, score: logProbability + getBias(text) };
     });
 }
 
-/** Texts that differ only in case or inner punctuation share a key, so that they do not fill the beam. */
+/**
+ * Texts share a key when they differ only in case, inner punctuation or earlier words that are not numbers.
+ * Otherwise spellings of one name would fill the beam and displace the alternatives for the amount.
+ */
 function getMergeKey(text: string): string {
     return text
         .toLowerCase()
         .replace(/[,.?!]+ |(?<=[a-z])-(?=[a-z])/g, " ")
         .replace(/[.?!]$/, ".")
+        .replace(EARLIER_WORD_PATTERN, "_")
         .trimStart();
 }
 

@@ -1,7 +1,7 @@
 import { CATEGORY_KEYWORDS } from "@dinkhata/domain/categories/categoryKeywords";
 import { ENGLISH_NUMBER_WORDS } from "@dinkhata/domain/transactionText/numberWords";
 
-import { FUNCTION_WORDS, MONEY_WORDS } from "./moneyWords";
+import { FUNCTION_WORDS, MONEY_WORDS, PERSON_NAMES, PHRASE_BIASES } from "./spokenVocabulary";
 
 /** Returns the bias of `text` in natural-log units. A word at the very end of `text` counts as a prefix. */
 export type VocabularyBias = (text: string) => number;
@@ -16,13 +16,15 @@ const UNKNOWN_WORD_BIAS = -3;
 const BIAS_PER_LETTER = 0.6;
 const UNBIASED_LETTER_COUNT = 3;
 const MAX_BIASED_LETTER_COUNT = 4;
-const CATEGORY_WORD_BIAS = -1;
+const SHARED_NAME_BIAS = -1;
 const ACCOUNT_MERCHANT_BIAS = 1;
 /** Shorter parts of names ("d mart", "la pinoz") would match noise. */
 const NAME_WORD_PATTERN = /[a-z]{3,}/g;
 /** Each match stands for one spoken word: "2,500" for "two", "five" and "hundred". */
 const SPOKEN_DIGITS_PATTERN = /[1-9]|00+/g;
 const MAX_DIGIT_WORD_COUNT = 4;
+/** These decide the amount, so neither their length nor a merchant such as "Seven Hills" may favour one. */
+const NEUTRAL_WORDS = new Set([...ENGLISH_NUMBER_WORDS.keys(), ...FUNCTION_WORDS]);
 
 function listEntries(words: Iterable<string>, baseBias: number, biasPerLetter: number): [string, number][] {
     return [...words].flatMap((word) =>
@@ -37,8 +39,9 @@ function listEntries(words: Iterable<string>, baseBias: number, biasPerLetter: n
 }
 
 function listNameEntries(names: readonly string[], baseBias: number): [string, number][] {
+    const words = names.join(" ").toLowerCase().match(NAME_WORD_PATTERN) ?? [];
     return listEntries(
-        names.join(" ").toLowerCase().match(NAME_WORD_PATTERN) ?? [],
+        words.filter((word) => !NEUTRAL_WORDS.has(word)),
         baseBias,
         BIAS_PER_LETTER,
     );
@@ -50,10 +53,9 @@ function createLexicon(entries: [string, number][]): Lexicon {
 }
 
 const SHARED_LEXICON = createLexicon([
-    // Numbers have no length bias, which would favour "eighteen" over "eighty" and words over digits.
-    ...listEntries([...ENGLISH_NUMBER_WORDS.keys(), ...FUNCTION_WORDS], 0, 0),
+    ...listEntries(NEUTRAL_WORDS, 0, 0),
     ...listEntries(MONEY_WORDS, 0, BIAS_PER_LETTER),
-    ...listNameEntries(Object.values(CATEGORY_KEYWORDS).flat(), CATEGORY_WORD_BIAS),
+    ...listNameEntries([...Object.values(CATEGORY_KEYWORDS).flat(), ...PERSON_NAMES], SHARED_NAME_BIAS),
 ]);
 
 export function createVocabularyBias(merchants: readonly string[]): VocabularyBias {
@@ -67,6 +69,9 @@ export function createVocabularyBias(merchants: readonly string[]): VocabularyBi
                 .match(/\S+ ?/g) ?? [];
         const digitWordCount = text.match(SPOKEN_DIGITS_PATTERN)?.length ?? 0;
         let bias = WORD_INSERTION_BIAS * Math.min(digitWordCount, MAX_DIGIT_WORD_COUNT);
+        for (const [pattern, phraseBias] of PHRASE_BIASES) {
+            if (pattern.test(text)) bias += phraseBias;
+        }
         const seenKeys = new Set<string>();
         for (const key of keys) {
             const wordBias =

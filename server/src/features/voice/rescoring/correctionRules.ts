@@ -1,5 +1,16 @@
+import { MERCHANT_KEYWORDS } from "@dinkhata/domain/categories/merchantKeywords";
 import { UNITS } from "@dinkhata/domain/transactionText/amountWords";
-import { ENGLISH_CARDINALS, ENGLISH_SCALES } from "@dinkhata/domain/transactionText/numberWords";
+
+import {
+    CURRENCY,
+    MULTIPLIER,
+    NUMBER,
+    ONES,
+    SCALE,
+    TEENS_OR_TENS,
+    TENS,
+    TWO_DIGIT_WORDS,
+} from "../numberPatterns";
 
 /** `before` and `after` are regular expressions for the text on each side of the word. */
 interface HomophoneRule {
@@ -9,19 +20,6 @@ interface HomophoneRule {
     words: string;
 }
 
-function createCardinalPattern(minValue: number, maxValue: number): string {
-    const entries = [...ENGLISH_CARDINALS].filter(([, value]) => value >= minValue && value <= maxValue);
-    return `\\b(?:${entries.map(([word]) => word).join("|")})\\b`;
-}
-
-const ONES = createCardinalPattern(1, 9);
-const TENS = createCardinalPattern(20, 90);
-const TEENS_OR_TENS = createCardinalPattern(10, 90);
-const SCALE = `\\b(?:${[...ENGLISH_SCALES.keys()].join("|")})\\b`;
-const MULTIPLIER = `(?:\\d|${ONES}|${TEENS_OR_TENS}|\\bhalf)`;
-const NUMBER = `(?:${MULTIPLIER}|${SCALE})`;
-const TWO_DIGIT_WORDS = `${TEENS_OR_TENS}(?:[ -]${ONES})?`;
-const CURRENCY = "\\b(?:rupees?|rs|bucks)\\b";
 const END = "[.?!]*$";
 /** The rest of a number that is a price and not a count or an address, as in "twenty workers". */
 const PRICE_TAIL = `(?:,?[ -](?:and )?${NUMBER})*(?:,? (?:${CURRENCY}|(?:on|to|from|for|at|in|only|today|yesterday|paid|spent|credited|received)\\b)|${END})`;
@@ -31,6 +29,9 @@ const LAKH_PREFIX = `(?:${MULTIPLIER}|\\btoo?|\\bfor) `;
 const TO_PREFIX = `\\b(?:came|comes?|up|down|close|equal|amount(?:s|ed)?|rounded|off|[a-z]*creased|reduced|it|\\d*0|${TENS}) `;
 /** After these, "for" introduces a price: "bought a pen for hundred". */
 const FOR_PREFIX = `\\b(?:bought|buy|purchased|sold|booked|ordered|recharged|filled|(?:got|took) [a-z]+)\\b.*(?<!(?:\\bfor|${TENS}|${SCALE}) )`;
+const MONEY_VERB =
+    "\\b(?:paid|spent|sent|received|transferred|invested|deposited|credited|earned|borrowed|lent)";
+const BRAND = `(?:${Object.values(MERCHANT_KEYWORDS).flat().join("|")})`;
 const NO_EARLIER_NUMBER = `(?<!${NUMBER}.*|\\b(?:at|by|on) )`;
 const NO_LATER_NUMBER = `(?! ?(?:[ap]\\.?m|k|lacs?|${[...UNITS].join("|")})(?![a-z])|.*${NUMBER})`;
 
@@ -42,7 +43,12 @@ export const HOMOPHONE_RULES: readonly HomophoneRule[] = [
         words: "rupees repeats repays repease rubies ruby's rupee's rupies roupies groupies rupiah",
     },
     { before: LAKH_PREFIX, after: ` ${THOUSANDS}`, words: "lakh lock luck lag lap" },
-    { before: `${ONES} `, after: ` (?:${CURRENCY}|${THOUSANDS})`, words: "lakh like last" },
+    { before: `${ONES} `, after: ` (?:${CURRENCY}|${THOUSANDS})`, words: "lakh like last life light" },
+    {
+        before: `${MONEY_VERB} ${ONES} `,
+        after: NO_LATER_NUMBER,
+        words: "lakh like life light lock luck lack",
+    },
     { before: `${MULTIPLIER} `, after: `(?: ${CURRENCY}|${END})`, words: "lakh luck, crore crow core" },
     { before: `(?<!${TO_PREFIX})`, after: `[ -]${SCALE}${PRICE_TAIL}`, words: "two to too" },
     {
@@ -50,7 +56,8 @@ export const HOMOPHONE_RULES: readonly HomophoneRule[] = [
         after: `[ -](?:${TEENS_OR_TENS}|\\d\\d)${PRICE_TAIL}`,
         words: "two to too",
     },
-    { before: `(?<!${FOR_PREFIX})`, after: ` ${SCALE}${PRICE_TAIL}`, words: "four for" },
+    { before: `(?<!${FOR_PREFIX})`, after: ` ${SCALE}${PRICE_TAIL}`, words: "four for, eight at" },
+    { before: `^${BRAND},? `, after: ` ${TWO_DIGIT_WORDS}${END}`, words: "four for" },
     {
         before: "\\b(?:spent|gave|sent|received|got|for|of) ",
         after: ` ${TEENS_OR_TENS}${PRICE_TAIL}`,
@@ -68,6 +75,11 @@ export const HOMOPHONE_RULES: readonly HomophoneRule[] = [
         before: `(?<!${NUMBER}.*)`,
         after: ` \\d\\d(?: ${CURRENCY}|${END})`,
         words: "1 one, 2 two, 3 three, 4 four, 5 five, 6 six, 7 seven, 8 eight, 9 nine",
+    },
+    {
+        before: "^",
+        after: `(?: ${CURRENCY})?${END}`,
+        words: "one won, two to too, three tree, four for, eight ate",
     },
     { before: "(?:^|\\b(?:an|the|for|on|by) )", words: "auto otto" },
 ];

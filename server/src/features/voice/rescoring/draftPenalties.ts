@@ -3,9 +3,20 @@ import { MIN_USUAL_PRICE } from "@dinkhata/domain/transactionText/numberRoles";
 import { readNumbers } from "@dinkhata/domain/transactionText/readNumbers";
 import { tokenizeText } from "@dinkhata/domain/transactionText/tokenizeText";
 
+import { CURRENCY, NUMBER } from "../numberPatterns";
+
 type Condition = (fields: { transcript: string; amount: number; note: string }) => boolean;
 
-const NO_AMOUNT_PENALTY = 2;
+const NO_AMOUNT_PENALTY = 1.5;
+/** Applies instead when the transcript shows that an amount was spoken. */
+const MISSED_AMOUNT_PENALTY = 3.5;
+/** A currency, a number, or one short word as the whole recording. */
+const SPOKEN_AMOUNT_PATTERN = new RegExp(`${CURRENCY}|${NUMBER}|^\\w{1,4}\\W*$`, "i");
+
+/** Recognizers write both "twelve fifty" and "twelve point five zero" as "12.50". */
+export function hasAmbiguousDecimal(transcript: string, amount: number): boolean {
+    return amount % 1 !== 0 && transcript.includes(amount.toFixed(2)) && !/pais/i.test(transcript);
+}
 
 const PENALTIES: readonly (readonly [number, Condition])[] = [
     // A number left in the note is usually a misheard part of the amount.
@@ -14,13 +25,16 @@ const PENALTIES: readonly (readonly [number, Condition])[] = [
     // Most spoken prices end in 0, and the rest mostly in 5, 49 or 99. This separates "eighty" from "eighteen".
     [1, ({ amount, note }) => note !== "" && amount % 10 !== 0],
     [1, ({ amount, note }) => note !== "" && amount % 5 !== 0 && amount % 50 !== 49],
+    [2, ({ transcript, amount }) => hasAmbiguousDecimal(transcript, amount)],
     // "Sixty hundred" is a misheard "six hundred".
     [3, ({ transcript }) => /ty hundred/i.test(transcript)],
 ];
 
 /** Returns how implausible a draft is, in the natural-log units of `Hypothesis.score`. */
 export function getDraftPenalty({ transcript, draft }: VoiceResponse): number {
-    if (draft.amount === null) return NO_AMOUNT_PENALTY;
+    if (draft.amount === null) {
+        return SPOKEN_AMOUNT_PATTERN.test(transcript) ? MISSED_AMOUNT_PENALTY : NO_AMOUNT_PENALTY;
+    }
     const fields = { transcript, amount: Number(draft.amount), note: draft.merchant };
     return PENALTIES.reduce((sum, [penalty, isApplicable]) => sum + (isApplicable(fields) ? penalty : 0), 0);
 }

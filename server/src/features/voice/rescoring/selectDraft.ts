@@ -5,7 +5,7 @@ import {
 } from "@dinkhata/domain/transactionText/parseTransactionText";
 
 import { correctTranscript } from "./correctTranscript";
-import { getDraftPenalty } from "./draftPenalties";
+import { getDraftPenalty, hasAmbiguousDecimal } from "./draftPenalties";
 import type { Hypothesis } from "../speechRecognizer";
 
 interface Candidate extends VoiceResponse {
@@ -37,6 +37,8 @@ export function selectDraft(hypotheses: readonly Hypothesis[], context: ParseCon
     if (!best) return { transcript: "", draft: parseTransactionText("", context) };
 
     const { transcript, draft, amountWeight } = best;
-    const isConfident = amountWeight >= MIN_AMOUNT_PROBABILITY * sumWeights(candidates);
+    const isConfident =
+        amountWeight >= MIN_AMOUNT_PROBABILITY * sumWeights(candidates) &&
+        !hasAmbiguousDecimal(transcript, Number(draft.amount));
     return { transcript, draft: isConfident ? draft : { ...draft, amount: null } };
 }
