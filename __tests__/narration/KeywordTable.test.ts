@@ -13,7 +13,21 @@ describe("KeywordTable", () => {
         expect(PAID.hasMatch(new IndexedText(text))).toBe(expected);
     });
 
-    it("rejects a word with the hash of a keyword", () => {
+    it("searches a text that was indexed before the table was constructed", () => {
+        const text = new IndexedText("paid in guineas");
+        expect(new KeywordTable([{ keywords: "guineas" }]).hasMatch(text)).toBe(true);
+    });
+
+    it("does not match the keyword of a table that has the same bit", () => {
+        const tables = Array.from({ length: 64 }, () => new KeywordTable([{ keywords: "owed" }]));
+        expect(tables.filter((table) => table.hasMatch(new IndexedText("paid")))).toEqual([]);
+    });
+
+    it("throws for a keyword that is not a run of letters", () => {
+        expect(() => new KeywordTable([{ keywords: "a/c" }])).toThrow('keyword="a/c"');
+    });
+
+    it("rejects a word that shares a prefix with a keyword", () => {
         const letters = [..."abcdefghijklmnopqrstuvwxyz"];
         const words = letters.flatMap((first) =>
             letters.flatMap((second) => letters.map((third) => first + second + third)),

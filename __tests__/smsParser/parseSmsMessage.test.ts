@@ -50,7 +50,91 @@ describe("payments", () => {
     });
 });
 
+describe("template words in a name", () => {
+    const NAME = "LOTUS MEDICALS";
+    const bodiesWithOutcome = [
+        ...generateBankAlerts(133)
+            .map(({ body }) => body)
+            .filter((body) => body.includes(NAME)),
+        `Acct XX512 debited for Rs 40.00 on 05-Feb-26; ${NAME} credited. UPI:603612341234.`,
+        `Rs.40.00 credited to A/c XX4410 on 05-02-26 from ${NAME}. UPI Ref 603612341234`,
+        `A/c XX4410 credited INR 40.00. Info: NEFT-CITIN26036123456-${NAME}. Avl Bal INR 900.00`,
+    ];
+    const bodiesWithoutOutcome = [
+        `Card XX7001 used at ${NAME} for INR 40.00 on 05/02/26.`,
+        `Txn Rs.40.00\nOn HDFC Bank Card 7001\nAt ${NAME}\nby UPI 603612341234\nOn 05-02`,
+    ];
+
+    function expectOnlyMerchantToChange(bodies, merchant) {
+        for (const body of bodies) {
+            const { transaction } = parseBody(body);
+            expect(transaction.merchant).toBe(NAME);
+            expect({ body, ...parseBody(body.replace(NAME, merchant)) }).toEqual({
+                body,
+                status: "parsed",
+                transaction: { ...transaction, merchant },
+            });
+        }
+    }
+
+    it.each([
+        "PAID PARKING",
+        "Metro Paid Parking",
+        "MAPLE POST PAID",
+        "Never Declined Cafe",
+        "DECLINED DESIGNS",
+        "MBA FAILED CHAIWALA",
+        "CREDIT SAISON",
+        "HOME CREDIT",
+        "OFFER ZONE",
+        "Best Offer",
+        "DUE NORTH CAFE",
+        "MORNING DUE",
+        "NEW BALANCE",
+        "HEAVEN SENT BAKERY",
+        "REVERSED GEAR GARAGE",
+        "CASHBACK BAZAAR",
+        "YOU AND ME SALON",
+        "MAPLE CUSTOMER CARE",
+    ])("changes only the merchant when the name is %s", (merchant) => {
+        expectOnlyMerchantToChange([...bodiesWithOutcome, ...bodiesWithoutOutcome], merchant);
+    });
+
+    it.each(["STUDIO DECLINED", "Btech Failed"])(
+        "reads %s as a name only if the alert has another outcome",
+        (merchant) => {
+            expectOnlyMerchantToChange(bodiesWithOutcome, merchant);
+            for (const body of bodiesWithoutOutcome)
+                expect(parseBody(body.replace(NAME, merchant)).reason).toBe("failed");
+        },
+    );
+});
+
 describe("footers", () => {
+    it.each([
+        "Total Avail Bal Rs.900",
+        "A/C Bal Rs.900",
+        "Card XX7001",
+        "On Your Card",
+        "On Feb 5",
+        "Order ID AB12",
+        "Info: POS",
+        "Thank You",
+        "In Case Of Fraud",
+        "To Report Fraud",
+        "For Any Query",
+        "Fraud?",
+        "Helpline 18007777",
+        "Customer Care No. 18007777",
+        "Block A/c?",
+        "SMS BLOCK",
+        "Never Share Your PIN",
+        "Powered by Maple Pay",
+        "Click here",
+    ])("ends the merchant before %j when no punctuation separates them", (footer) => {
+        expect(parseBody(`${ALERT} ${footer}`).transaction.merchant).toBe("CAFE MOCHA");
+    });
+
     it.each([
         "Get a pre-approved loan of up to Rs.5,00,000. Apply now",
         "Your bill of Rs.900 is due on 05-03-26.",

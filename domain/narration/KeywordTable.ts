@@ -1,4 +1,5 @@
-import { IndexedText, WORD_HASH_BITS } from "./IndexedText";
+import type { IndexedText } from "./IndexedText";
+import { indexKeywords, registerKeyword, registerTable } from "./keywordIndex";
 
 /** The patterns ignore letter case, and "." in them matches a line break. */
 export interface KeywordRule {
@@ -19,6 +20,9 @@ export interface KeywordMatch<Rule> {
     endIndex: number;
 }
 
+/** Returns true to discard a match whose keyword starts at `index`. */
+type KeywordFilter = (text: string, index: number) => boolean;
+
 interface Entry<Rule> {
     rule: Rule;
     keyword: string;
@@ -27,9 +31,6 @@ interface Entry<Rule> {
     /** Tested at the start of the keyword. */
     backwardPattern: RegExp | null;
 }
-
-const INDEX_SHIFT = WORD_HASH_BITS;
-const HASH_MASK = (1 << WORD_HASH_BITS) - 1;
 
 /** `groups` maps a group operator, such as "?!", to the pattern inside the group. */
 function compileContext(groups: Record<string, RegExp | undefined>): RegExp | null {
@@ -46,27 +47,42 @@ function findMatchEnd(pattern: RegExp | null, text: string, index: number): numb
     return pattern.test(text) ? pattern.lastIndex : -1;
 }
 
+function matchEntries<Rule>(
+    entries: readonly Entry<Rule>[],
+    text: string,
+    startIndex: number,
+): KeywordMatch<Rule> | null {
+    // An interpreter allocates an iterator for `for…of`, and this loop runs for every keyword.
+    for (let index = 0; index < entries.length; index += 1) {
+        const { rule, keyword, forwardPattern, backwardPattern } = entries[index] as Entry<Rule>;
+        const endIndex = findMatchEnd(forwardPattern, text, startIndex + keyword.length);
+        if (endIndex !== -1 && findMatchEnd(backwardPattern, text, startIndex) !== -1) {
+            return { rule, startIndex, endIndex };
+        }
+    }
+    return null;
+}
+
 /**
  * Rules indexed by keyword. A rule's patterns run only where one of its keywords occurs, so the time
- * of a search depends on the length of the text and hardly on the number of rules.
+ * of a search depends on the length of the text and hardly on the number of rules. Keywords stay
+ * registered for the life of the process: construct a table once, at module level.
  */
 export class KeywordTable<Rule extends KeywordRule = KeywordRule> {
-    private readonly entriesByHash = new Map<number, Entry<Rule>[]>();
-    /** A bit set of the keys of `entriesByHash`, which rejects most words faster than the map. */
-    private readonly hashBits = new Int32Array((HASH_MASK + 1) / 32);
+    private readonly registration = registerTable();
+    private readonly entriesByKeywordId = new Map<number, Entry<Rule>[]>();
+    private readonly isIgnored: KeywordFilter | undefined;
 
-    constructor(rules: readonly Rule[]) {
+    constructor(rules: readonly Rule[], isIgnored?: KeywordFilter) {
+        this.isIgnored = isIgnored;
         for (const rule of rules) {
             const forwardPattern = compileContext({ "?!": rule.notAfter, "?:": rule.after });
             const backwardPattern = compileContext({ "?<=": rule.before, "?<!": rule.notBefore });
             for (const keyword of rule.keywords.trim().toLowerCase().split(/\s+/)) {
-                const [hash = 0] = new IndexedText(keyword).words;
-                const entries = this.entriesByHash.get(hash) ?? [];
-                this.entriesByHash.set(hash, [
-                    ...entries,
-                    { rule, keyword, forwardPattern, backwardPattern },
-                ]);
-                this.hashBits[hash >> 5] = (this.hashBits[hash >> 5] ?? 0) | (1 << (hash & 31));
+                const keywordId = registerKeyword(keyword, this.registration.tableBit);
+                const entries = this.entriesByKeywordId.get(keywordId) ?? [];
+                entries.push({ rule, keyword, forwardPattern, backwardPattern });
+                this.entriesByKeywordId.set(keywordId, entries);
             }
         }
     }
@@ -75,34 +91,30 @@ export class KeywordTable<Rule extends KeywordRule = KeywordRule> {
     findMatch(
         indexedText: IndexedText,
         fromIndex = 0,
-        toIndex = indexedText.length,
+        toIndex = indexedText.text.length,
     ): KeywordMatch<Rule> | null {
-        const { words } = indexedText;
-        const { hashBits } = this;
-        for (let wordIndex = indexedText.findWordIndex(fromIndex); wordIndex < words.length; wordIndex += 1) {
-            const word = words[wordIndex] ?? 0;
-            const startIndex = word >> INDEX_SHIFT;
+        const { tableId, tableBit } = this.registration;
+        // A bundler that loads each module on first use constructs a table after the text was indexed.
+        if (tableId >= indexedText.keywordIndex.tableCount) {
+            indexedText.keywordIndex = indexKeywords(indexedText.text);
+        }
+        const { keywordIndex } = indexedText;
+        if ((keywordIndex.tableMask & tableBit) === 0) return null;
+
+        for (let occurrence = keywordIndex.firstOccurrence; occurrence; occurrence = occurrence.next) {
+            if ((occurrence.tableMask & tableBit) === 0) continue;
+            const { keywordId, startIndex } = occurrence;
+            if (startIndex < fromIndex) continue;
             if (startIndex >= toIndex) break;
-            const hash = word & HASH_MASK;
-            if (((hashBits[hash >> 5] ?? 0) & (1 << (hash & 31))) === 0) continue;
-            const match = this.matchWord(indexedText, startIndex, hash);
-            if (match) return match;
+            const entries = this.entriesByKeywordId.get(keywordId);
+            const match = entries && matchEntries(entries, indexedText.text, startIndex);
+            if (!match || indexedText.isExcluded(startIndex)) continue;
+            if (!this.isIgnored?.(indexedText.text, startIndex)) return match;
         }
         return null;
     }
 
     hasMatch(indexedText: IndexedText): boolean {
         return this.findMatch(indexedText) !== null;
-    }
-
-    private matchWord(indexedText: IndexedText, startIndex: number, hash: number): KeywordMatch<Rule> | null {
-        const { text } = indexedText;
-        for (const { rule, keyword, forwardPattern, backwardPattern } of this.entriesByHash.get(hash) ?? []) {
-            if (!indexedText.hasWordAt(startIndex, keyword)) continue;
-            const endIndex = findMatchEnd(forwardPattern, text, startIndex + keyword.length);
-            if (endIndex === -1 || findMatchEnd(backwardPattern, text, startIndex) === -1) continue;
-            return indexedText.isExcluded(startIndex) ? null : { rule, startIndex, endIndex };
-        }
-        return null;
     }
 }

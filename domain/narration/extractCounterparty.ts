@@ -16,15 +16,15 @@ const REORDERED_LAYOUTS: readonly RegExp[] = [
 
 /** An RRN printed with no separator between the channel and the name. */
 const JOINED_REFERENCE = /\d{12}(?=[a-z]{2})(?<=(?:imps|upi|pos|pg)\d+)/i;
-const ABBREVIATION_WITH_SLASH = /\b(?:m\/s|a\/c)\b\.?/gi;
+const ABBREVIATION_WITH_SLASH = /\b(?:m\/s|a\/c|[cdsw]\/o)\b\.?/gi;
 /** A reference, IFSC, account, card or terminal number, date or time. */
 const IDENTIFIER = /(?:\d\D{0,3}){3}\d|[x*]{2}\d|^[x*]{2,}$/i;
 /** The counterparty's bank, often truncated, and the default remarks of UPI apps. */
 const BOILERPLATE_FIELD =
     /\bbank?(?<!payments bank)(?: of \w+| l\w*)?(?: ybs)?$|^(?:pay(?:ment)? (?:from|to)|via|using)\b/i;
 
-/** Two letters directly before a name are part of it, as in "DR LAL PATHLABS". */
-const INITIALS = /^ ?(?!to|by)[a-z]{2} /i;
+/** These channel words are part of a name that follows directly: "DR LAL PATHLABS", "PAID PARKING". */
+const FIRST_NAME_WORD = /^ ?(?!to|by)(?:[a-z]{2} |(?:paid|sent) (?!via|using))/i;
 const CHANNEL_SUFFIX = / pos debit$/i;
 
 /** In a layout that is separated by "/" or "*", a hyphen after the first field is part of a name. */
@@ -33,7 +33,7 @@ const SLASH_FIELD = /(?:[^/*:-]|-(?!-)(?<=[/*].*[^-]-))+/g;
 const HYPHEN_FIELD = /(?:[^/*:-]|-(?=\d\d?@))+/g;
 
 function splitFields(narration: string): string[] {
-    const text = narration.replace(JOINED_REFERENCE, " ").replace(ABBREVIATION_WITH_SLASH, " ");
+    const text = narration.replace(JOINED_REFERENCE, " ").replace(ABBREVIATION_WITH_SLASH, ":");
     return text.match(SLASH_LAYOUT.test(text) ? SLASH_FIELD : HYPHEN_FIELD) ?? [];
 }
 
@@ -43,7 +43,7 @@ function extractFieldName(field: string): string {
     const words = field.replace(CHANNEL_SUFFIX, "").trim().split(/ +/);
     const nameIndex = words.findIndex((word) => !isChannelWord(word) && !isIdentifier(word));
     if (nameIndex === -1) return "";
-    const startIndex = nameIndex === 1 && INITIALS.test(field) ? 0 : nameIndex;
+    const startIndex = nameIndex === 1 && FIRST_NAME_WORD.test(field) ? 0 : nameIndex;
     const endIndex = words.findIndex((word, index) => index > startIndex && isIdentifier(word));
     return words.slice(startIndex, endIndex === -1 ? undefined : endIndex).join(" ");
 }

@@ -30,7 +30,7 @@ const CARD_PAYMENT_PREFIX =
 const NON_CASH_CHANNEL = String.raw`\b(?:upi|imps|neft|rtgs|pos|n?ach|ecs|transfer|trf|clearing|wallet)\b`;
 
 /** `wording` describes the payment; `payee` matches the counterparty's name or UPI id. */
-const OWN_TRANSFERS: readonly { kind: PaymentKind; wording: KeywordRule[]; payee: RegExp }[] = [
+const OWN_TRANSFERS: readonly { kind: PaymentKind; wording: KeywordRule[]; payee?: RegExp }[] = [
     {
         kind: "walletTopUp",
         wording: [
@@ -39,7 +39,7 @@ const OWN_TRANSFERS: readonly { kind: PaymentKind; wording: KeywordRule[]; payee
                 keywords: WALLET,
                 before: /\b(?:(?:added|(?:re)?load(?:ed|ing)|top(?:ped)?[ -]?up)\b(?:.{0,30} (?:to|in|into|for|on|your))? (?:\w+ ){0,3}|(?:to|towards) (?:your )?(?:\w+ )?|recharge of .{0,30}(?=fastag))/,
                 notBefore:
-                    /\b(?:from|using|via|with|thru|through|linked to) (?:[a-z]+ ){0,3}|\b(?:cashback|reward|bonus)\b.{0,80}/,
+                    /\b(?:from|using|via|with|thru|through|linked to) (?:[a-z]+ ){0,3}|\b(?:cashback|reward|bonus)\b.{0,80}|(?<!upi.)(?=lite)/,
             },
             { keywords: "add adding", after: /[ -]money\b/ },
         ],
@@ -92,7 +92,6 @@ const OWN_TRANSFERS: readonly { kind: PaymentKind; wording: KeywordRule[]; payee
                 notAfter: new RegExp(`.{0,120}(?:${NON_CASH_CHANNEL}|towards)`),
             },
         ],
-        payee: /^(?:[a-z]+ ){1,4}atm\b/i,
     },
 ];
 const OWN_TRANSFER_WORDING = new KeywordTable(
@@ -105,10 +104,10 @@ export function classifyReturn(wording: IndexedText): "refund" | "reversal" | nu
     return REFUND.hasMatch(wording) ? "refund" : null;
 }
 
-/** Returns the kind of a payment to a wallet, card issuer or ATM, or null for any other `payee`. */
+/** Returns the kind of a payment to a wallet or card issuer, or null for any other `payee`. */
 export function classifyPayee(payee: string): PaymentKind | null {
     if (payee === "") return null;
-    return OWN_TRANSFERS.find((rule) => rule.payee.test(payee))?.kind ?? null;
+    return OWN_TRANSFERS.find((rule) => rule.payee?.test(payee))?.kind ?? null;
 }
 
 /** Classifies money that moves between the user's own account, card, wallet and cash. */

@@ -45,7 +45,13 @@ function parseAlert(message: IndexedText): SmsParseResult {
     const merchant = extractMerchant({ content, lead, narration, direction });
     const kind = classifyKind({ lead, narration, merchant, direction });
     // A name such as "OFFER ZONE" must not classify the message.
-    const reason = classifyNotice({ message, content, lead: lead.excludePhrase(merchant), direction, kind });
+    const reason = classifyNotice({
+        message,
+        content: content.excludePhrase(merchant),
+        lead: lead.excludePhrase(merchant),
+        direction,
+        kind,
+    });
     if (reason) return skipMessage(reason);
 
     return {

@@ -15,6 +15,7 @@ import {
     POSTED,
     PROMISED_CREDIT,
     REPAYMENT,
+    UNCLEARED_CHEQUE,
 } from "./outcomeRules";
 
 type WordingReason = keyof typeof NOTICE_RULES;
@@ -57,6 +58,7 @@ export function classifyNotice(input: NoticeInput): NoticeReason | null {
     const reason = classifyWording(lead);
     if (reason) return reason;
     if (isReturn && !isPosted && PROMISED_CREDIT.hasMatch(content)) return "futurePayment";
+    if (UNCLEARED_CHEQUE.hasMatch(content)) return "futurePayment";
     if (!isReturn && isRepaymentReceipt(input)) return "repaymentReceipt";
     if (MARKETING.hasMatch(content) && !PAYMENT_EVIDENCE.test(content.text)) return "promotion";
     return isPosted || COMPLETION.hasMatch(message) ? null : "unconfirmed";

@@ -1,8 +1,9 @@
 import type { IndexedText } from "@dinkhata/domain/narration/IndexedText";
-import { type KeywordRule, KeywordTable } from "@dinkhata/domain/narration/KeywordTable";
+import type { KeywordRule } from "@dinkhata/domain/narration/KeywordTable";
 import type { Direction } from "@dinkhata/domain/schemas/transaction";
 
 import { findSentenceEnd } from "./segmentBody";
+import { createTemplateTable } from "./templateTable";
 
 export interface DirectionMatch {
     direction: Direction;
@@ -18,7 +19,7 @@ interface DirectionRule extends KeywordRule {
 /** "Rs 500 Cr" gives a direction, unless the amount is a balance. */
 const AMOUNT_SUFFIX = { before: /(?:rs|inr)[ .:]{0,2}[\d,.]{1,16} ?/, notBefore: /bal.{0,80}/ };
 
-const VERBS = new KeywordTable<DirectionRule>([
+const VERBS = createTemplateTable<DirectionRule>([
     {
         direction: "out",
         keywords: "debited spent withdrawn withdrew deducted charged levied recovered swiped",
@@ -38,6 +39,11 @@ const VERBS = new KeywordTable<DirectionRule>([
         notBefore: /\b(?:your?|ur)\b.{0,100}/,
         after: /(?: to (?!your|ur)| (?:by|with|for) ).{0,90}\b(?:from your (?:\w+ ){0,3}(?:a\/c|ac)|your (?:a\/c|ac).{0,25} debited)/,
     },
+    {
+        direction: "out",
+        keywords: "added",
+        after: / to your (?:\w+ )?(?:deposit|[rf]d|pot|goal) from your\b/,
+    },
     { direction: "in", keywords: "credited received recd rcvd deposited disbursed" },
     {
         direction: "in",
@@ -53,7 +59,8 @@ const VERBS = new KeywordTable<DirectionRule>([
     {
         direction: "in",
         keywords: "credit",
-        notBefore: /later /,
+        // A lender's name can end in "Credit".
+        notBefore: /\b(?:later|(?:to|at|for|towards)(?: (?!your|acc)[a-z]+){1,3}) /,
         after: /[\s:]{1,2}(?:rs|inr|of|by|with|for|to|in|txn|transaction|amount|amt|alert|\d)/,
     },
     {
@@ -83,7 +90,7 @@ const VERBS = new KeywordTable<DirectionRule>([
 ]);
 
 /** For alerts without a verb: "Txn of Rs 50 at …", "Thank you for using your card …". */
-const PAYMENT_NOUNS = new KeywordTable<DirectionRule>([
+const PAYMENT_NOUNS = createTemplateTable<DirectionRule>([
     {
         keywords: `transaction txn trxn tranx payment repayment purchase transfer withdrawal wdl recharge recharged
             topup refund reversal cashback interest autopay mandate neft imps rtgs toll cheque chq
@@ -98,7 +105,7 @@ const PAYMENT_NOUNS = new KeywordTable<DirectionRule>([
 
 /** A completed return overrides the verb of the original payment, wherever it occurs. */
 const NOT_COMPLETED = /\b(?:be|are|get|gets|being|not) (?:\w+[ -])?/;
-const COMPLETED_RETURN = new KeywordTable<DirectionRule>([
+const COMPLETED_RETURN = createTemplateTable<DirectionRule>([
     { direction: "in", keywords: "reversed refunded recredited", notBefore: NOT_COMPLETED },
     {
         direction: "in",
@@ -108,13 +115,13 @@ const COMPLETED_RETURN = new KeywordTable<DirectionRule>([
     },
 ]);
 
-const INCOMING_CONTEXT = new KeywordTable([
+const INCOMING_CONTEXT = createTemplateTable([
     {
         keywords: "refund reversal cashback interest dividend salary settlement",
         notBefore: /\b(?:paid|sent|transferred|payment of|txn of) .{0,120}/,
         after: /(?: amount)?(?::| (?:of|for|from|rs|inr|has|is|was|paid|sent|processed)\b)/,
     },
-    { keywords: "you", before: /\b(?:sent|paid|transferred|to) / },
+    { keywords: "you", before: /\b(?:sent|paid|transferred|to) /, notAfter: / (?:and|&) / },
     {
         keywords: "your ur",
         before: /\b(?:to|into|in) /,

@@ -4,6 +4,7 @@ import { type KeywordMatch, type KeywordRule, KeywordTable } from "@dinkhata/dom
 
 import { combinePatterns } from "./combinePatterns";
 import { findSentenceEnd } from "./segmentBody";
+import { createTemplateTable } from "./templateTable";
 
 export interface AmountMatch {
     amount: Amount;
@@ -52,7 +53,7 @@ const AMOUNT_MARKERS = new KeywordTable<MarkerRule>([
 const NUMBER_AFTER = /(\d+(?:(?:,\d{2,3})*,\d{3}(?!\d)|,\d+(?![\d/-]))?(?:\.\d+)?|\.\d+)/y;
 const NUMBER_BEFORE = /(?<=(\d[\d,]*(?:\.\d+)?)\D{0,12})/y;
 
-const BALANCE_LABEL = new KeywordTable([
+const BALANCE_LABEL = createTemplateTable([
     {
         keywords:
             "bal balance avlbal avbal avblbal clrbal totalbal limit lmt outstanding avl avbl avlbl available",

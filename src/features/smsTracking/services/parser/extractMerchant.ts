@@ -1,5 +1,5 @@
 import { extractCounterparty } from "@dinkhata/domain/narration/extractCounterparty";
-import { IndexedText } from "@dinkhata/domain/narration/IndexedText";
+import type { IndexedText } from "@dinkhata/domain/narration/IndexedText";
 import { KeywordTable } from "@dinkhata/domain/narration/KeywordTable";
 import type { Direction } from "@dinkhata/domain/schemas/transaction";
 
@@ -21,7 +21,7 @@ const MAX_CANDIDATES_PER_TABLE = 8;
 
 /** "A/c XX12/NAME", "A/c XX12 of NAME" and the like, for an account that is not the user's. */
 const ACCOUNT_HOLDER =
-    / (?:(?!your|ur)\w+ ){0,3}(?:a\/c|ac|acct|account|mobile)(?: linked to (?=vpa|\S{1,60}@)|(?: linked to mobile)?(?: no| number)?[ .]{0,2}[x*\d]{3,20}(?:[/-]| of | ?\()(?!(?:\w+ )?\w*bank|[a-z]{2,5}$))/;
+    / (?:(?!your|ur)\w+ ){0,3}(?:a\/c|ac|acct|account|mobile)(?: of | linked to (?=vpa|\S{1,60}@)|(?: linked to mobile)?(?: no| number)?[ .]{0,2}[x*\d]{3,20}(?:[/-]| of | ?\()(?!(?:\w+ )?\w*bank|[a-z]{2,5}$))/;
 
 const PREPOSITIONS: Record<Direction, readonly KeywordTable[]> = {
     out: [
@@ -36,7 +36,7 @@ const PREPOSITIONS: Record<Direction, readonly KeywordTable[]> = {
             // "debited …; NAME credited"
             {
                 keywords: "debited",
-                after: /(?=.{0,140} credited).{0,90}(?:;|\.\d\d) (?=[^;]{2,70} credited)/,
+                after: /(?=.{0,140} credited).{0,90}(?:;|\.\d\d|\d &) (?=[^;]{2,70} credited)/,
             },
             { keywords: "and", after: / (?=[^;]{2,70} credited)/ },
             { keywords: "spent paid", after: /(?:[^@]{0,60} )?@ ?/ },
@@ -68,12 +68,14 @@ const LABELS: Record<Direction, readonly KeywordTable[]> = {
     ],
 };
 
+const NO_FIGURE = / (?!\d\d|(?:rs|inr)[ .:]{0,2}\d)/;
+
 /** "for" and "on" mostly introduce a purpose or a date, so they are tried last. */
 const FALLBACKS: Record<Direction, readonly KeywordTable[]> = {
     out: [
         new KeywordTable([
-            { keywords: "for on", after: / (?!\d\d|rs\b|inr\b)/ },
-            { keywords: "paid", after: / (?=.{2,50} (?:rs|inr))/ },
+            { keywords: "for on", after: NO_FIGURE },
+            { keywords: "paid", before: /^|(?:[!.,]|you|ve|just|ly) /, after: / (?=.{2,50} (?:rs|inr))/ },
         ]),
         // A name with no preposition, between the time or the amount and the balance.
         new KeywordTable([
@@ -86,7 +88,7 @@ const FALLBACKS: Record<Direction, readonly KeywordTable[]> = {
     ],
     in: [
         new KeywordTable([
-            { keywords: "for towards on", after: / (?!\d\d|rs\b|inr\b)/ },
+            { keywords: "for towards on", after: NO_FIGURE },
             {
                 keywords: "at",
                 after: / /,
@@ -101,12 +103,21 @@ const FALLBACKS: Record<Direction, readonly KeywordTable[]> = {
     ],
 };
 
-/** The payer as the subject of a clause: "NAME sent you …", "NAME refund of …". */
-const PAYER_VERB = new KeywordTable([
-    { keywords: "sent paid transferred", after: / (?:you|rs|inr)\b/ },
-    { keywords: "refund", after: / of\b/ },
-]);
-const LAST_CLAUSE = /(?:^|[,!:] )(?!dear|hi\b|hello|hey|an? )([^,!:\n]{2,50})$/i;
+/** The words after a name that starts a clause: "NAME sent you …", "Your NAME bill of …". */
+const SUBJECT_ENDS: Record<Direction, KeywordTable> = {
+    out: new KeywordTable([
+        {
+            keywords: "bill",
+            after: /(?: payment| \d+)? (?:of|for) (?:rs|inr)/,
+            notBefore: /(?:simpl|lazypay|later|card) /,
+        },
+    ]),
+    in: new KeywordTable([
+        { keywords: "sent paid transferred", after: / (?:you|rs|inr)\b/ },
+        { keywords: "refund", after: / of\b/ },
+    ]),
+};
+const LAST_CLAUSE = /(?:^|[,!:]\s)(?:your )?(?!dear|hi\b|hello|hey|an? )([^,!:\n]{2,50})$/i;
 
 const MOBILE_NUMBER_LENGTH = 10;
 /** A mobile number is the counterparty only directly after the verb. Elsewhere it is a helpline. */
@@ -118,7 +129,7 @@ const MOBILE_NUMBER = new KeywordTable([
 ]);
 
 /** In a mixed-case alert, a preposition amid capitals is part of a name, as in "FARM TO FORK". */
-function isInsideName(text: string, index: number): boolean {
+function isPrepositionInName(text: string, index: number): boolean {
     return (
         (text.startsWith("TO ", index) || text.startsWith("AT ", index)) &&
         /[a-z]{2}/.test(text) &&
@@ -130,7 +141,9 @@ function findName(text: IndexedText, tables: readonly KeywordTable[]): string {
     for (const table of tables) {
         let match = table.findMatch(text);
         for (let count = 0; match && count < MAX_CANDIDATES_PER_TABLE; count += 1) {
-            const name = isInsideName(text.text, match.startIndex) ? "" : readName(text, match.endIndex);
+            const name = isPrepositionInName(text.text, match.startIndex)
+                ? ""
+                : readName(text, match.endIndex);
             if (name !== "") return name;
             match = table.findMatch(text, match.startIndex + 1);
         }
@@ -138,10 +151,18 @@ function findName(text: IndexedText, tables: readonly KeywordTable[]): string {
     return "";
 }
 
-function findPayerSubject(lead: IndexedText): string {
-    const verb = PAYER_VERB.findMatch(lead);
-    const clause = verb && LAST_CLAUSE.exec(lead.text.slice(0, verb.startIndex))?.[1];
-    return clause ? readName(new IndexedText(clause), 0) : "";
+function readCounterparty(content: IndexedText, narration: string): string {
+    const counterparty = extractCounterparty(narration);
+    const index = content.text.indexOf(counterparty, content.text.indexOf(narration));
+    return index === -1 ? "" : readName(content.truncateAt(index + counterparty.length), index);
+}
+
+function findSubject(lead: IndexedText, direction: Direction): string {
+    const endIndex = SUBJECT_ENDS[direction].findMatch(lead)?.startIndex;
+    if (endIndex === undefined) return "";
+    const subject = lead.truncateAt(endIndex);
+    const clause = LAST_CLAUSE.exec(subject.text)?.[1];
+    return clause ? readName(subject, endIndex - clause.length) : "";
 }
 
 function findMobileNumber(lead: IndexedText): string {
@@ -152,11 +173,12 @@ function findMobileNumber(lead: IndexedText): string {
 /** Returns the other party of the payment as the message spells it, or "" if it names none. */
 export function extractMerchant({ content, lead, narration, direction }: MerchantInput): string {
     const name = findName(lead, PREPOSITIONS[direction]);
-    if (name !== "" && !narration.includes(name)) return name;
+    // A narration can hold the UPI ids of both parties, which only their prepositions distinguish.
+    if (name !== "" && (!narration.includes(name) || name.includes("@"))) return name;
     return (
-        (narration && readName(new IndexedText(extractCounterparty(narration)), 0)) ||
+        (narration && readCounterparty(content, narration)) ||
         findName(content, LABELS[direction]) ||
-        (direction === "in" && findPayerSubject(lead)) ||
+        findSubject(lead, direction) ||
         findName(lead, FALLBACKS[direction]) ||
         findMobileNumber(lead)
     );

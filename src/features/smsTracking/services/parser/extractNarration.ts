@@ -12,7 +12,7 @@ const NARRATION_START = new KeywordTable<KeywordRule & { isLabel?: boolean }>([
         keywords: `rev upi imps neft rtgs ach achcr achdr achinwdr nach ecs mmt pos ecom ft bil inb inf ift vin vps nfs
             clg trf mb cms apb apbs tpt infoach infobil infommt infovin infovps infoneft infoinf
             mob nbsm mtfr pcd`,
-        after: /(?: (?:cr|dr|c|d|credit|debit|inw|inward|pay|pur|trf|txn)\b){0,3}(?::? ?[/*]| ?-|:(?=[a-z]{3}))(?! ?(?:ref|mandate|rs|inr|neft|rtgs)\b)/,
+        after: /(?: (?:cr|dr|c|d|credit|debit|inw|inward|pay|pur|trf|txn)\b){0,3}(?::? ?[/*]| ?-|:(?=[a-z]{3}))(?! ?(?:ref|mandate|rs|inr|neft|rtgs|dear|your)\b)/,
     },
     { keywords: "n r", after: /\/[a-z]{4}\w+\// },
     { keywords: "neftinward" },
@@ -20,7 +20,7 @@ const NARRATION_START = new KeywordTable<KeywordRule & { isLabel?: boolean }>([
 const TRAILING_FIGURE = new KeywordTable(TRAILING_FIGURE_RULES);
 const NARRATION_ENDS = [
     // Punctuation, or a preposition in lower case, which belongs to the alert's own sentence.
-    /[\n;("\]]| (?:to|from|by|at) (?!\w+\/\w{2})/,
+    /[\n;("\]]| (?:to|towards|from|by|at) (?!\w+\/\w{2})/,
     // The bank's signature.
     / - ?(?:[a-z&]+ ){0,4}bank\b| [a-z]+ bank$/i,
 ];

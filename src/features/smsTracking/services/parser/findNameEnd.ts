@@ -3,22 +3,26 @@ import { type KeywordRule, KeywordTable } from "@dinkhata/domain/narration/Keywo
 
 import { combinePatterns } from "./combinePatterns";
 import { findSentenceEnd } from "./segmentBody";
+import { createTemplateTable } from "./templateTable";
 
 const MONTHS = `jan january feb february mar march apr april may jun june jul july aug august sep sept september
     oct october nov november dec december`;
-const BALANCE = String.raw`(?:bal\b|lmt\b|(?:balance|limit|amt)[ :.=-]{0,3}(?:is\b|of\b|in\b|rs|inr|\d|$))`;
+const BALANCE = String.raw`(?:bal\b|lmt\b|(?:balance|limit|amt)[ :.=-]{0,3}(?:is\b|of\b|in\b|rs|inr|\d))`;
+const BALANCE_QUALIFIERS =
+    "total new final clear clr current updated remaining closing combined credit ledger net your aval avail wallet chk";
 
 /** Figures that follow a name or a narration: a balance, amount, date or reference. */
 export const TRAILING_FIGURE_RULES: readonly KeywordRule[] = [
     { keywords: "lmt avl avb avbl avlbl avlbal acbal clrbal available ref refno reference rrn utr umn umrn" },
     {
         keywords: "bal balance limit amt amount outstanding due",
-        after: /[ :.=-]{0,4}(?:(?:is|of|in|as|amt)\b|rs|inr|\d|$)/,
+        after: /[ :.=-]{0,4}(?:(?:is|of|in|as|amt)\b(?! suc)|rs|inr|\d)|(?<=bal|amt)\W{0,4}$/,
     },
     {
-        keywords:
-            "total new final clear clr current updated remaining closing combined credit ledger net your aval avail wallet",
-        after: new RegExp(String.raw`[ .]{1,2}(?:[a-z/]+[ .]{1,2}){0,2}${BALANCE}`),
+        keywords: BALANCE_QUALIFIERS,
+        after: new RegExp(
+            `(?: |(?<=clr|aval|avail)[. ]{1,2})(?:(?:${BALANCE_QUALIFIERS.replaceAll(" ", "|")}|av[a-z]+|a/c|account|card|meal)[ .]{1,2}){0,3}${BALANCE}`,
+        ),
     },
     { keywords: "a", after: new RegExp(String.raw`\/c ${BALANCE}`) },
     { keywords: "rs inr usd eur gbp aed", after: /[ .:]{0,3}\d/ },
@@ -33,12 +37,13 @@ const NAME_END_WORDS = new KeywordTable([
     ...TRAILING_FIGURE_RULES,
     {
         keywords: `acct account ending upi imps neft rtgs txn trxn txnid transaction via thru through using vide remark
-            remarks debited credited deducted spent sent paid failed declined reversed refunded successful
-            successfully completed charged executed against dear thank thanks please pls kindly regards`,
+            remarks debited credited deducted successfully unsuccessful cannot against please pls kindly regards`,
     },
+    { keywords: "dear thank thanks", notBefore: /\b(?:to|at|from) / },
     { keywords: MONTHS, after: /[ '-]{1,2}(?:\d\d?(?:st|nd|rd|th)?\b|20\d\d)/ },
     { keywords: "on", after: / [a-z]{3,9} \d\d?\b/ },
     { keywords: "mon tue wed thu fri sat sun", after: /,? (?:[a-z]{3} )?\d/ },
+    { keywords: "didn wasn couldn hasn isn", after: /'t/ },
     { keywords: "a", after: /\/c/ },
     { keywords: "ac acc card", after: /[ .:]{0,2}(?:no\b|ending|[x*\d])/ },
     { keywords: "info infor", after: / ?[:-]/ },
@@ -55,11 +60,17 @@ const NAME_END_WORDS = new KeywordTable([
     },
 ]);
 
+const NAME_END_VERBS = createTemplateTable([
+    { keywords: "spent sent paid failed declined reversed refunded successful completed charged executed" },
+]);
+
 /** Punctuation, numbers and changes of letter case that end a name. */
 const NAME_END = combinePatterns("g", [
     /[\n;|"[\]<!?]|\.{2}/,
     // A dash or parenthesis is part of a name only if the date follows, as in "SHOP - HSR on 5 May".
     /(?: -|- |\()(?! ?[A-Z][A-Za-z )]{1,30} [Oo]n \d)/,
+    // The bank's signature.
+    /-(?:(?:SBI|PNB|BO[BI]|CBoI|IOB|CUB|KVB|TMB|IPPB)\b|[A-Za-z& ]{0,20}(?:Bank|BANK)\b)/,
     // A comma is part of a name only before a legal form or a city, as in "Shop, Pune on card".
     /,(?! ?(?:INC|Inc|LLC|LTD|Ltd|PBC)\b|(?: ?[A-Z][A-Za-z]*\b){1,3} (?:on|with|using|via|has|is|was) )/,
     // A date or time.
@@ -79,7 +90,8 @@ const NAME_END = combinePatterns("g", [
 /** Returns the index at which the name that starts at `startIndex` ends. */
 export function findNameEnd(content: IndexedText, startIndex: number): number {
     const { text } = content;
-    const wordIndex = NAME_END_WORDS.findMatch(content, startIndex)?.startIndex ?? text.length;
+    const verbIndex = NAME_END_VERBS.findMatch(content, startIndex)?.startIndex ?? text.length;
+    const wordIndex = NAME_END_WORDS.findMatch(content, startIndex, verbIndex)?.startIndex ?? verbIndex;
     if (wordIndex === startIndex) return startIndex;
     NAME_END.lastIndex = startIndex;
     const endIndex = Math.min(wordIndex, NAME_END.exec(text)?.index ?? text.length);

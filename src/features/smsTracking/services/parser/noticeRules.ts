@@ -27,6 +27,11 @@ export const NOTICE_RULES = {
             notAfter: / that\b/,
         },
         { keywords: "request", before: /\byour /, after: / (?:for|of) (?:rs|inr)/, notAfter: POSTED_AFTER },
+        {
+            keywords: "approval",
+            before: /\b(?:needs|requires|awaits|for) (?:your )?/,
+            notBefore: POSTED_BEFORE,
+        },
         { keywords: "did", after: / you\b/ },
     ],
     statement: [
@@ -35,13 +40,14 @@ export const NOTICE_RULES = {
             after: /:| (?:for|of|is|has|dated|generated)\b/,
             notBefore: POSTED_BEFORE,
         },
+        { keywords: "certificate", before: /\b(?:tds|interest|tax|balance) /, notBefore: POSTED_BEFORE },
+        { keywords: "form", after: / ?(?:15[gh]|16|26as)/, notBefore: POSTED_BEFORE },
         { keywords: "generated ready", before: /\bbill\b.{0,80}/ },
         { keywords: "mini last", after: / (?:statement|\d+ (?:transactions|txns))/ },
         { keywords: "spend spends", before: /\b(?:total|monthly|weekly) /, notBefore: POSTED_BEFORE },
         { keywords: "week month quarter year", before: /\bspent\b.{0,80}\b(?:this|last) / },
     ],
     dueReminder: [
-        { keywords: "due overdue", before: /\b(?:is|are|falls?|falling|now) /, notAfter: / to\b/ },
         {
             keywords: "due overdue unpaid payable",
             after: /(?! to\b)/,
@@ -137,10 +143,6 @@ export const NOTICE_RULES = {
         {
             keywords: "pending processing awaiting progress process being",
             before: /\b(?:is|are|status:) (?:still |currently )?(?:in |under )?/,
-        },
-        {
-            keywords: "clearing collection",
-            before: /\b(?:sent|presented|received|lodged|deposited) (?:for|in) /,
         },
         { keywords: "presented", notBefore: POSTED_BEFORE, notAfter: POSTED_AFTER },
     ],

@@ -9,6 +9,15 @@ export const POSTED = new KeywordTable([
 /** The bank sends its own alert when a promised refund arrives. */
 export const PROMISED_CREDIT = new KeywordTable([{ keywords: "credited", before: /\b(?:will|shall) be / }]);
 
+/** The bank sends another alert when a deposited cheque clears. */
+export const UNCLEARED_CHEQUE = new KeywordTable([
+    {
+        keywords: "clearing clearance collection realisation realization",
+        before: /\b(?:cheque|chq)\b.{0,160}\b(?:for|after|on|(?:presented|received|lodged) in) /,
+        notBefore: /\b(?:credited|debited)\b.{0,200}/,
+    },
+]);
+
 export const FAILURE = new KeywordTable([
     {
         keywords:
@@ -69,7 +78,7 @@ export const CARD_CREDIT = new KeywordTable([
     // A credit from a merchant.
     {
         keywords: "from by",
-        after: / (?!your|a\/c|ac\b|acc|bbps|upi|neft|imps|cred\b|cheq|cash|net ?bank|auto)[a-z]/,
+        after: / (?!your|a\/c|ac\b|acc|bbps|upi|neft|imps|cred\b|cheq|cash\b|net ?bank|auto)\d{0,3} ?[a-z]/,
         notBefore: /(?:payment|received|emi).{0,160}/,
     },
 ]);

@@ -16,15 +16,18 @@ const TRAILING_PUNCTUATION = " .,:/*#'_(-";
 
 /** Matches at the end of a phrase that names an account, card or channel. */
 const OWN_INSTRUMENT = combinePatterns("iy", [
-    /[ -]?(?:a\/c|ac|card|wallet|ending|\d*x+\d|\*+ ?\d)/,
+    // A name after "at" is a shop, whatever follows it.
+    /(?=[ -]?(?:a\/?c(?! ?bal)|card|wallet|ending|\d*x+\d|\*+ ?\d))(?<!\bat(?: (?!on |via |using |from |with )[a-z]+){1,4})/,
     /(?<=\b(?:(?:credit|debit|prepaid|gift|forex|bank) card|wallet|(?<!new )balance|banking|branch|fastag(?: recharge)?|machine(?: \w+)?))/,
 ]);
 const CODE = combinePatterns("i", [
     // An order, reference or account number, an e-mail address, a vehicle registration or a date.
-    /^(?:#|\d{5}|\S+@\w+\.|[a-z]{1,6}\d{9}|(?:\w+-\d{4}|[a-z]{2}\d\d[a-z]{1,3}\d{4}|\d\d[a-z]{3})$)/,
+    /^(?:#|\d{5}|\S+@\w+\.|[a-z]{1,6}\d{9}|(?:\w+-\d{4}(?:-\d\d)?|[a-z]{2}\d\d[a-z]{1,3}\d{4}|\d\d[a-z]{3})$)/,
     // A link, or a narration, which has its own stage.
     /^(?:(?:n?ach|ecs|neft|imps|rtgs|in[bf]|ift)\w*[/*-]|[^/*]*(?:\/.*\/|[/*](?<=\d{4}.|\.(?:in|io|ly|me|pe)\/|www\..*\/)))/,
 ]);
+/** A bank's name has only banking words, and is the counterparty only as a payee, as of a loan instalment. */
+const BANK_AS_PAYEE = /(?<=\bto (?:[a-z]+ ){0,2}bank(?: of [a-z]+| l[a-z]*)?)(?<!to bank)/iy;
 const LOWER_CASE_PHRASE = /^[a-z]+ /;
 
 function isOwnInstrument(name: string, text: string, endIndex: number): boolean {
@@ -55,5 +58,7 @@ export function readName(content: IndexedText, index: number): string {
     let endIndex = findNameEnd(content, startIndex);
     while (endIndex > startIndex && TRAILING_PUNCTUATION.includes(text.charAt(endIndex - 1))) endIndex -= 1;
     const name = text.slice(startIndex, endIndex);
-    return name !== "" && !isOwnInstrument(name, text, endIndex) && isPlausibleName(name) ? name : "";
+    if (name === "" || isOwnInstrument(name, text, endIndex)) return "";
+    BANK_AS_PAYEE.lastIndex = endIndex;
+    return isPlausibleName(name) || BANK_AS_PAYEE.test(text) ? name : "";
 }

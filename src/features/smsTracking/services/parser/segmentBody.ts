@@ -1,11 +1,16 @@
 import type { IndexedText } from "@dinkhata/domain/narration/IndexedText";
 import { KeywordTable } from "@dinkhata/domain/narration/KeywordTable";
 
+const PHONE_NUMBER = /(?: (?:no|number|is|on|at)){0,2}\W{0,3}(?!\d{4}-\d\d-)\d{3}/;
+
 const FOOTER_START = new KeywordTable([
     // Dispute instructions and conditions
-    { keywords: "not", after: / (?:yours?|you|u|(?:done|made|initiated|authori[sz]ed) by)\b/ },
+    {
+        keywords: "not",
+        after: / (?:yours|your (?:txn|trxn|transaction|payment)|you|u|(?:done|made|initiated|authori[sz]ed) by)\b/,
+    },
     { keywords: "if ignore", after: / [a-z]/ },
-    { keywords: "case", before: /\bin / },
+    { keywords: "in", after: / case\b/ },
     {
         keywords: "to",
         after: / (?:dispute|report|raise an?|stop (?:further|all|this)|know|(?:view|check) your)\b/,
@@ -15,8 +20,9 @@ const FOOTER_START = new KeywordTable([
         after: / (?:disputes?|any|more (?:details|info\w*)|details|quer(?:y|ies)|help|assistance)\b/,
     },
     { keywords: "fraud", after: /\?/ },
-    { keywords: "dispute helpline tollfree" },
-    { keywords: "toll cust customer", after: /[ -](?:free|care)\b/ },
+    { keywords: "dispute" },
+    { keywords: "helpline tollfree", after: PHONE_NUMBER },
+    { keywords: "toll cust customer", after: new RegExp(`[ -](?:free|care)${PHONE_NUMBER.source}`) },
     { keywords: "block", after: / a\/c/ },
     { keywords: "sms", after: / (?:block|blk|.{0,30}\bto \+?\d{5})/ },
     { keywords: "fwd forward report", after: / (?:this|it|fraud|at|to)\b/ },
@@ -30,7 +36,7 @@ const FOOTER_START = new KeywordTable([
     // Signatures and links
     { keywords: "powered greetings", after: / (?:by|from) / },
     { keywords: "http https", after: /:/ },
-    { keywords: "click tap visit", after: / here| on (?:the|link|http)| to | www|:/ },
+    { keywords: "click tap visit", after: / here| on (?:the|link|http)| www|:/ },
 ]);
 
 /** A full stop ends a sentence unless it follows an abbreviation or initial, or lies inside a word. */
