@@ -2,6 +2,25 @@ import { expect, test } from "./support/fixtures";
 
 const SELECT_TRANSACTIONS = "SELECT amount, merchant FROM transactions";
 
+test("acceptance check 1: Start creates an account and Home shows the empty state", async ({
+    app,
+    backend,
+}) => {
+    await app.openApp();
+    for (const [screenName, buttonName] of [
+        ["welcome", "Start"],
+        ["sms-permission", "Not now"],
+    ]) {
+        await expect(app.getButton(buttonName)).toBeVisible();
+        await expect(app.page.locator("#root input")).toHaveCount(0);
+        await app.checkScreen(screenName);
+        await app.pressButton(buttonName);
+    }
+    await expect(app.getText("No transactions yet – add one or turn on tracking.")).toBeVisible();
+    await app.checkScreen("home-empty");
+    expect(await backend.queryRows("SELECT currency FROM accounts")).toEqual([{ currency: "INR" }]);
+});
+
 test("acceptance check 6: an offline expense is pending, then synced", async ({ app, backend }) => {
     await app.openHome({ platform: "ios" });
     await app.setControls({ isOffline: true });

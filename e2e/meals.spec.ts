@@ -1,4 +1,6 @@
 import { expect, test } from "./support/fixtures";
+import { openTrackedHome } from "./support/smsInbox";
+import { buildMessage } from "../dev/sms/messageTemplates";
 
 async function fillMealForm(app, description, cost) {
     await app.openTab("Meals");
@@ -53,4 +55,19 @@ test("edits and deletes a meal offline, with its expense", async ({ app }) => {
     await app.checkScreen("meals-empty");
     await app.openTab("Activity");
     await expect(app.getText(/^No transactions yet/)).toBeVisible();
+});
+
+test("offers to link an SMS payment of the same amount", async ({ app }) => {
+    await openTrackedHome(app, [buildMessage("upiDebit", { amount: 250, name: "CAFE MOCHA" })]);
+    await fillMealForm(app, "Sandwich", "250");
+    await app.pressButton("Save");
+    await app.checkScreen("meal-link-dialog");
+    await app.pressButton("Link that payment");
+
+    await app.pressButton(/^Sandwich, ₹250/);
+    await expect(app.getText(/^Linked to your payment “CAFE MOCHA”/)).toBeVisible();
+    await app.checkScreen("meal-edit");
+    await app.pressButton("Close");
+    await app.openTab("Activity");
+    await expect(app.getText("₹250 out")).toBeVisible();
 });
