@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactElement, type ReactNode, useEffect } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
 import { AppText } from "./AppText";
 
@@ -11,6 +11,10 @@ interface FormFieldProps {
 
 /** Puts a label above a control or card, and an error below it. */
 export function FormField({ label, error, children }: FormFieldProps): ReactElement {
+    // iOS has no live regions.
+    useEffect(() => {
+        if (error !== undefined) AccessibilityInfo.announceForAccessibility(error);
+    }, [error]);
     return (
         <View style={styles.field}>
             {label !== undefined && (
@@ -20,7 +24,7 @@ export function FormField({ label, error, children }: FormFieldProps): ReactElem
             )}
             {children}
             {error !== undefined && (
-                <AppText role="alert" aria-live="polite" variant="metadataStrong" color="error">
+                <AppText role="alert" variant="metadataStrong" color="error">
                     {error}
                 </AppText>
             )}
