@@ -62,6 +62,9 @@ describe.each(BACKENDS)("built-in answers on %s", (backend) => {
         "how much did my wife spend",
         "how much did I spend lsat month",
         "spend on constructor __proto__ %' OR 1=1 --",
+        "how much did I spend on trips",
+        "how much did I spend there",
+        "bhai ko kitna diya",
         "tell me a joke",
     ])("gives no figure for %j", async (text) => {
         expect(await askAboutSample(text)).not.toContain("₹");

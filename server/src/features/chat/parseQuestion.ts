@@ -9,8 +9,7 @@ import type { Period } from "./language/period";
 import type { UnsupportedReason } from "./language/subjectWords";
 import { createMatcher, normalizeMessage } from "./language/wordPattern";
 
-/** Bounds the queries and the length of one reply. */
-const MAX_PERIOD_COUNT = 3;
+/** Bounds the length of one reply. */
 const MAX_SUBJECT_COUNT = 3;
 
 const FIGURE_INTENTS: ReadonlySet<Intent> = new Set([
@@ -53,7 +52,7 @@ function parseStandaloneQuestion(text: string, today: LocalDate): Question {
     const { remainder, resolvePeriods } = extractPeriods(message, intent === "compare_periods");
     const periods = resolvePeriods(today);
     const { subjects, unsupportedReason = periods ? undefined : "period" } = extractSubjects(remainder);
-    const isTooLong = subjects.length > MAX_SUBJECT_COUNT || (periods?.length ?? 0) > MAX_PERIOD_COUNT;
+
     return {
         text,
         message,
@@ -61,7 +60,7 @@ function parseStandaloneQuestion(text: string, today: LocalDate): Question {
         directions: getDirections(message, intent),
         periods: periods ?? [],
         subjects,
-        unsupportedReason: isTooLong ? "length" : unsupportedReason,
+        unsupportedReason: subjects.length > MAX_SUBJECT_COUNT ? "length" : unsupportedReason,
     };
 }
 

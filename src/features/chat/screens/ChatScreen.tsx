@@ -2,10 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import Bookmark from "lucide-react-native/icons/bookmark";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { type ReactElement, useState } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { DAILY_MESSAGE_LIMIT } from "@dinkhata/domain/limits";
 
 import { Chip } from "../../../components/Chip";
+import { IconButton } from "../../../components/IconButton";
 import { Notice } from "../../../components/Notice";
 import { Screen } from "../../../components/Screen";
 import { UnsavedChangesGuard } from "../../../components/UnsavedChangesGuard";
@@ -20,11 +22,15 @@ import { UnsentMessage } from "../components/UnsentMessage";
 import { useChat } from "../hooks/useChat";
 import { enqueueMessage, type MessageError } from "../services/chatActions";
 
+/** With larger text, a labelled button would leave the title no room on a narrow screen. */
+const MAX_CHIP_FONT_SCALE = 1.2;
+
 export function ChatScreen(): ReactElement {
     const navigation = useNavigation();
     const runtime = useRuntime();
     const { messages, outbox, quota, remainingCount, isOffline, isSending, sendMessage } = useChat();
     const [draft, setDraft] = useState<{ text: string; error?: MessageError }>({ text: "" });
+    const MemoriesButton = useWindowDimensions().fontScale > MAX_CHIP_FONT_SCALE ? IconButton : Chip;
     const canSend = remainingCount > 0 && !isSending;
     const hasThread = messages.length + outbox.length > 0;
     const activeMessage = isSending ? outbox.find(({ status }) => status === "sending") : undefined;
@@ -43,7 +49,11 @@ export function ChatScreen(): ReactElement {
             subtitle={`${remainingCount} of ${DAILY_MESSAGE_LIMIT} left today`}
             hasBackButton
             headerAction={
-                <Chip icon={Bookmark} label="Memories" onPress={() => navigation.navigate("Memories")} />
+                <MemoriesButton
+                    icon={Bookmark}
+                    label="Memories"
+                    onPress={() => navigation.navigate("Memories")}
+                />
             }
             hasOwnScrolling={hasThread}
             hasFooterDivider
@@ -51,7 +61,9 @@ export function ChatScreen(): ReactElement {
                 <>
                     {remainingCount === 0 && quota && <QuotaNotice resetsAt={quota.resetsAt} />}
                     {remainingCount > 0 && isOffline && (
-                        <Notice icon={WifiOff}>{"You're offline. Chat needs internet."}</Notice>
+                        <Notice tone="attention" icon={WifiOff}>
+                            {"You're offline. Chat needs internet."}
+                        </Notice>
                     )}
                     <MessageComposer
                         text={draft.text}

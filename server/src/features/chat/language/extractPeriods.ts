@@ -6,6 +6,9 @@ import { joinPeriods, PERIOD_RULES } from "./periodRules";
 /** Replaces each period phrase in `remainder`. `normalizeMessage` never outputs it. */
 export const PERIOD_MARKER = "@";
 
+/** Bounds the queries of one reply. */
+const MAX_PERIOD_COUNT = 3;
+
 const COMPILED_RULES = PERIOD_RULES.map(([source, resolvePeriod]) => ({
     pattern: new RegExp(`(?:${source})(?= )`, "y"),
     resolvePeriod,
@@ -16,7 +19,7 @@ const UNTIL_NOW_PATTERN =
 const CLOSED_RANGE_PATTERN =
     /between (?:the )?@ and (?:the )?@ |(?:since )?@ (?:to|till|until|through|se) (?:the )?@ (?:tak )?/;
 const OPEN_RANGE_PATTERN =
-    /since (?:the )?(?:(?:start|beginning) of )?@ |@ onwards |@ se (?!zyada|kam|pehle)|from @ (?=(?:till|until|to) (?:now|date) )/;
+    /since (?:the )?(?:(?:start|beginning) of )?@ |@ onwards |@ se (?!zyada|kam|pehle)|@ (?=(?:till|until|to) (?:now|date) )/;
 /** One period qualifies another, as in "last week of December" and "this week last year". */
 const NESTED_PATTERN = /@ (?:(?:of|in|ke|ka|ki) (?:the )?)?@ (?!se |ke |ki )/;
 
@@ -47,7 +50,9 @@ export function extractPeriods(message: string, isComparison = false): PeriodExt
 
     const rangePattern = resolvers.length === 1 ? OPEN_RANGE_PATTERN : CLOSED_RANGE_PATTERN;
     const isRange = !isComparison && rangePattern.test(markedText);
-    const isUnclear = NESTED_PATTERN.test(markedText) || (resolvers.length > 2 && (isRange || isComparison));
+    const isUnclear =
+        NESTED_PATTERN.test(markedText) ||
+        resolvers.length > (isRange || isComparison ? 2 : MAX_PERIOD_COUNT);
 
     return {
         remainder: markedText
@@ -55,13 +60,14 @@ export function extractPeriods(message: string, isComparison = false): PeriodExt
             .replace(/(?:during|between|over|within) (?:the )?@ /g, `${PERIOD_MARKER} `)
             .replace(UNTIL_NOW_PATTERN, ""),
         resolvePeriods(today) {
+            if (isUnclear) return undefined;
             const parts = resolvers.map((resolvePeriod) => resolvePeriod(today));
             const rangeEnd = parts.length === 1 ? getCalendarPeriod("day", today) : parts[1];
             const periods = isRange ? [joinPeriods(parts[0], rangeEnd)] : parts;
             const validPeriods = periods
                 .flatMap((period) => (period ? [clampPeriod(period, today)] : []))
                 .filter(({ firstDate, lastDate }) => firstDate >= EARLIEST_DATE && firstDate <= lastDate);
-            return isUnclear || validPeriods.length < periods.length ? undefined : validPeriods;
+            return validPeriods.length < periods.length ? undefined : validPeriods;
         },
     };
 }

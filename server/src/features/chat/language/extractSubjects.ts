@@ -8,6 +8,7 @@ import {
     CATEGORY_NAMES,
     CATEGORY_PARTS,
     FILLER_WORDS,
+    GENERIC_NOUNS,
     UNSUPPORTED_WORDS,
     type UnsupportedReason,
 } from "./subjectWords";
@@ -61,6 +62,16 @@ const ROLE_INDEX = createPhraseIndex([
     ),
 ]);
 
+const GENERIC_NOUN_SET: ReadonlySet<string> = new Set(splitTerms(GENERIC_NOUNS));
+
+function isGenericSubject(words: readonly string[], index: number): boolean {
+    if (!GENERIC_NOUN_SET.has(words[index] ?? "")) return false;
+    const textBefore = words.slice(Math.max(0, index - 2), index).join(" ");
+    return (
+        /\b(?:on|at|to|for)(?: the| my)?$/.test(textBefore) || /^(?:ko|pe|par)$/.test(words[index + 1] ?? "")
+    );
+}
+
 function createSubject(name: string): Subject {
     const category = CATEGORIES_BY_NAME.get(name);
     if (category) return { kind: "category", name: category, category };
@@ -88,7 +99,8 @@ export function extractSubjects(remainder: string): {
     let nameText = "";
     for (let index = 0; index < words.length;) {
         const isNumber = /^\d[\d,./:-]*k?$/.test(words[index] ?? "");
-        const match = matchPhrase(ROLE_INDEX, words, index);
+        const phrase = matchPhrase(ROLE_INDEX, words, index);
+        const match = phrase?.value === "filler" && isGenericSubject(words, index) ? undefined : phrase;
         const role = match?.value ?? (isNumber ? "calculation" : "name");
         const end = match?.end ?? index + 1;
         reasons.add(role);

@@ -21,7 +21,7 @@ export const CATEGORY_PARTS: readonly (readonly [Category, string])[] = [
 
 /** Words that do not narrow a question. The word classes that select an intent are ignored too. */
 export const FILLER_WORDS = `
-    i, id, me, my, mine, myself, we, us, our, it, its, that, this, these, those, there, them, they, the, a, an, all,
+    i, id, me, my, mine, myself, we, us, our, it, its, that, this, these, those, is there, was there, were there, them, they, the, a, an, all,
     some, on, at, in, into, to, for, of, from, by, with, towards, about, and, or, as, if, whether, up, out, down, off,
     be, been, had, get, gets, give, given, gave, going, goes, go, doing, done, make, made, take, took, takes, taking,
     use, used, put, drop, pay, pays, paying, payment, payments, send, transfer, transferred, buy, buying, order,
@@ -36,6 +36,12 @@ export const FILLER_WORDS = `
     humne, hamara, apna, ne, ka, ki, ke, ko, se, pe, par, mein, liye, hai, h, ho, hu, hoon, hui, thi, raha, rahi,
     rahe, kar, karo, kare, kara, kiye, chuka, ja, jata, jaata, hota, aur, ya, toh, na, bhi, sab, sara, saara, cheez,
     sa, si, ji
+`;
+
+/** Fillers that are the subject when they follow a preposition: "Uber rides", but "spent on rides". */
+export const GENERIC_NOUNS = `
+    rides, trips, orders, charges, bill, app, apps, shop, shops, store, stores, place, bank, savings, funds, items,
+    it, that, them, these, those, myself, bhai, bro, sir, top, max, more
 `;
 
 /** Words that change a figure in a way that the assistant does not compute, by the reason that it gives. */

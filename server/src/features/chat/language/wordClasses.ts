@@ -59,7 +59,8 @@ export const WORD_CLASSES = {
         bill, bills, rent, emi, emis, dues, subscription, subscriptions, premium, fee, fees, instalment,
         installment, credit card, debt, kiraya, udhaar, udhar, बिल, किराया
     `,
-    ACCOUNT: "account, accounts, wallet, savings, bank, card, fastag, paytm, phonepe, gpay, fd, rd, upi",
+    ACCOUNT:
+        "account, accounts, wallet, savings, bank, card, fastag, paytm, phonepe, gpay, amazon pay, fd, rd, upi",
     /** Verbs that move money whatever their object. */
     TRANSFER: `
         pay, repay, prepay, payback, transfer, wire, remit, withdraw, deposit, recharge, top up, lend, donate,
@@ -70,7 +71,7 @@ export const WORD_CLASSES = {
         send, move, shift, give, put, forward, return, refund, credit, debit, deduct, charge, load, reload, loan,
         borrow, request, collect, split, tip, gift, shoot, push, sweep, take, take out, pull, cash out, clear,
         cover, convert, exchange, fund, spot, advance,
-        autopay, disburse, release, drop, slip, hand, chip in, dispatch, route
+        autopay, disburse, release, drop, slip, hand, chip in, dispatch, route, stash, set aside, toss, throw, pass
     `,
     /** Names that people also use as verbs: "gpay her". */
     PAYMENT_APP:
@@ -83,7 +84,8 @@ export const WORD_CLASSES = {
     `,
     /** Hindi stems that form a command with HINDI_COMMAND. */
     HINDI_TRANSFER: `
-        bhej, bhejh, bhijwa, bhar, chuka, daal, dal, nikal, nikaal, lauta, pahuncha, jama, de, dila, kharid,
+        bhej, bhejh, bhijwa, bhar, chuka, daal, dal, dalwa, bharwa,
+        nikalwa, nikal, nikaal, lauta, pahuncha, jama, de, dila, kharid,
         khareed, bech, भेज, भर, चुका, डाल, निकाल, दे, जमा, ट्रांसफर, रिचार्ज
     `,
     HINDI_COMMAND: `
@@ -147,7 +149,8 @@ export const WORD_CLASSES = {
         spend, spends, spent, spending, spendings, overspend, overspent, overspending, expense, expenses,
         expenditure, outgo, outgoing, outgoings, outflow, went out, gone out, go out, going out, money out, cost,
         costs, costing, blow, blew, blown, burn, burnt, burned, splurge, splurged, waste, wasted, shell out,
-        debited, debits, purchase, purchases, damage, kharcha, udaya, udaye, gaya, gaye, diya, diye, laga, lage
+        debited, debits, purchase, purchases, damage,
+        from me, kharcha, udaya, udaye, gaya, gaye, diya, diye, laga, lage
     `,
     INCOME: `
         income, earn, earned, earning, earnings, receive, received, salary, credited, credits, inflow, incoming,
@@ -166,7 +169,7 @@ export const WORD_CLASSES = {
         compare, compared, comparing, compares, comparison, vs, against, than, difference, differ, change, changed,
         trend, increase, increased, increasing, decrease, decreased, decreasing, month over month, month on month, week over week, week on week, gone up, go up, going up, went up,
         gone down, go down, going down, went down, up or down, up from, down from, more or less, stack up, risen,
-        dropped, mukable, muqable, tulna, se zyada, se kam, badha, badh, ghata, fark, farak
+        rising, falling, dropped, mukable, muqable, tulna, se zyada, se kam, badha, badh, ghata, fark, farak
     `,
     COMPARATIVE: "more, less, higher, lower, better, worse, cheaper, costlier, zyada, kam",
     SUMMARY: `

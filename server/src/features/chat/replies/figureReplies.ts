@@ -161,8 +161,8 @@ function getComparableSpan(later: Period, earlier: Period): Period | undefined {
 }
 
 const describeComparison: FigureWriter = async (selections, totalsList, context) => {
-    const [later, earlier, third] = totalsList;
-    if (!later || !earlier || third) return describeTotals(selections, totalsList, context);
+    const [later, earlier] = totalsList;
+    if (!later || !earlier) return describeTotals(selections, totalsList, context);
     const { account, today } = context;
     const span = getComparableSpan(later.period, earlier.period);
     const baseline = span ? await loadTotals(context, span) : earlier;
