@@ -243,6 +243,7 @@ export const INTENT_EXAMPLES = {
         which merchant took the most money | sabse zyada paisa kis pe gaya
     `,
     income_total: `
+        how much went to my account
         how much did I earn this month | what's my income | how much money came in last week | kitni kamai hui
         total received in December | did my salary come? | how much did I get yesterday | earnings this year
         is mahine kitna paisa aaya | how much was credited today | any refunds this month? | did I get paid

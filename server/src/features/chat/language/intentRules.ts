@@ -328,6 +328,7 @@ export const INTENT_RULES: readonly IntentRule[] = [
         intent: "income_total",
         when: [
             "did|has !i|we|my|it|the ... send|sent|give|given|pay|paid|transfer|transferred",
+            "HOW_MUCH & to|into my bank? account",
             "<main|hum ne ... diya|diye|bheja|bheje",
         ],
         unless: ["been|get|got paid"],
