@@ -55,6 +55,11 @@ export type TransactionIndexName =
 export type TransactionStore = RecordStore<StoredTransaction, TransactionIndexName>;
 export type TransactionQueries = RecordQueries<StoredTransaction, TransactionIndexName>;
 
+/** True for a kind that moves the user's own money even when the opposite half is unknown. */
+export function isTransferKind(paymentKind: PaymentKind | undefined): boolean {
+    return paymentKind === "walletTopUp" || paymentKind === "cardBillPayment";
+}
+
 export function isReturn({ paymentKind }: StoredTransaction): boolean {
     return paymentKind === "reversal" || paymentKind === "refund";
 }

@@ -10,7 +10,7 @@ import {
 import { type Match, selectBestMatch } from "./selectBestMatch";
 import type { StagedRows } from "./stagedRows";
 import { DOUBLE_ALERT_WINDOW_MS, SETTLEMENT_WINDOW_MS } from "../../../../state/storedAlert";
-import { isReturn, type StoredTransaction } from "../../../../state/transactionRecords";
+import { isReturn, isTransferKind, type StoredTransaction } from "../../../../state/transactionRecords";
 
 /** Strongest first. */
 const PAIR_EVIDENCE = [
@@ -107,8 +107,7 @@ function pairRow(
 
 /** Hides `inputRow` if it moves the user's own money, together with the opposite half if that is known. */
 export function markTransfers(rows: StagedRows, inputRow: StoredTransaction): void {
-    const isOwnMoney = inputRow.paymentKind === "walletTopUp" || inputRow.paymentKind === "cardBillPayment";
-    let row = isOwnMoney ? hideTransfer(rows, inputRow) : inputRow;
+    let row = isTransferKind(inputRow.paymentKind) ? hideTransfer(rows, inputRow) : inputRow;
     // A debit can have two counterparts: the credit of its transfer, and a later reversal.
     for (
         let counterpart = findCounterpart(rows, row);
