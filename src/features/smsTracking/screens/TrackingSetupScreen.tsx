@@ -66,7 +66,6 @@ export function TrackingSetupScreen({ onDone }: { onDone: () => void }): ReactEl
         // The key resets the scroll position, so that a new notice is in view.
         <Screen key={refusal} footer={footer}>
             <TrackingDisclosure>
-                {" "}
                 {refusal && (
                     <Notice tone="attention" icon={Info}>
                         {REFUSAL_TEXTS[refusal]}
