@@ -15,6 +15,16 @@ it.each([
         { "Taxi nightly rupees": -1, "Taxi ninety rupees": -4 },
         "90.00",
     ],
+    [
+        "an everyday amount over a spurious scale",
+        { "Cake 45 lakh rupees": -1, "Cake 45 rupees": -3 },
+        "45.00",
+    ],
+    [
+        "a large amount that was heard clearly",
+        { "Flat 45 lakh rupees": -1, "Flat 45 rupees": -7 },
+        "4500000.00",
+    ],
     ["one number over two", { "Cab two uh sixty rupees": -1, "Cab two sixty rupees": -2 }, "260.00"],
     ["a round price in a near tie", { "Auto sixteen": -1, "Auto sixty": -1.5 }, "60.00"],
     ["an unrounded price that was heard clearly", { "Auto sixteen": -1, "Auto sixty": -5 }, "16.00"],

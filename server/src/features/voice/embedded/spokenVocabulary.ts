@@ -1,6 +1,6 @@
 import { splitTerms } from "@dinkhata/domain/categories/phraseIndex";
 
-import { CURRENCY, MULTIPLIER, NUMBER } from "../numberPatterns";
+import { CURRENCY, NUMBER, ONES } from "../numberPatterns";
 
 /** The English words of a spoken transaction, apart from numbers, goods and merchants. */
 export const MONEY_WORDS = splitTerms(`
@@ -31,5 +31,5 @@ export const PERSON_NAMES = splitTerms(`
 export const PHRASE_BIASES: readonly (readonly [RegExp, number])[] = [
     [new RegExp(`${NUMBER} (?:rupe|${CURRENCY})`, "i"), 1.5],
     // The model has rarely seen "lakh" and writes "lack", which `correctTranscript` respells.
-    [new RegExp(`${MULTIPLIER} lac?k`, "i"), 3],
+    [new RegExp(`(?<!\\d|ty[ -])(?:${ONES}|\\d) lac?k`, "i"), 2],
 ];

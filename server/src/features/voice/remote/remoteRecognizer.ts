@@ -2,16 +2,10 @@ import { join } from "node:path";
 
 import { z } from "zod";
 
+import { type ModelEndpoint, postToModelServer } from "../../../postToModelServer";
 import { createWorkerPool, type WorkerPoolOptions } from "../pool/workerPool";
 import { SpeechError } from "../speechError";
 import type { SpeechRecognizer } from "../speechRecognizer";
-
-/** An OpenAI-compatible transcription endpoint. */
-export interface TranscriptionEndpoint {
-    url: string;
-    model: string;
-    apiKey?: string;
-}
 
 const PROMPT_TERMS = ["auto", "chai", "Swiggy", "Zomato", "rent", "salary", "refund"];
 /** Whisper reads at most 224 prompt tokens. */
@@ -28,37 +22,23 @@ function buildPrompt(merchants: readonly string[]): string {
 }
 
 async function requestTranscription(
-    { url, model, apiKey }: TranscriptionEndpoint,
+    endpoint: ModelEndpoint,
     wavFile: ArrayBuffer,
     merchants: readonly string[],
     signal: AbortSignal,
 ): Promise<string> {
     const body = new FormData();
     body.set("file", new Blob([wavFile], { type: "audio/wav" }), "recording.wav");
-    body.set("model", model);
+    body.set("model", endpoint.model);
     body.set("prompt", buildPrompt(merchants));
     body.set("response_format", "json");
-    const response = await fetch(url, {
-        method: "POST",
-        headers: apiKey ? { Authorization: `Bearer ${apiKey}` } : {},
-        body,
-        // A redirect could send the audio to an address that the operator did not configure.
-        redirect: "error",
-        signal,
-    });
-    if (!response.ok) {
-        await response.body?.cancel();
-        // The logger keeps an error's `code` and omits its message.
-        throw Object.assign(new Error(`SPEECH_API_URL returned status=${response.status}`), {
-            code: `HTTP_${response.status}`,
-        });
-    }
-    return transcriptionSchema.parse(await response.json()).text.slice(0, MAX_TRANSCRIPT_LENGTH);
+    const { text } = transcriptionSchema.parse(await postToModelServer(endpoint, body, signal));
+    return text.slice(0, MAX_TRANSCRIPT_LENGTH);
 }
 
 /** Validates, decodes and detects speech locally, so that limits and errors match the embedded recognizer. */
 export function createRemoteRecognizer(
-    endpoint: TranscriptionEndpoint,
+    endpoint: ModelEndpoint,
     options: WorkerPoolOptions,
 ): SpeechRecognizer {
     const { isReady, runJob, close } = createWorkerPool<Uint8Array, ArrayBuffer | null>(

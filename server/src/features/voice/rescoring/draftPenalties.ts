@@ -7,6 +7,7 @@ import { CURRENCY, NUMBER } from "../numberPatterns";
 
 type Condition = (fields: { transcript: string; amount: number; note: string }) => boolean;
 
+const MAX_USUAL_AMOUNT = 1_000_000;
 const NO_AMOUNT_PENALTY = 1.5;
 /** Applies instead when the transcript shows that an amount was spoken. */
 const MISSED_AMOUNT_PENALTY = 3.5;
@@ -22,6 +23,8 @@ const PENALTIES: readonly (readonly [number, Condition])[] = [
     // A number left in the note is usually a misheard part of the amount.
     [3, ({ note }) => readNumbers(tokenizeText(note)).some(({ value }) => value)],
     [2.5, ({ amount, note }) => note !== "" && amount < MIN_USUAL_PRICE],
+    // A spurious "lakh" or "crore" multiplies an everyday amount.
+    [4, ({ amount }) => amount >= MAX_USUAL_AMOUNT],
     // Most spoken prices end in 0, and the rest mostly in 5, 49 or 99. This separates "eighty" from "eighteen".
     [1, ({ amount, note }) => note !== "" && amount % 10 !== 0],
     [1, ({ amount, note }) => note !== "" && amount % 5 !== 0 && amount % 50 !== 49],
