@@ -1,6 +1,6 @@
 import { hasDistinctiveWord, isChannelWord } from "./bankingWords";
 
-/** Layouts in which a remark or the account holder precedes the counterparty, which is group 1. */
+/** Layouts in which a remark, a code or the account holder precedes the counterparty, which is group 1. */
 const REORDERED_LAYOUTS: readonly RegExp[] = [
     // UPI/<RRN>/P2M/<UPI id>/<name>
     /^upi\/\d{12}\/p2[amvp]\/[^/@]+@[^/]*\/([^/]+)/i,
@@ -10,6 +10,8 @@ const REORDERED_LAYOUTS: readonly RegExp[] = [
     /^(?:info)?mmt[/*]imps[/*]\d+[/*][^/*]*[/*]([^/*]+)[/*]./i,
     // INF/INFT/<id>/<remark>/<name>
     /^(?:inf|bil)\/inft\/\w+\/[^/]*\/([^/]+)/i,
+    // CHQ PAID-MICR CTS-<clearing centre>-<name>
+    /^chq paid-.{0,12}cts-\w\w-(.+)/i,
     // <account>-TPT-<remark>-<name> and FT-<holder>-<account>-<name>
     /^(?:(?:[\dx]+-)?tpt|ft ?)-.*-([^-]+)$/i,
 ];

@@ -20,7 +20,6 @@ const MASK_BIT_COUNT = 30;
 const MAX_NODE_COUNT = 4096;
 const LETTER_COUNT = 26;
 const CODE_OF_A = 0x61;
-const LOWER_CASE_BIT = 0x20;
 /** Node 0 is the dead state: all its transitions lead to itself. */
 const ROOT_NODE = 1;
 
@@ -59,11 +58,13 @@ export function indexKeywords(text: string): KeywordIndex {
         const startIndex = index;
         let node = ROOT_NODE;
         for (; index < length; index += 1) {
-            const letterIndex = (text.charCodeAt(index) | LOWER_CASE_BIT) - CODE_OF_A;
-            if (letterIndex < 0 || letterIndex >= LETTER_COUNT) break;
-            node = transitions[node * LETTER_COUNT + letterIndex] as number;
+            // An interpreter loads a named constant on every use, so this loop has literals.
+            // 0x20 is the lower-case bit, 0x61 is "a" and 26 is `LETTER_COUNT`.
+            const letterIndex = (text.charCodeAt(index) | 0x20) - 0x61;
+            if (letterIndex < 0 || letterIndex >= 26) break;
+            node = transitions[node * 26 + letterIndex] as number;
         }
-        if (node <= ROOT_NODE) continue;
+        if (index === startIndex) continue;
         const keywordMask = tableMasksByKeywordId[node] as number;
         if (keywordMask === 0) continue;
         const occurrence = { keywordId: node, startIndex, tableMask: keywordMask, next: null };

@@ -4,7 +4,7 @@ import { type KeywordRule, KeywordTable } from "./KeywordTable";
 export type PaymentKind =
     "payment" | "refund" | "reversal" | "cashWithdrawal" | "walletTopUp" | "cardBillPayment";
 
-const REVERSAL = new KeywordTable([
+const REVERSAL_TERMS = new KeywordTable([
     { keywords: "reversal reverse reversed rvsl recredited upiret upirev" },
     { keywords: "back", before: /credited / },
     { keywords: "re", after: /-credited/ },
@@ -13,18 +13,21 @@ const REVERSAL = new KeywordTable([
     { keywords: "rev ret rtn return", before: /\b(?:upi|imps|neft|rtgs|pos|atm)[-/_ ]/ },
     { keywords: "failed declined", after: / (?:\w+ )?(?:transaction|txn|payment|transfer)/ },
 ]);
-const REFUND = new KeywordTable([{ keywords: "refund refunded" }, { keywords: "crv", after: / pos\b/ }]);
+const REFUND_TERMS = new KeywordTable([
+    { keywords: "refund refunded" },
+    { keywords: "crv", after: / pos\b/ },
+]);
 
 /** A fee for a withdrawal, card or wallet is an expense, not a movement of the user's own money. */
-const FEE = new KeywordTable([
+const FEE_TERMS = new KeywordTable([
     {
         keywords: "fee fees charge charges chg chgs chrg chrgs amc gst penalty",
         notAfter: /[ :]{1,2}(?:rs|inr|nil)/,
     },
 ]);
 
-const WALLET = "wallet lite upilite fastag";
-const CARD = "card creditcard cc";
+const WALLET_KEYWORDS = "wallet lite upilite fastag";
+const CARD_KEYWORDS = "card creditcard cc";
 const CARD_PAYMENT_PREFIX =
     /\b(?:towards|(?:paid|payment|sent|transferred|transfer) to|(?:re)?payment (?:of|for))(?: (?!(?:using|via|with|from|on|by|through)\b)[a-z]+){0,6} (?:credit |(?=cc|credit))/;
 const NON_CASH_CHANNEL = String.raw`\b(?:upi|imps|neft|rtgs|pos|n?ach|ecs|transfer|trf|clearing|wallet)\b`;
@@ -34,9 +37,9 @@ const OWN_TRANSFERS: readonly { kind: PaymentKind; wording: KeywordRule[]; payee
     {
         kind: "walletTopUp",
         wording: [
-            { keywords: WALLET, after: /[ -](?:top[ -]?up|(?:re)?load|recharge)/ },
+            { keywords: WALLET_KEYWORDS, after: /[ -](?:top[ -]?up|(?:re)?load|recharge)/ },
             {
-                keywords: WALLET,
+                keywords: WALLET_KEYWORDS,
                 before: /\b(?:(?:added|(?:re)?load(?:ed|ing)|top(?:ped)?[ -]?up)\b(?:.{0,30} (?:to|in|into|for|on|your))? (?:\w+ ){0,3}|(?:to|towards) (?:your )?(?:\w+ )?|recharge of .{0,30}(?=fastag))/,
                 notBefore:
                     /\b(?:from|using|via|with|thru|through|linked to) (?:[a-z]+ ){0,3}|\b(?:cashback|reward|bonus)\b.{0,80}|(?<!upi.)(?=lite)/,
@@ -48,13 +51,17 @@ const OWN_TRANSFERS: readonly { kind: PaymentKind; wording: KeywordRule[]; payee
     {
         kind: "cardBillPayment",
         wording: [
-            { keywords: CARD, after: /[ -](?:bill|dues|outstanding)\b/, notBefore: /\bspent\b.{0,120}/ },
             {
-                keywords: CARD,
+                keywords: CARD_KEYWORDS,
+                after: /[ -](?:bill|dues|outstanding)\b/,
+                notBefore: /\bspent\b.{0,120}/,
+            },
+            {
+                keywords: CARD_KEYWORDS,
                 before: /credit |(?=cc|credit)/,
                 after: /[ -](?:(?:re)?payment|pymt|pmt)(?!.{0,40}\bat [a-z])/,
             },
-            { keywords: CARD, before: CARD_PAYMENT_PREFIX },
+            { keywords: CARD_KEYWORDS, before: CARD_PAYMENT_PREFIX },
             {
                 keywords: "card cards sbicard bobcard",
                 before: /\b(?:to|towards) (?:sbi |(?=sbi|bob))/,
@@ -100,8 +107,8 @@ const OWN_TRANSFER_WORDING = new KeywordTable(
 
 /** Classifies money that comes back to the user. `wording` must exclude the counterparty's name. */
 export function classifyReturn(wording: IndexedText): "refund" | "reversal" | null {
-    if (REVERSAL.hasMatch(wording)) return "reversal";
-    return REFUND.hasMatch(wording) ? "refund" : null;
+    if (REVERSAL_TERMS.hasMatch(wording)) return "reversal";
+    return REFUND_TERMS.hasMatch(wording) ? "refund" : null;
 }
 
 /** Returns the kind of a payment to a wallet or card issuer, or null for any other `payee`. */
@@ -113,5 +120,5 @@ export function classifyPayee(payee: string): PaymentKind | null {
 /** Classifies money that moves between the user's own account, card, wallet and cash. */
 export function classifyOwnTransfer(wording: IndexedText, payee: string): PaymentKind | null {
     const kind = OWN_TRANSFER_WORDING.findMatch(wording)?.rule.kind ?? classifyPayee(payee);
-    return kind === null || FEE.hasMatch(wording) ? null : kind;
+    return kind === null || FEE_TERMS.hasMatch(wording) ? null : kind;
 }

@@ -35,20 +35,21 @@ function skipMessage(reason: SmsSkipReason): SmsParseResult {
 
 function parseAlert(message: IndexedText): SmsParseResult {
     const content = removeFooter(message);
-    const verb = detectDirection(content);
-    const money = extractAmount(content, verb?.index ?? 0);
-    if (!verb || !money) return skipMessage(classifyWording(content) ?? (money ? "unconfirmed" : "noAmount"));
+    const directionMatch = detectDirection(content);
+    const amountMatch = extractAmount(content, directionMatch?.index ?? 0);
+    if (!directionMatch || !amountMatch)
+        return skipMessage(classifyWording(content) ?? (amountMatch ? "unconfirmed" : "noAmount"));
 
-    const { direction } = verb;
-    const lead = content.truncateAt(money.leadEndIndex);
+    const { direction } = directionMatch;
+    const paymentText = content.truncateAt(amountMatch.sentenceEndIndex);
     const narration = extractNarration(content);
-    const merchant = extractMerchant({ content, lead, narration, direction });
-    const kind = classifyKind({ lead, narration, merchant, direction });
+    const merchant = extractMerchant({ content, paymentText, narration, direction });
+    const kind = classifyKind({ paymentText, narration, merchant, direction });
     // A name such as "OFFER ZONE" must not classify the message.
     const reason = classifyNotice({
         message,
         content: content.excludePhrase(merchant),
-        lead: lead.excludePhrase(merchant),
+        paymentText: paymentText.excludePhrase(merchant),
         direction,
         kind,
     });
@@ -57,9 +58,9 @@ function parseAlert(message: IndexedText): SmsParseResult {
     return {
         status: "parsed",
         transaction: {
-            amount: money.amount,
+            amount: amountMatch.amount,
             direction,
-            currency: money.currency,
+            currency: amountMatch.currency,
             // The name in a withdrawal alert is the location of the ATM.
             merchant: kind === "cashWithdrawal" ? "" : merchant && normalizeMerchant(merchant),
             reference: extractReference(message, narration),

@@ -7,14 +7,14 @@ import { NOTICE_RULES } from "./noticeRules";
 import {
     BANK_DEBIT,
     CARD_CREDIT,
-    COMPLETION,
+    COMPLETION_TERMS,
     CREDIT_ACCOUNT,
-    FAILURE,
-    MARKETING,
+    FAILURE_TERMS,
+    MARKETING_TERMS,
     PAYMENT_EVIDENCE,
-    POSTED,
+    POSTED_TERMS,
     PROMISED_CREDIT,
-    REPAYMENT,
+    REPAYMENT_TERMS,
     UNCLEARED_CHEQUE,
 } from "./outcomeRules";
 
@@ -26,7 +26,7 @@ interface NoticeInput {
     /** `message` without its footer. */
     content: IndexedText;
     /** `content` up to the end of the sentence that reports the payment. */
-    lead: IndexedText;
+    paymentText: IndexedText;
     direction: Direction;
     kind: PaymentKind;
 }
@@ -38,10 +38,13 @@ const NOTICE_WORDING = new KeywordTable(
 );
 
 /** A lender's receipt for a repayment. The user's bank reports the same money as a debit. */
-function isRepaymentReceipt({ lead, direction, kind }: NoticeInput): boolean {
-    if (direction === "in" && CREDIT_ACCOUNT.hasMatch(lead))
-        return kind === "payment" && !CARD_CREDIT.hasMatch(lead);
-    return (kind === "cardBillPayment" || REPAYMENT.hasMatch(lead)) && !BANK_DEBIT.hasMatch(lead);
+function isRepaymentReceipt({ paymentText, direction, kind }: NoticeInput): boolean {
+    if (direction === "in" && CREDIT_ACCOUNT.hasMatch(paymentText))
+        return kind === "payment" && !CARD_CREDIT.hasMatch(paymentText);
+    return (
+        (kind === "cardBillPayment" || REPAYMENT_TERMS.hasMatch(paymentText)) &&
+        !BANK_DEBIT.hasMatch(paymentText)
+    );
 }
 
 export function classifyWording(text: IndexedText): WordingReason | null {
@@ -50,16 +53,17 @@ export function classifyWording(text: IndexedText): WordingReason | null {
 
 /** Returns why a message with an amount and a direction is no completed payment, or null if it is one. */
 export function classifyNotice(input: NoticeInput): NoticeReason | null {
-    const { message, content, lead, kind } = input;
+    const { message, content, paymentText, kind } = input;
     const isReturn = kind === "refund" || kind === "reversal";
-    const isPosted = POSTED.hasMatch(lead);
-    // The outcome can follow the lead, unless the lead says that the money has moved.
-    if (isPosted ? !isReturn && FAILURE.hasMatch(lead) : FAILURE.hasMatch(content)) return "failed";
-    const reason = classifyWording(lead);
+    const isPosted = POSTED_TERMS.hasMatch(paymentText);
+    // The outcome can follow the paymentText, unless the paymentText says that the money has moved.
+    if (isPosted ? !isReturn && FAILURE_TERMS.hasMatch(paymentText) : FAILURE_TERMS.hasMatch(content))
+        return "failed";
+    const reason = classifyWording(paymentText);
     if (reason) return reason;
     if (isReturn && !isPosted && PROMISED_CREDIT.hasMatch(content)) return "futurePayment";
     if (UNCLEARED_CHEQUE.hasMatch(content)) return "futurePayment";
     if (!isReturn && isRepaymentReceipt(input)) return "repaymentReceipt";
-    if (MARKETING.hasMatch(content) && !PAYMENT_EVIDENCE.test(content.text)) return "promotion";
-    return isPosted || COMPLETION.hasMatch(message) ? null : "unconfirmed";
+    if (MARKETING_TERMS.hasMatch(content) && !PAYMENT_EVIDENCE.test(content.text)) return "promotion";
+    return isPosted || COMPLETION_TERMS.hasMatch(message) ? null : "unconfirmed";
 }

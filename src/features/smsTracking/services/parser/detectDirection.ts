@@ -19,7 +19,7 @@ interface DirectionRule extends KeywordRule {
 /** "Rs 500 Cr" gives a direction, unless the amount is a balance. */
 const AMOUNT_SUFFIX = { before: /(?:rs|inr)[ .:]{0,2}[\d,.]{1,16} ?/, notBefore: /bal.{0,80}/ };
 
-const VERBS = createTemplateTable<DirectionRule>([
+const PAYMENT_VERBS = createTemplateTable<DirectionRule>([
     {
         direction: "out",
         keywords: "debited spent withdrawn withdrew deducted charged levied recovered swiped",
@@ -99,7 +99,7 @@ const PAYMENT_NOUNS = createTemplateTable<DirectionRule>([
     { keywords: "successful processed", before: /\d (?:at|to|for) .{2,80}/ },
     { keywords: "top", after: /[ -]up/ },
     { keywords: "using availing", before: /\bfor /, after: /.{0,40}(?:card|credit)/ },
-    { keywords: "used", after: / (?:at|for|on|to pay)\b/ },
+    { keywords: "used", after: / (?:at|for|on|to pay|rs|inr)(?![a-z])/ },
     { keywords: "card onecard", before: /\d (?:at|on|from) .{2,60}\b(?:on|with|using|via) .{0,40}/ },
 ]);
 
@@ -133,7 +133,9 @@ const INCOMING_CONTEXT = createTemplateTable([
 /** The first verb decides, because an alert reports the user's account before the other party's. */
 export function detectDirection(content: IndexedText): DirectionMatch | null {
     const match =
-        COMPLETED_RETURN.findMatch(content) ?? VERBS.findMatch(content) ?? PAYMENT_NOUNS.findMatch(content);
+        COMPLETED_RETURN.findMatch(content) ??
+        PAYMENT_VERBS.findMatch(content) ??
+        PAYMENT_NOUNS.findMatch(content);
     if (!match) return null;
     const { rule, startIndex: index } = match;
     if (rule.direction) return { direction: rule.direction, index };

@@ -10,10 +10,10 @@ export interface AmountMatch {
     amount: Amount;
     currency: string;
     /** The end of the sentence that holds the amount or the verb, whichever is later. */
-    leadEndIndex: number;
+    sentenceEndIndex: number;
 }
 
-type MarkedAmount = Omit<AmountMatch, "leadEndIndex"> & { endIndex: number };
+type MarkedAmount = Omit<AmountMatch, "sentenceEndIndex"> & { endIndex: number };
 
 interface MarkerRule extends KeywordRule {
     isForeignCurrency?: boolean;
@@ -68,6 +68,8 @@ const LABEL_SCOPE_END = combinePatterns("i", [
 ]);
 const BALANCE_SUFFIX = / is (?:available|(?:your|the)(?: \w+){0,3} (?:balance|limit))/iy;
 const MAX_LABEL_DISTANCE = 80;
+/** Bounds the work for a message that repeats a balance. */
+const MAX_MARKER_COUNT = 16;
 
 function hasBalanceLabel(content: IndexedText, amountIndex: number): boolean {
     let label = BALANCE_LABEL.findMatch(content, amountIndex - MAX_LABEL_DISTANCE, amountIndex);
@@ -103,15 +105,18 @@ function readAmount(content: IndexedText, marker: KeywordMatch<MarkerRule>): Mar
  */
 export function extractAmount(content: IndexedText, verbIndex: number): AmountMatch | null {
     let firstMatch: AmountMatch | null = null;
-    let marker = AMOUNT_MARKERS.findMatch(content);
-    for (; marker; marker = AMOUNT_MARKERS.findMatch(content, marker.endIndex)) {
+    let fromIndex = 0;
+    for (let count = 0; count < MAX_MARKER_COUNT; count += 1) {
+        const marker = AMOUNT_MARKERS.findMatch(content, fromIndex);
+        if (!marker) break;
+        fromIndex = marker.endIndex;
         const match = readAmount(content, marker);
         if (!match) continue;
         const { amount, currency, endIndex } = match;
         const laterIndex = Math.max(endIndex, verbIndex);
         const sentenceEnd = findSentenceEnd(content.text, Math.min(endIndex, verbIndex));
-        if (sentenceEnd >= laterIndex) return { amount, currency, leadEndIndex: sentenceEnd };
-        firstMatch ??= { amount, currency, leadEndIndex: findSentenceEnd(content.text, laterIndex) };
+        if (sentenceEnd >= laterIndex) return { amount, currency, sentenceEndIndex: sentenceEnd };
+        firstMatch ??= { amount, currency, sentenceEndIndex: findSentenceEnd(content.text, laterIndex) };
         if (endIndex > verbIndex) break;
     }
     return firstMatch;

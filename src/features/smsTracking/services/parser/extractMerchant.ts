@@ -9,7 +9,7 @@ interface MerchantInput {
     /** The message without its footer. */
     content: IndexedText;
     /** `content` up to the end of the sentence that reports the payment. */
-    lead: IndexedText;
+    paymentText: IndexedText;
     narration: string;
     direction: Direction;
 }
@@ -49,7 +49,7 @@ const PREPOSITIONS: Record<Direction, readonly KeywordTable[]> = {
     ],
 };
 
-/** Labels are unambiguous, so they count after the lead too. */
+/** Labels are unambiguous, so they count after `paymentText` too. */
 const LABELS: Record<Direction, readonly KeywordTable[]> = {
     out: [
         new KeywordTable([
@@ -107,7 +107,7 @@ const FALLBACKS: Record<Direction, readonly KeywordTable[]> = {
 const SUBJECT_ENDS: Record<Direction, KeywordTable> = {
     out: new KeywordTable([
         {
-            keywords: "bill",
+            keywords: "bill recurring subscription",
             after: /(?: payment| \d+)? (?:of|for) (?:rs|inr)/,
             notBefore: /(?:simpl|lazypay|later|card) /,
         },
@@ -157,29 +157,29 @@ function readCounterparty(content: IndexedText, narration: string): string {
     return index === -1 ? "" : readName(content.truncateAt(index + counterparty.length), index);
 }
 
-function findSubject(lead: IndexedText, direction: Direction): string {
-    const endIndex = SUBJECT_ENDS[direction].findMatch(lead)?.startIndex;
+function findSubject(paymentText: IndexedText, direction: Direction): string {
+    const endIndex = SUBJECT_ENDS[direction].findMatch(paymentText)?.startIndex;
     if (endIndex === undefined) return "";
-    const subject = lead.truncateAt(endIndex);
+    const subject = paymentText.truncateAt(endIndex);
     const clause = LAST_CLAUSE.exec(subject.text)?.[1];
     return clause ? readName(subject, endIndex - clause.length) : "";
 }
 
-function findMobileNumber(lead: IndexedText): string {
-    const match = MOBILE_NUMBER.findMatch(lead);
-    return match ? lead.text.slice(match.endIndex - MOBILE_NUMBER_LENGTH, match.endIndex) : "";
+function findMobileNumber(paymentText: IndexedText): string {
+    const match = MOBILE_NUMBER.findMatch(paymentText);
+    return match ? paymentText.text.slice(match.endIndex - MOBILE_NUMBER_LENGTH, match.endIndex) : "";
 }
 
 /** Returns the other party of the payment as the message spells it, or "" if it names none. */
-export function extractMerchant({ content, lead, narration, direction }: MerchantInput): string {
-    const name = findName(lead, PREPOSITIONS[direction]);
+export function extractMerchant({ content, paymentText, narration, direction }: MerchantInput): string {
+    const name = findName(paymentText, PREPOSITIONS[direction]);
     // A narration can hold the UPI ids of both parties, which only their prepositions distinguish.
     if (name !== "" && (!narration.includes(name) || name.includes("@"))) return name;
     return (
         (narration && readCounterparty(content, narration)) ||
         findName(content, LABELS[direction]) ||
-        findSubject(lead, direction) ||
-        findName(lead, FALLBACKS[direction]) ||
-        findMobileNumber(lead)
+        findSubject(paymentText, direction) ||
+        findName(paymentText, FALLBACKS[direction]) ||
+        findMobileNumber(paymentText)
     );
 }

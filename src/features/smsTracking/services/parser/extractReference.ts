@@ -6,9 +6,12 @@ import { extractNarrationReference, normalizeReference } from "@dinkhata/domain/
 const LABEL_SUFFIX =
     /(?:[ .:#/(-]{0,3}(?:ref(?:erence)?|txn|transaction|number|num|no|id|is)){0,4}?[ .:#/(-]{0,4}(?=(?!(?:ref|no|id)+\d)[a-z]{0,8}\d)/;
 /** The first lookahead excludes an IFSC, and the last one a UPI id. */
-const VALUE = /(?![a-z]{4}0\w{6}\b)[a-z\d]+\b(?![\w-]{0,20}@)/iy;
+const REFERENCE_VALUE = /(?![a-z]{4}0\w{6}\b)[a-z\d]+\b(?![\w-]{0,20}@)/iy;
 /** These references identify a standing arrangement, so they recur in unrelated payments. */
 const RECURRING_LABEL = /\b(?:mandate|umrn|umn|si|loan|policy|folio|customer|consumer|biller|request) /;
+
+/** Bounds the work for a message that repeats a label. */
+const MAX_LABELS_PER_TABLE = 8;
 
 /** A network reference comes first, because both banks and the statement print it. */
 const LABEL_TABLES = [
@@ -29,10 +32,11 @@ export function extractReference(message: IndexedText, narration: string): strin
     if (narrationReference !== null) return narrationReference;
     for (const table of LABEL_TABLES) {
         let label = table.findMatch(message);
-        for (; label; label = table.findMatch(message, label.endIndex)) {
-            VALUE.lastIndex = label.endIndex;
-            const reference = normalizeReference(VALUE.exec(message.text)?.[0] ?? "");
+        for (let count = 0; label && count < MAX_LABELS_PER_TABLE; count += 1) {
+            REFERENCE_VALUE.lastIndex = label.endIndex;
+            const reference = normalizeReference(REFERENCE_VALUE.exec(message.text)?.[0] ?? "");
             if (reference !== null) return reference;
+            label = table.findMatch(message, label.endIndex);
         }
     }
     return null;

@@ -10,6 +10,7 @@ const MONTHS = `jan january feb february mar march apr april may jun june jul ju
 const BALANCE = String.raw`(?:bal\b|lmt\b|(?:balance|limit|amt)[ :.=-]{0,3}(?:is\b|of\b|in\b|rs|inr|\d))`;
 const BALANCE_QUALIFIERS =
     "total new final clear clr current updated remaining closing combined credit ledger net your aval avail wallet chk";
+const QUALIFIED_BALANCE = `(?:(?:${BALANCE_QUALIFIERS.replaceAll(" ", "|")}|av[a-z]+|a/c|account|card|meal)[ .]{1,2}){0,3}${BALANCE}`;
 
 /** Figures that follow a name or a narration: a balance, amount, date or reference. */
 export const TRAILING_FIGURE_RULES: readonly KeywordRule[] = [
@@ -20,9 +21,7 @@ export const TRAILING_FIGURE_RULES: readonly KeywordRule[] = [
     },
     {
         keywords: BALANCE_QUALIFIERS,
-        after: new RegExp(
-            `(?: |(?<=clr|aval|avail)[. ]{1,2})(?:(?:${BALANCE_QUALIFIERS.replaceAll(" ", "|")}|av[a-z]+|a/c|account|card|meal)[ .]{1,2}){0,3}${BALANCE}`,
-        ),
+        after: new RegExp(`(?: |(?<=clr|aval|avail)[. ]{1,2})${QUALIFIED_BALANCE}`),
     },
     { keywords: "a", after: new RegExp(String.raw`\/c ${BALANCE}`) },
     { keywords: "rs inr usd eur gbp aed", after: /[ .:]{0,3}\d/ },
@@ -60,12 +59,13 @@ const NAME_END_WORDS = new KeywordTable([
     },
 ]);
 
+/** These words occur in names too. */
 const NAME_END_VERBS = createTemplateTable([
     { keywords: "spent sent paid failed declined reversed refunded successful completed charged executed" },
 ]);
 
 /** Punctuation, numbers and changes of letter case that end a name. */
-const NAME_END = combinePatterns("g", [
+const NAME_DELIMITER = combinePatterns("", [
     /[\n;|"[\]<!?]|\.{2}/,
     // A dash or parenthesis is part of a name only if the date follows, as in "SHOP - HSR on 5 May".
     /(?: -|- |\()(?! ?[A-Z][A-Za-z )]{1,30} [Oo]n \d)/,
@@ -86,6 +86,9 @@ const NAME_END = combinePatterns("g", [
     // A sentence that starts with no space after the full stop.
     /\.(?=[A-Z][a-z])(?<=[A-Za-z]{3}\.)(?<!(?:Mrs|Smt|Pvt|www|WWW)\.)(?!(?:Com|In|Ltd)\b)/,
 ]);
+
+/** The lookahead skips the letters at which no alternative starts. */
+const NAME_END = new RegExp(`(?=[^A-WYZa-wyz])(?:${NAME_DELIMITER.source})`, "g");
 
 /** Returns the index at which the name that starts at `startIndex` ends. */
 export function findNameEnd(content: IndexedText, startIndex: number): number {

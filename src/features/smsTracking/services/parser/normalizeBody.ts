@@ -1,4 +1,6 @@
-/** Any character but a line break and printable ASCII, and also "$" and "~". Most messages have none. */
+/** Most messages have no line break and no `REPLACEABLE_CHARACTER`. */
+const PLAIN_LINE = /^[ -#%-}]*$/;
+/** Any character but a line break and printable ASCII, and also "$" and "~". */
 const REPLACEABLE_CHARACTER = /[^\n -#%-}]/;
 
 /** Keyed by the NFKC form, in which styled letters and digits are already ASCII. */
@@ -52,9 +54,9 @@ function replaceCharacters(body: string): string {
 
 /** Returns `body` with plain letters and punctuation, currency codes for symbols, and single spaces. */
 export function normalizeBody(body: string): string {
-    const text = (REPLACEABLE_CHARACTER.test(body) ? replaceCharacters(body) : body).trim();
-    if (!text.includes("\n")) return text.replace(REPEATED_SPACING, " ");
-    return text
+    if (PLAIN_LINE.test(body) && !body.includes("  ")) return body.trim();
+    return (REPLACEABLE_CHARACTER.test(body) ? replaceCharacters(body) : body)
+        .trim()
         .replace(REPEATED_SPACING, (spacing) => (spacing.includes("\n") ? "\n" : " "))
         .replace(SENTENCE_BREAK, ".\n");
 }

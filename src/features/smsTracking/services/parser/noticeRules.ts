@@ -9,8 +9,8 @@ const AMOUNT = / (?:rs|inr)/;
 const MANDATE = String.raw`\b(?:e?mandate|auto[ -]?(?:pay|debit)|standing instruction|si|sip|e?nach|subscription)\b`;
 
 /**
- * Wording that marks a message as no completed payment, by skip reason. The rules see only the lead of
- * a message, so that a later sentence, such as an EMI offer, cannot discard a payment.
+ * Wording that marks a message as no completed payment, by skip reason. The rules see no text after
+ * the sentence that reports the payment, so that a later EMI offer or due date cannot discard it.
  */
 export const NOTICE_RULES = {
     collectRequest: [

@@ -1,7 +1,7 @@
 import { KeywordTable } from "@dinkhata/domain/narration/KeywordTable";
 
 /** The money has left or reached the account. */
-export const POSTED = new KeywordTable([
+export const POSTED_TERMS = new KeywordTable([
     { keywords: "debited credited spent deducted deposited refunded reversed", notBefore: /\bbe / },
     { keywords: "returned", after: / to your/ },
 ]);
@@ -15,10 +15,11 @@ export const UNCLEARED_CHEQUE = new KeywordTable([
         keywords: "clearing clearance collection realisation realization",
         before: /\b(?:cheque|chq)\b.{0,160}\b(?:for|after|on|(?:presented|received|lodged) in) /,
         notBefore: /\b(?:credited|debited)\b.{0,200}/,
+        notAfter: /.{0,60}\b(?:been|is|was) (?:credited|debited|paid|cleared)/,
     },
 ]);
 
-export const FAILURE = new KeywordTable([
+export const FAILURE_TERMS = new KeywordTable([
     {
         keywords:
             "failed failure declined unsuccessful rejected denied bounced dishonoured dishonored attempt attempted",
@@ -44,7 +45,7 @@ export const FAILURE = new KeywordTable([
 ]);
 
 /** Every real alert has a past participle, a date, a reference, a balance or a dispute footer. */
-export const COMPLETION = new KeywordTable([
+export const COMPLETION_TERMS = new KeywordTable([
     {
         keywords: `paid sent received recd rcvd withdrawn withdrew deducted deposited transferred charged levied added
             loaded reloaded topped recharged disbursed recovered swiped settled remitted cleared executed earned
@@ -83,7 +84,7 @@ export const CARD_CREDIT = new KeywordTable([
     },
 ]);
 
-export const REPAYMENT = new KeywordTable([
+export const REPAYMENT_TERMS = new KeywordTable([
     {
         keywords: "payment repayment",
         after: /.{0,60}\b(?:towards|against|for|to) (?:your |the )?(?:(?!(?:on|using|via|with|from|through|by)\b)[a-z]+ ){0,6}(?:(?:bob|one)?card|statement|dues|loan|pay ?later)\b/,
@@ -104,13 +105,13 @@ export const REPAYMENT = new KeywordTable([
     { keywords: "repayment", after: / of\b/ },
 ]);
 export const BANK_DEBIT = new KeywordTable([
-    { keywords: "debited deducted dr spent" },
+    { keywords: "debited deducted dr spent charged" },
     { keywords: "debit", notBefore: /auto[ -]/ },
     { keywords: "from", after: / (?:[a-z]+ ){0,4}(?:a\/c|ac|acct|account|x+\d+)\b/ },
 ]);
 
 /** Marks a promotion anywhere in a message that has no `PAYMENT_EVIDENCE`. */
-export const MARKETING = new KeywordTable([
+export const MARKETING_TERMS = new KeywordTable([
     { keywords: "promo promocode coupon expires expiring hurry claim saved switch" },
     { keywords: "credited paid spent received", after: /[^.!?]{0,60}\?/ },
     { keywords: "code", before: /\buse / },

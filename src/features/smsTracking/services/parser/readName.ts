@@ -8,7 +8,7 @@ import { findNameEnd } from "./findNameEnd";
 const MAX_NAME_LENGTH = 70;
 
 const NAME_PREFIX =
-    /(?:(?:vpa|upi id|payee|beneficiary|merchant|sender|remitter|linked|name)[ :-]{1,3}|upi_|(?:upi|pos)[ -](?=[a-z])|[ .:+"'_-]{1,4}){0,3}/iy;
+    /(?:(?:vpa|upi id|payee|beneficiary|merchant|sender|remitter|linked|name)[ :-]{1,3}|upi_|(?:(?:upi|pos)[ -]|(?:n?ach|ecs|apbs|dbt|neft|imps|rtgs) (?:[cd]r )?)(?=[a-z])|[ .:+"'_-]{1,4}){0,3}/iy;
 /** Group 1 is a UPI id. The other alternative starts a phrase about the user's account, or an instruction. */
 const UPI_ID_OR_NON_NAME =
     /([\w.-]{1,60}@[A-Za-z][A-Za-z\d]*\b(?!\.(?:com?|in|org|net)\b))|(?:[Yy]our?|YOUR|[Uu]r|[Aa]\/[Cc]|us|the|an?|this|that|be|at|on|to|for|by|in|is|was|has|and|from|with|any|all|more|avail\w*|avoid|block|authori[sz]e|approve|confirm|complete|keep|get|pay|make|continue|order|behalf|non|its|vehicle)\b(?!\.\w)/y;
@@ -20,14 +20,16 @@ const OWN_INSTRUMENT = combinePatterns("iy", [
     /(?=[ -]?(?:a\/?c(?! ?bal)|card|wallet|ending|\d*x+\d|\*+ ?\d))(?<!\bat(?: (?!on |via |using |from |with )[a-z]+){1,4})/,
     /(?<=\b(?:(?:credit|debit|prepaid|gift|forex|bank) card|wallet|(?<!new )balance|banking|branch|fastag(?: recharge)?|machine(?: \w+)?))/,
 ]);
-const CODE = combinePatterns("i", [
+/** Every `IDENTIFIER_OR_LINK` has one of these characters, and most names have none. */
+const DIGIT_OR_SYMBOL = /[\d#@/*-]/;
+const IDENTIFIER_OR_LINK = combinePatterns("i", [
     // An order, reference or account number, an e-mail address, a vehicle registration or a date.
     /^(?:#|\d{5}|\S+@\w+\.|[a-z]{1,6}\d{9}|(?:\w+-\d{4}(?:-\d\d)?|[a-z]{2}\d\d[a-z]{1,3}\d{4}|\d\d[a-z]{3})$)/,
     // A link, or a narration, which has its own stage.
     /^(?:(?:n?ach|ecs|neft|imps|rtgs|in[bf]|ift)\w*[/*-]|[^/*]*(?:\/.*\/|[/*](?<=\d{4}.|\.(?:in|io|ly|me|pe)\/|www\..*\/)))/,
 ]);
 /** A bank's name has only banking words, and is the counterparty only as a payee, as of a loan instalment. */
-const BANK_AS_PAYEE = /(?<=\bto (?:[a-z]+ ){0,2}bank(?: of [a-z]+| l[a-z]*)?)(?<!to bank)/iy;
+const BANK_AS_PAYEE = /^to (?!bank$)(?:[a-z]+ ){0,2}bank(?: of [a-z]+| l[a-z]*)?$/i;
 const LOWER_CASE_PHRASE = /^[a-z]+ /;
 
 function isOwnInstrument(name: string, text: string, endIndex: number): boolean {
@@ -39,7 +41,8 @@ function isOwnInstrument(name: string, text: string, endIndex: number): boolean 
 }
 
 function isPlausibleName(name: string): boolean {
-    if (name.length > MAX_NAME_LENGTH || CODE.test(name)) return false;
+    if (name.length > MAX_NAME_LENGTH || (DIGIT_OR_SYMBOL.test(name) && IDENTIFIER_OR_LINK.test(name)))
+        return false;
     // A lower-case phrase with a banking word states a purpose, as in "locker charges".
     return LOWER_CASE_PHRASE.test(name)
         ? name.split(" ").every(hasDistinctiveWord)
@@ -59,6 +62,6 @@ export function readName(content: IndexedText, index: number): string {
     while (endIndex > startIndex && TRAILING_PUNCTUATION.includes(text.charAt(endIndex - 1))) endIndex -= 1;
     const name = text.slice(startIndex, endIndex);
     if (name === "" || isOwnInstrument(name, text, endIndex)) return "";
-    BANK_AS_PAYEE.lastIndex = endIndex;
-    return isPlausibleName(name) || BANK_AS_PAYEE.test(text) ? name : "";
+    if (isPlausibleName(name)) return name;
+    return BANK_AS_PAYEE.test(text.substring(startIndex - "to ".length, endIndex)) ? name : "";
 }

@@ -32,11 +32,10 @@ function hasAdjacentNameWord(pattern: RegExp, text: string, index: number): bool
 }
 
 /** Letter case is the evidence, so the result is false for a lower-case keyword or an upper-case `text`. */
-function isInsideName(text: string, keywordIndex: number): boolean {
+function isInsideName(text: string, index: number): boolean {
     return (
-        text.charAt(keywordIndex) <= "Z" &&
-        (hasAdjacentNameWord(INNER_WORD, text, keywordIndex) ||
-            hasAdjacentNameWord(LAST_WORD, text, keywordIndex)) &&
+        text.charAt(index) <= "Z" &&
+        (hasAdjacentNameWord(INNER_WORD, text, index) || hasAdjacentNameWord(LAST_WORD, text, index)) &&
         /[a-z]/.test(text)
     );
 }
