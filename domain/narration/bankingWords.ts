@@ -16,7 +16,7 @@ const GENERIC_WORDS = `
     merchant minimum mobile mode money monthly mr mrs ms n na net netbanking no null number of on online
     order other others pay payment payments ph qr recovery recurring refund remark remarks remittance
     request return reversal rrn rupay s salary savings sb self service services sms standing tad the
-    through transaction trxn txn using utr via visa wallet withdrawal your`;
+    through tid transaction trxn txn using utr via visa wallet withdrawal your`;
 
 /** Short names and IFSC prefixes, which narrations use for the counterparty's bank. */
 const BANK_WORDS = `

@@ -1,5 +1,5 @@
 import type { IndexedText } from "@dinkhata/domain/narration/IndexedText";
-import type { KeywordRule } from "@dinkhata/domain/narration/KeywordTable";
+import { type KeywordRule, KeywordTable } from "@dinkhata/domain/narration/KeywordTable";
 import type { Direction } from "@dinkhata/domain/schemas/transaction";
 
 import { findSentenceEnd } from "./segmentBody";
@@ -44,7 +44,11 @@ const PAYMENT_VERBS = createTemplateTable<DirectionRule>([
         keywords: "added",
         after: / to your (?:\w+ )?(?:deposit|[rf]d|pot|goal) from your\b/,
     },
-    { direction: "in", keywords: "credited received recd rcvd deposited disbursed" },
+    {
+        direction: "in",
+        keywords: "credited received recd rcvd deposited disbursed",
+        notAfter: / in clearing/,
+    },
     {
         direction: "in",
         keywords: "loaded reloaded topped",
@@ -90,7 +94,7 @@ const PAYMENT_VERBS = createTemplateTable<DirectionRule>([
 ]);
 
 /** For alerts without a verb: "Txn of Rs 50 at …", "Thank you for using your card …". */
-const PAYMENT_NOUNS = createTemplateTable<DirectionRule>([
+const PAYMENT_NOUNS = new KeywordTable<DirectionRule>([
     {
         keywords: `transaction txn trxn tranx payment repayment purchase transfer withdrawal wdl recharge recharged
             topup refund reversal cashback interest autopay mandate neft imps rtgs toll cheque chq

@@ -117,7 +117,7 @@ const SUBJECT_ENDS: Record<Direction, KeywordTable> = {
         { keywords: "refund", after: / of\b/ },
     ]),
 };
-const LAST_CLAUSE = /(?:^|[,!:]\s)(?:your )?(?!dear|hi\b|hello|hey|an? )([^,!:\n]{2,50})$/i;
+const LAST_CLAUSE = /(?:^|[,!:]\s)(?:your )?(?!dear|you\b|hi\b|hello|hey|an? )([^,!:\n]{2,50})$/i;
 
 const MOBILE_NUMBER_LENGTH = 10;
 /** A mobile number is the counterparty only directly after the verb. Elsewhere it is a helpline. */

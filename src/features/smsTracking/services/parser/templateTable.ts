@@ -23,7 +23,10 @@ const LAST_WORD = new RegExp(
 
 /** Words that continue the sentence of an alert whose template is in title case. */
 const TEMPLATE_WORD =
-    /^(?:as|at|av[abl]\w*|against|back|because|but|call|clr|dt|due|has|if|inr|into|is|kindly|not|owing|please|pls|reason|rs|since|suc\w+|thanks?|thru?|today|total|towards|vide|was|with|you)$/i;
+    /^(?:as|at|av[abl]\w*|against|back|because|been|but|call|clr|dt|due|has|have|if|inr|into|is|kindly|not|owing|please|pls|reason|rs|since|suc\w+|thanks?|thru?|today|total|towards|vide|was|with|you)$/i;
+
+/** An alert in capitals can still have "Rs", which also replaces "₹". */
+const LOWER_CASE_LETTER = /[a-z](?<!Rs)/;
 
 function hasAdjacentNameWord(pattern: RegExp, text: string, index: number): boolean {
     pattern.lastIndex = index;
@@ -36,7 +39,7 @@ function isInsideName(text: string, index: number): boolean {
     return (
         text.charAt(index) <= "Z" &&
         (hasAdjacentNameWord(INNER_WORD, text, index) || hasAdjacentNameWord(LAST_WORD, text, index)) &&
-        /[a-z]/.test(text)
+        LOWER_CASE_LETTER.test(text)
     );
 }
 
