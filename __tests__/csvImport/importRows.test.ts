@@ -168,6 +168,15 @@ describe("transfers", () => {
         expect(listStoredRows()).toMatchObject([TRANSFER, TRANSFER, TRANSFER]);
     });
 
+    it("takes a top-up, but not a card bill payment, from the type of a credit", async () => {
+        const { transactions } = readStatement([
+            "Date,Type,Name,Debit,Credit",
+            "01/12/2026,Added to wallet,UPI,,500",
+            "01/12/2026,Payment received,K RAO,,700",
+        ]);
+        expect(await buildImportRows(runtime, transactions)).toMatchObject([TRANSFER, { hidden: false }]);
+    });
+
     it("does not take a wallet that is the source of funds for a top-up", async () => {
         const { transactions } = readStatement([
             "Date,Activity,Source/Destination,Debit,Credit",

@@ -98,6 +98,8 @@ describe("suggested mapping", () => {
         [["01/02/2027", "01/06/2027"], "monthFirst"],
         [["13/01/2026", "14/01/2026", "01/15/2026"], "dayFirst"],
         [["26/12/03", "26/12/28"], "yearFirst"],
+        [["2026/05/12", "14-12-2026"], "yearDayMonth"],
+        [["2026/12/05", "14-12-2026"], "dayFirst"],
     ])("reads %j as %s", (dates, expectedOrder) => {
         const { mapping } = readStatement(
             dates.map((date) => `${date},Tea,20`),
@@ -114,6 +116,11 @@ describe("suggested mapping", () => {
     it("reads a list of unsigned amounts as money out, whatever a description says", () => {
         const lines = ["Date,Item,Cost", "25/12/2026,Maid salary,20", "25/12/2026,Ramu,20"];
         expect(readStatement(lines).rows).toEqual([VALID_ROW, VALID_ROW]);
+    });
+
+    it("prefers the sign of an amount to the wording of a type column", () => {
+        const lines = ["Date,Type,Amount", "25/12/2026,Money sent,-20", "26/12/2026,Interest paid,5"];
+        expect(readStatement(lines).rows).toEqual([VALID_ROW, "2026-12-26 +5.00"]);
     });
 
     it("reads a negative debit among positive ones as money in", () => {

@@ -79,6 +79,12 @@ describe("matchDuplicates", () => {
         expect(findMatchIndexes([{ ...payment, amount: "5.90" }, payment], [payment])).toEqual([-1, 0]);
     });
 
+    it("matches a payment, not its fee, when only the fee has the reference", () => {
+        expect(
+            findMatchIndexes([{ referenceHash: "r", amount: "5.90" }, {}], [{ referenceHash: "r" }]),
+        ).toEqual([-1, 0]);
+    });
+
     it("pairs 5,000 rows that share amount, day and merchant", () => {
         const rows = Array.from({ length: 5000 }, () => ({}));
         expect(findMatchIndexes(rows, rows)).toEqual(rows.map((_, index) => index));

@@ -91,11 +91,11 @@ function createMerchantPasses(dayOffsets: readonly number[]): MatchPass[] {
 const MATCH_PASSES: readonly MatchPass[] = [
     createKeyPass((row) => `${row.dedupeKey}|${row.referenceHash}`),
     excludeDifferentReferences(createKeyPass((row) => row.dedupeKey)),
-    // A payment's fee has its reference too, so another amount matches only after the equal amounts have.
     createReferencePass("paymentKey"),
-    createReferencePass("direction"),
     ...createMerchantPasses([0]),
     ...createMerchantPasses([-1, 1]),
+    // Finds an edited or converted amount. It is last because a payment's fee has the same reference.
+    createReferencePass("direction"),
 ];
 
 function extractMatchFields(row: MatchableTransaction, timezone: string): MatchFields {

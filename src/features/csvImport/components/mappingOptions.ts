@@ -27,6 +27,7 @@ export const DATE_ORDER_OPTIONS: SelectOption<DateOrder>[] = [
     { value: "dayFirst", label: "Day, month, year" },
     { value: "monthFirst", label: "Month, day, year" },
     { value: "yearFirst", label: "Year, month, day" },
+    { value: "yearDayMonth", label: "Year, day, month" },
 ];
 
 export const AMOUNT_LAYOUT_OPTIONS: SelectOption<AmountLayout>[] = [

@@ -1,6 +1,7 @@
 import type { Category } from "@dinkhata/domain/categories/category";
 import { classifyCategory } from "@dinkhata/domain/categories/classifyCategory";
 import { parseNarration } from "@dinkhata/domain/narration/parseNarration";
+import type { PaymentKind } from "@dinkhata/domain/narration/paymentKind";
 
 import type { StatementTransaction } from "./rows/createRowReader";
 import {
@@ -28,13 +29,18 @@ function selectCategory(
     return applyCategoryCorrection(corrections, { merchant, direction, category }).category;
 }
 
+function classifyTypeLabel({ typeLabel, direction }: StatementTransaction): PaymentKind {
+    const { kind } = parseNarration(typeLabel);
+    // A payment app gives any money in the type "Payment received".
+    return kind === "cardBillPayment" && direction === "in" ? "payment" : kind;
+}
+
 async function buildImportRow(context: StoreContext, row: StatementTransaction): Promise<StoredTransaction> {
     const { stores, dependencies } = context;
     const { amount, direction, currency, occurredAt, typeLabel } = row;
     const narration = parseNarration(row.narration || typeLabel);
     const { merchant } = narration;
-    const paymentKind =
-        narration.kind === "payment" && typeLabel ? parseNarration(typeLabel).kind : narration.kind;
+    const paymentKind = narration.kind === "payment" && typeLabel ? classifyTypeLabel(row) : narration.kind;
     // The narration has the reference that the bank's alert prints. The column can hold another number.
     const reference = narration.reference ?? row.reference;
     const isTransfer = paymentKind === "cardBillPayment" || paymentKind === "walletTopUp";

@@ -1,7 +1,8 @@
 import { addDays, DAY_MS, type LocalDate } from "@dinkhata/domain/time/localDay";
 import { MONTHS } from "@dinkhata/domain/transactionText/dateWords";
 
-export type DateOrder = "dayFirst" | "monthFirst" | "yearFirst";
+/** "yearDayMonth" reads a date that starts with a 4-digit year in that order, and any other day first. */
+export type DateOrder = "dayFirst" | "monthFirst" | "yearFirst" | "yearDayMonth";
 
 export interface TimeCell {
     /** "HH:mm:ss". */
@@ -48,6 +49,7 @@ function orderDateParts(
     order: DateOrder,
 ): LocalDate | null {
     if (MONTHS.has(first)) return buildDate(third, first, second);
+    if (first.length === 4 && order === "yearDayMonth") return buildDate(first, third, second);
     if (first.length === 4 || (order === "yearFirst" && third.length < 4))
         return buildDate(first, second, third);
     const isMonthFirst = order === "monthFirst" && !MONTHS.has(second);

@@ -1,7 +1,7 @@
 const DEBIT_MARKER =
-    /^(?:[dw−-]|(?:money |cash )?out|paid|sent|spent|sale|purchase)\.?$|\b(?:dr|db|debit(?:ed)?|withdrawal|expenses?|outflow)\b/i;
+    /^(?:[dw−-]|(?:money |cash )?out|sale|purchase)\.?$|\b(?:dr|db|debit(?:ed)?|withdrawal|expenses?|outflow|paid(?! in\b)|sent|spent)\b/i;
 const CREDIT_MARKER =
-    /^(?:[c+]|(?:money |cash )?in|received|refund|return|cashback)\.?$|\b(?:cr|credit(?:ed)?|deposit|income|inflow)\b/i;
+    /^(?:[c+]|(?:money |cash |paid )?in|return)\.?$|\b(?:cr|credit(?:ed)?|deposit|income|inflow|received|added|refund|cashback)\b/i;
 /** "Debit card" names an instrument, and a longer text is a narration. */
 const NON_MARKER = /card|\d|.{21}/i;
 

@@ -1,6 +1,6 @@
 import { isRunningBalance, readMinorUnits } from "./balanceChanges";
 import { hasMostly, selectLabelledColumn } from "./selectColumn";
-import { isAmountCell } from "../cells/parseAmountCell";
+import { isAmountCell, parseAmountCell } from "../cells/parseAmountCell";
 import { parseDirectionCell } from "../cells/parseDirectionCell";
 import { findMaximum } from "../findMaximum";
 import type { StatementTable, TableColumn } from "../table/readTable";
@@ -72,8 +72,13 @@ function findDirectionColumn(
     function hasMarker({ values }: TableColumn, marker: "debit" | "credit"): boolean {
         return values.some((value) => parseDirectionCell(value) === marker);
     }
+    const signs = new Set(
+        amount.values.flatMap((value) => parseAmountCell(value, table.decimalSeparator)?.sign ?? []),
+    );
+    // Amounts that differ in sign give their own direction, which a type such as "Interest paid" does not overrule.
+    const roles = signs.size > 1 ? ["direction"] : ["direction", "type", undefined];
     const candidates = table.columns
-        .filter((column) => column !== amount && [undefined, "direction", "type"].includes(column.role))
+        .filter((column) => column !== amount && roles.includes(column.role))
         .filter((column) => hasMostly(column, column.role === "direction" ? Boolean : parseDirectionCell))
         .filter((column) => column.index - 1 !== balance?.index || hasMarker(column, "debit"))
         .sort((left, right) => Math.abs(left.index - amount.index) - Math.abs(right.index - amount.index));

@@ -21,6 +21,12 @@ export function suggestDateOrder(values: readonly string[], lastDate: LocalDate)
         if (yearFirst.validCount >= dayFirst.validCount && yearFirst.spanDays < dayFirst.spanDays / 2)
             return "yearFirst";
     }
+    // A spreadsheet in a US locale saves 06-01-2027 as 2027/06/01, and leaves 31-12-2026 as text.
+    if (new Set(distinctValues.map((value) => /^\d{4}\D/.test(value))).size > 1) {
+        const swapped = measureOrder("yearDayMonth");
+        if (swapped.validCount >= dayFirst.validCount && swapped.spanDays < dayFirst.spanDays)
+            return "yearDayMonth";
+    }
     if (dayFirst.validCount === distinctValues.length) return "dayFirst";
     return measureOrder("monthFirst").validCount > dayFirst.validCount ? "monthFirst" : "dayFirst";
 }

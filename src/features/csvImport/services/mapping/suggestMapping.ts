@@ -51,7 +51,9 @@ export function suggestMapping(
 ): ColumnMapping {
     const amountColumns = suggestAmountColumns(table);
     const { amount, debit, credit, direction, balance } = amountColumns;
-    const columns = table.columns.filter((column) => column !== direction && column.values.length > 0);
+    const columns = table.columns.filter(
+        (column) => (column !== direction || column.role === "type") && column.values.length > 0,
+    );
     const date =
         selectLabelledColumn(columns, "date") ?? columns.find((column) => hasMostly(column, isDateCell));
     const description = selectDescriptionColumn(columns);

@@ -34,7 +34,7 @@ export interface RowOptions {
 const DEFAULT_TIME = "12:00:00";
 /** Exports and spreadsheets append it to a date that has no time. */
 const MIDNIGHT = "00:00:00";
-const SPLIT_AMOUNT = /^[^\d\n]*[1-9]\d{0,2}(?:\n\d\d)*\n\d{3}(?![\d,])/;
+const SPLIT_AMOUNT = /^[^\d\n]*[1-9]\d{0,2}(?:\n\d\d)*\n\d{3}(?:\.\d|\n|$)/;
 const TEXT_ROLES: readonly HeaderRole[] = ["description", "remark", "type"];
 
 /** Rejoins a narration that an unquoted delimiter split, or returns undefined if the pieces are not text. */
@@ -64,7 +64,8 @@ function hasSplitAmount(
         if (index === undefined || !SPLIT_AMOUNT.test(cells.slice(index, index + 4).join("\n"))) return false;
         const nextRole = table.columns[index + 1]?.role ?? "ignored";
         const hasLeadingZero = nextRole !== "ignored" && cells[index + 1]?.startsWith("0");
-        return fieldCount > table.usualFieldCount || TEXT_ROLES.includes(nextRole) || hasLeadingZero;
+        const hasExtraEmptyField = fieldCount > Math.max(table.usualFieldCount, cells.length);
+        return hasExtraEmptyField || TEXT_ROLES.includes(nextRole) || hasLeadingZero;
     });
 }
 

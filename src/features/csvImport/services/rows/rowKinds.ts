@@ -10,6 +10,7 @@ const TOTAL_LABEL = /^(?:grand )?totals?\W*$/i;
 /** Enough for a row that has no date. */
 const SUMMARY_WORD =
     /\b(?:(?:sub)?totals?|balance|bal|[bc]\/f|(?:brought|carried) forward|summary)\b|^(?:sum|net)\b/i;
+const PAGE_HEADING = /^(?:page(?: no)?\W+\d|(?:card|account) (?:no|number)\b)/i;
 const EMBEDDED_DATE = /\d[-/.](?:\d\d?|[a-z]{3})[-/.]\d\d|\d [a-z]{3,9} \d\d/i;
 /** A longer cell in the date column is a sentence of the footer. */
 const MAX_MISTYPED_DATE_LENGTH = 24;
@@ -31,11 +32,15 @@ export function resemblesTransaction(
     isAdjacent: boolean,
 ): boolean {
     const dateText = getCell(cells, mapping, "date");
-    const filledCount = cells.filter((cell) => !isBlankCell(cell)).length;
-    if (isDateCell(dateText)) return filledCount > 1;
-
     const amountCells = LAYOUT_ROLES[mapping.amountLayout].map((role) => getCell(cells, mapping, role));
     const hasAmount = amountCells.some(isAmountCell);
+    if (cells.some((cell) => PAGE_HEADING.test(cell))) return false;
+    if (isDateCell(dateText))
+        return (
+            !amountCells.every(isBlankCell) ||
+            ((isInsideTable || isAdjacent) && cells.filter((cell) => !isBlankCell(cell)).length > 1)
+        );
+
     const hasNarration = !isBlankCell(getCell(cells, mapping, "description"));
     if (hasAmount && /^\d/.test(dateText) && !isAmountCell(dateText)) return true;
     if (!isInsideTable && !isAdjacent) return false;
@@ -49,5 +54,6 @@ export function resemblesTransaction(
 /** Returns the text of a row that only continues the narration of the row above, or "". */
 export function readContinuation({ cells }: TextRow, mapping: ColumnMapping): string {
     const narration = getCell(cells, mapping, "description");
+    if (PAGE_HEADING.test(narration)) return "";
     return cells.every((cell) => cell === narration || isBlankCell(cell)) ? narration : "";
 }
