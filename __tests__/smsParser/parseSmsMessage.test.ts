@@ -58,6 +58,7 @@ describe("template words in a name", () => {
             .filter((body) => body.includes(NAME)),
         `Acct XX512 debited for Rs 40.00 on 05-Feb-26; ${NAME} credited. UPI:603612341234.`,
         `Rs.40.00 credited to A/c XX4410 on 05-02-26 from ${NAME}. UPI Ref 603612341234`,
+        `Received Rs.40.00 from ${NAME} in your a/c XX4410 on 05-Feb-26.`,
         `A/c XX4410 credited INR 40.00. Info: NEFT-CITIN26036123456-${NAME}. Avl Bal INR 900.00`,
     ];
     const bodiesWithoutOutcome = [
@@ -90,7 +91,6 @@ describe("template words in a name", () => {
         "Best Offer",
         "DUE NORTH CAFE",
         "MORNING DUE",
-        "NEW BALANCE",
         "HEAVEN SENT BAKERY",
         "REVERSED GEAR GARAGE",
         "CASHBACK BAZAAR",

@@ -72,11 +72,9 @@ const OWN_TRANSFERS: readonly { kind: PaymentKind; wording: KeywordRule[]; payee
             { keywords: "billpay", after: /.{0,20}\d{4}x{4}/ },
             // The credit on a card statement.
             { keywords: "thank thankyou", before: /\b(?:autopay|payment|received)[ ,-]{1,3}/ },
-            {
-                keywords: "received",
-                before: /(?:^|\b(?:bbps|infinity|cc|online) )(?:payment|pmt) /,
-                notAfter: / (?:from|for)\b/,
-            },
+            // "Payment received" is ordinary income unless it has a card issuer's channel or reference.
+            { keywords: "received", before: /\b(?:bbps|infinity|cc) (?:payment|pmt) / },
+            { keywords: "received", before: /^payment /, after: /[ -]{1,3}(?:(?:via )?bbps|\d\w{15})/ },
             { keywords: "tele netbanking", after: / transfer (?:credit|\()/ },
         ],
         // CRED's other UPI ids, such as cred.rent and credpay.<shop>, collect ordinary payments.

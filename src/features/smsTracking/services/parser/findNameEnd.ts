@@ -16,9 +16,10 @@ const QUALIFIED_BALANCE = `(?:(?:${BALANCE_QUALIFIERS.replaceAll(" ", "|")}|av[a
 export const TRAILING_FIGURE_RULES: readonly KeywordRule[] = [
     { keywords: "lmt avl avb avbl avlbl avlbal acbal clrbal available ref refno reference rrn utr umn umrn" },
     {
-        keywords: "bal balance limit amt amount outstanding due",
+        keywords: "bal balance limit amt amount outstanding",
         after: /[ :.=-]{0,4}(?:(?:is|of|in|as|amt)\b(?! suc)|rs|inr|\d)|(?<=bal|amt)\W{0,4}$/,
     },
+    { keywords: "due", after: /(?: (?:is|amt))?[ :.=]{0,3}(?:rs|inr|\d)/ },
     {
         keywords: BALANCE_QUALIFIERS,
         after: new RegExp(`(?: |(?<=clr|aval|avail)[. ]{1,2})${QUALIFIED_BALANCE}`),

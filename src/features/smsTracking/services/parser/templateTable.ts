@@ -1,8 +1,8 @@
 import { hasDistinctiveWord } from "@dinkhata/domain/narration/bankingWords";
 import { type KeywordRule, KeywordTable } from "@dinkhata/domain/narration/KeywordTable";
 
-const PREPOSITION = String.raw`\b(?:[Tt]o|[Aa]t|[Oo]n|[Bb]y|[Ff]or|[Ff]ro?m|towards|of|and|paid|payee|Sender|beneficiary)[ .]`;
-const FIELD_START = String.raw`^[A-Z]+ |[;:/*@_-] ?|(?:[.:]\d\d|IST)\s`;
+const PREPOSITION = String.raw`\b(?:[Tt]o|[Aa]t|[Oo]n|[Bb]y|[Ff]or|[Ff]ro?m|[Yy]our|towards|favouring|of|and|paid|payee|Sender|beneficiary)[ .]`;
+const FIELD_START = String.raw`^[A-Z]+ |[;:/*@_-] ?|\.\.|(?:[.:]\d\d|IST)\s`;
 /** The text before a name, and the words of the name so far. */
 const NAME_START = String.raw`(?:${PREPOSITION}|${FIELD_START})(?:[A-Z][\w.&']{0,24} ){0,5}`;
 
