@@ -7,7 +7,7 @@ import {
     type TrackedDevice,
 } from "./trackedDevice";
 import { BODY_PAGE_SIZE } from "../../src/features/smsTracking/services/scan/scanPass";
-import { addTransaction, deleteTransaction } from "../../src/state/transactionActions";
+import { addTransaction, deleteTransaction, editTransaction } from "../../src/state/transactionActions";
 import { buildNewTransaction } from "../support/testDevice";
 
 /** Imports a payment of 20.00, dated 2 hours before the alerts of day `dayIndex`. */
@@ -44,6 +44,19 @@ it("does not restore the alert of an imported row that was then deleted", async 
     await deleteTransaction(app.runtime, id);
     await app.repeatBackfill();
     expect(app.describeRows()).toEqual([]);
+});
+
+it("adds no row for the first alert of an imported row that was edited or deleted", async () => {
+    const app = await startTrackedDevice();
+    const [editedRow, deletedRow] = [await importRow(app, 0, "SHARMA TEA"), await importRow(app, 5, "UBER")];
+    const edit = { amount: "10.00", merchant: "Snacks", occurredAt: "2020-01-01T00:00:00.000Z" };
+    await editTransaction(app.runtime, editedRow.id, edit);
+    await deleteTransaction(app.runtime, deletedRow.id);
+    await app.scanMessages(
+        buildAlert("cardPurchase", 0, 20, "SHARMA TEA STALL"),
+        buildAlert("cardPurchase", 5 * DAY_MINUTES, 20, "UBER"),
+    );
+    expect(listVisibleSources(app)).toEqual(["csv"]);
 });
 
 it("matches by reference whatever the merchant, and never across references", async () => {

@@ -91,7 +91,8 @@ it("raises updatedAt on an edit after the clock moved back", async () => {
 });
 
 it("stores a tombstone without its merchant", async () => {
-    const row = await addTransaction(runtime, buildNewTransaction({ merchant: "MARKER" }));
+    const row = await addTransaction(runtime, buildNewTransaction({ merchant: "MARKER", source: "csv" }));
+    await editTransaction(runtime, row.id, { amount: "25.00" });
     await deleteTransaction(runtime, row.id);
     expect([...device.keyValueStore.values.values()].join()).not.toContain("MARKER");
     expect(runtime.stores.transactions.getState().findByKey("dedupeKey", row.dedupeKey)).toHaveLength(1);

@@ -4,8 +4,9 @@ import { normalizeMerchant } from "@dinkhata/domain/text/merchant";
 import { createCategoryCorrection } from "./categoryCorrections";
 import { createTransaction, type NewTransaction } from "./createTransaction";
 import { stageLinkedMeal } from "./mealLink";
+import { retainOriginalFields } from "./originalFields";
 import type { StoreContext } from "./storeContext";
-import type { StoredTransaction } from "./transactionRecords";
+import { isFromBank, type StoredTransaction } from "./transactionRecords";
 import type { WriteBatch } from "../storage/storageWriter";
 import { reviseRecord } from "../storage/storedRecord";
 
@@ -29,6 +30,17 @@ function stageTransaction(
         batch.setValue(context.stores.categoryCorrections, createCategoryCorrection(row));
 }
 
+/** `reviseRecord` for a change to a field that scans and imports match on. */
+export function applyUserEdit(
+    current: StoredTransaction,
+    changes: Partial<StoredTransaction>,
+    now: Date,
+): StoredTransaction {
+    const row = reviseRecord(current, changes, now);
+    if (!isFromBank(current)) return row;
+    return { ...row, originalFields: retainOriginalFields(current, { isDeleted: row.deletedAt !== null }) };
+}
+
 /** Resolves to the version that was replaced. */
 function reviseTransaction(
     context: StoreContext,
@@ -43,7 +55,7 @@ function reviseTransaction(
         stageTransaction(
             context,
             batch,
-            reviseRecord(current, changes, dependencies.clock.getNow()),
+            applyUserEdit(current, changes, dependencies.clock.getNow()),
             options,
         );
         return current;

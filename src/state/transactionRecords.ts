@@ -4,7 +4,14 @@ import { CATEGORIES } from "@dinkhata/domain/categories/category";
 import type { PaymentKind } from "@dinkhata/domain/narration/paymentKind";
 import { DIRECTIONS, TRANSACTION_SOURCES, transactionCollection } from "@dinkhata/domain/schemas/transaction";
 
-import { DOUBLE_ALERT_WINDOW_MS, getBucketKey, SETTLEMENT_WINDOW_MS, storedAlertSchema } from "./storedAlert";
+import { originalFieldsSchema, toUneditedRow } from "./originalFields";
+import {
+    type BucketFields,
+    DOUBLE_ALERT_WINDOW_MS,
+    getBucketKey,
+    SETTLEMENT_WINDOW_MS,
+    storedAlertSchema,
+} from "./storedAlert";
 import type { RecordDefinition, RecordQueries, RecordStore } from "../storage/recordStore";
 import { storedRecordSchema } from "../storage/storedRecord";
 
@@ -31,6 +38,7 @@ const storedTransactionSchema = storedRecordSchema.extend({
 
     // The remaining fields stay on the device.
     senderHeader: z.string().optional(),
+    originalFields: originalFieldsSchema.optional(),
     /** `hashText` of the normalised bank reference. */
     referenceHash: z.string().optional(),
     /** The row moves the user's own money, and was hidden for that reason. */
@@ -48,6 +56,7 @@ export type TransactionIndexName =
     | "referenceHash"
     | "senderHeader"
     | "mealId"
+    | "originalAmount"
     | "alertBucket"
     | "debitBucket"
     | "returnBucket"
@@ -60,8 +69,18 @@ export function isTransferKind(paymentKind: PaymentKind | undefined): boolean {
     return paymentKind === "walletTopUp" || paymentKind === "cardBillPayment";
 }
 
+export function isFromBank({ source }: StoredTransaction): boolean {
+    return source === "sms" || source === "csv";
+}
+
 export function isReturn({ paymentKind }: StoredTransaction): boolean {
     return paymentKind === "reversal" || paymentKind === "refund";
+}
+
+/** Returns the payment as it was first reported, before any edit. */
+export function getReportedPayment(row: StoredTransaction): BucketFields {
+    const uneditedRow = toUneditedRow(row);
+    return row.alerts?.[0] ?? { ...uneditedRow, receivedAtMs: Date.parse(uneditedRow.occurredAt) };
 }
 
 function listBucketKeys({ alerts = [] }: StoredTransaction, windowMs: number): string[] {
@@ -76,6 +95,7 @@ export const TRANSACTION_RECORDS: RecordDefinition<StoredTransaction, Transactio
     indexes: {
         senderHeader: (row) => [row.senderHeader],
         mealId: (row) => [row.mealId],
+        originalAmount: (row) => [row.originalFields?.amount],
         // `alertBucket` finds the rows that have alerts.
         dedupeKey: (row) => (row.alerts ? [] : [row.dedupeKey]),
         referenceHash: ({ referenceHash, alerts = [] }) => [
@@ -89,7 +109,7 @@ export const TRANSACTION_RECORDS: RecordDefinition<StoredTransaction, Transactio
         // Imported rows that no alert has matched yet.
         importBucket: (row) =>
             row.source === "csv" && !row.alerts
-                ? [getBucketKey({ ...row, receivedAtMs: Date.parse(row.occurredAt) }, SETTLEMENT_WINDOW_MS)]
+                ? [getBucketKey(getReportedPayment(row), SETTLEMENT_WINDOW_MS)]
                 : [],
     },
 };

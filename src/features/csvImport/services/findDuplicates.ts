@@ -1,7 +1,12 @@
 import { matchDuplicates } from "@dinkhata/domain/duplicates/matchDuplicates";
 import { addDays, getDateRange, isInRange, toLocalDate } from "@dinkhata/domain/time/localDay";
 
-import type { StoredTransaction, TransactionQueries } from "../../../state/transactionRecords";
+import { toUneditedRow } from "../../../state/originalFields";
+import {
+    isFromBank,
+    type StoredTransaction,
+    type TransactionQueries,
+} from "../../../state/transactionRecords";
 
 /** Returns the stored rows that can match by amount, date and merchant. */
 function listNearbyRows(
@@ -16,12 +21,15 @@ function listNearbyRows(
     if (!firstDate || !lastDate) return [];
     const statementRange = getDateRange(firstDate, lastDate, timezone);
     const amounts = new Set(rows.map((row) => row.amount));
+    const nearbyRange = getDateRange(addDays(firstDate, -1), addDays(lastDate, 1), timezone);
+    const editedRows = [...amounts].flatMap((amount) => transactions.findByKey("originalAmount", amount));
     return (
         transactions
-            .listWithTombstones(getDateRange(addDays(firstDate, -1), addDays(lastDate, 1), timezone))
+            .listWithTombstones(nearbyRange)
             .filter((row) => amounts.has(row.amount))
+            .concat(editedRows)
             // The fare on the last day of one statement is not the fare on the first day of the next.
-            .filter((row) => row.source !== "csv" || isInRange(row.occurredAt, statementRange))
+            .filter((row) => row.source !== "csv" || isInRange(toUneditedRow(row).occurredAt, statementRange))
     );
 }
 
@@ -31,7 +39,6 @@ export function findDuplicates(
     rows: readonly StoredTransaction[],
     timezone: string,
 ): (StoredTransaction | undefined)[] {
-    // These keys still find a row after the user has changed its amount or date.
     const keyedRows = (["dedupeKey", "referenceHash"] as const).flatMap((indexName) =>
         [...new Set(rows.map((row) => row[indexName]))].flatMap((key) =>
             key ? transactions.findByKey(indexName, key) : [],
@@ -39,7 +46,8 @@ export function findDuplicates(
     );
     // A deleted alert or statement row stays deleted. A deleted manual entry says nothing about the statement.
     const candidates = [...new Set([...keyedRows, ...listNearbyRows(transactions, rows, timezone)])].filter(
-        (row) => row.deletedAt === null || row.source === "sms" || row.source === "csv",
+        (row) => row.deletedAt === null || isFromBank(row),
     );
-    return matchDuplicates(rows, candidates, timezone);
+    const matches = matchDuplicates(rows, candidates.map(toUneditedRow), timezone);
+    return matches.map((match) => match && transactions.findById(match.id));
 }

@@ -10,6 +10,7 @@ import { createTransaction } from "../../../state/createTransaction";
 import { findLinkedExpense, isOwnedByMeal } from "../../../state/mealLink";
 import type { StoredMeal } from "../../../state/mealRecords";
 import type { StoreContext } from "../../../state/storeContext";
+import { applyUserEdit } from "../../../state/transactionActions";
 import type { StoredTransaction } from "../../../state/transactionRecords";
 import { createRecordFields, reviseRecord, toTombstone } from "../../../storage/storedRecord";
 
@@ -50,7 +51,7 @@ function updateExpense(
     now: Date,
 ): StoredTransaction {
     if (meal.cost === null) return detachExpense(expense, now);
-    if (!isOwnedByMeal(expense)) return reviseRecord(expense, { amount: meal.cost }, now);
+    if (!isOwnedByMeal(expense)) return applyUserEdit(expense, { amount: meal.cost }, now);
     const isMerchantEdited = expense.merchant !== normalizeMerchant(getMealTitle(previousMeal));
     const merchant = isMerchantEdited ? expense.merchant : normalizeMerchant(getMealTitle(meal));
     return reviseRecord(expense, { amount: meal.cost, occurredAt: meal.eatenAt, merchant }, now);

@@ -4,11 +4,6 @@ import type { BucketFields, StoredAlert } from "../../../../state/storedAlert";
 import type { StoredTransaction } from "../../../../state/transactionRecords";
 import { getInstitutionName } from "../senders/resolveSender";
 
-/** Returns the payment as it was first reported, before any edit. An imported row has only its current values. */
-export function getReportedPayment(row: StoredTransaction): BucketFields {
-    return row.alerts?.[0] ?? { ...row, receivedAtMs: Date.parse(row.occurredAt) };
-}
-
 export function hasSameAmount(left: BucketFields, right: BucketFields): boolean {
     return left.amount === right.amount && left.currency === right.currency;
 }

@@ -3,6 +3,7 @@ import { type MatchableTransaction, matchDuplicates } from "@dinkhata/domain/dup
 import { hasSameReference } from "./compareRows";
 import type { ParsedAlert } from "./parsedAlert";
 import type { StagedRows } from "./stagedRows";
+import { toUneditedRow } from "../../../../state/originalFields";
 import type { StoredTransaction } from "../../../../state/transactionRecords";
 
 /**
@@ -19,7 +20,7 @@ export function findImportedRow(
     const candidates = [
         ...rows.findByKey("referenceHash", alert.referenceHash),
         ...rows.findNearby("importBucket", alert),
-    ].filter((row) => row.source === "csv" && !row.alerts && row.deletedAt === null);
+    ].filter((row) => row.source === "csv" && !row.alerts);
     if (candidates.length === 0) return undefined;
 
     // The row of a payment app's alert has no reference. It gets one where the statement prints the same.
@@ -32,5 +33,7 @@ export function findImportedRow(
         .slice(knownAlerts.indexOf(parsed))
         .filter((other) => other.alert.senderKind === alert.senderKind)
         .filter((other) => other.alert.amount === alert.amount || hasSameReference(other.alert, alert));
-    return matchDuplicates(competingAlerts.map(toMatchable), [...new Set(candidates)], timezone)[0];
+    const uneditedRows = [...new Set(candidates)].map(toUneditedRow);
+    const [match] = matchDuplicates(competingAlerts.map(toMatchable), uneditedRows, timezone);
+    return candidates.find(({ id }) => id === match?.id);
 }

@@ -13,7 +13,7 @@ import type { ParsedAlert } from "./parsedAlert";
 import { type Match, selectBestMatch } from "./selectBestMatch";
 import type { StagedRows } from "./stagedRows";
 import { DOUBLE_ALERT_WINDOW_MS, type StoredAlert } from "../../../../state/storedAlert";
-import type { StoredTransaction } from "../../../../state/transactionRecords";
+import { isFromBank, type StoredTransaction } from "../../../../state/transactionRecords";
 
 /** Strongest first. The alerts of a named double alert share a word of the merchant. */
 const DUPLICATE_EVIDENCE = [
@@ -69,8 +69,8 @@ function matchSamePayment(
     const hasSameDedupeKey = existing.dedupeKey === row.dedupeKey;
     const [firstAlert] = existing.alerts ?? [];
     if (!existing.alerts || !firstAlert) {
-        // The row was typed, imported or restored from the server. Only a deleted SMS row blocks its alert.
-        const isDiscarded = existing.deletedAt !== null && existing.source !== "sms";
+        // The row was typed, imported or restored from the server. A deleted typed row blocks no alert.
+        const isDiscarded = existing.deletedAt !== null && !isFromBank(existing);
         return hasSameDedupeKey && !isDiscarded && !hasDifferentReference(existing, alert)
             ? ["dedupeKeyWithoutAlert", 0]
             : undefined;

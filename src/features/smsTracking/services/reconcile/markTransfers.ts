@@ -1,5 +1,4 @@
 import {
-    getReportedPayment,
     hasCompatibleMerchant,
     hasDifferentReference,
     hasSameAmount,
@@ -10,7 +9,12 @@ import {
 import { type Match, selectBestMatch } from "./selectBestMatch";
 import type { StagedRows } from "./stagedRows";
 import { DOUBLE_ALERT_WINDOW_MS, SETTLEMENT_WINDOW_MS } from "../../../../state/storedAlert";
-import { isReturn, isTransferKind, type StoredTransaction } from "../../../../state/transactionRecords";
+import {
+    getReportedPayment,
+    isReturn,
+    isTransferKind,
+    type StoredTransaction,
+} from "../../../../state/transactionRecords";
 
 /** Strongest first. */
 const PAIR_EVIDENCE = [
