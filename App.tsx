@@ -3,7 +3,6 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ErrorScreen } from "./src/components/ErrorScreen";
 import { SnackbarProvider } from "./src/components/SnackbarProvider";
@@ -13,6 +12,7 @@ import { RootNavigator } from "./src/navigation/RootNavigator";
 import { RuntimeContext } from "./src/runtime/RuntimeContext";
 import { useLoadedRuntime } from "./src/runtime/useLoadedRuntime";
 import { useTheme } from "./src/theme/theme";
+import { ThemeProvider } from "./src/theme/ThemeProvider";
 import { FONT_ASSETS } from "./src/theme/typography";
 
 interface AppProps {
@@ -20,14 +20,13 @@ interface AppProps {
 }
 
 export function App({ dependencies }: AppProps): ReactElement {
-    const { colors } = useTheme();
     return (
-        <SafeAreaProvider style={{ backgroundColor: colors.background }}>
+        <ThemeProvider>
             <StatusBar style="auto" />
             <ErrorBoundary FallbackComponent={ErrorScreen}>
                 <AppContent dependencies={dependencies} />
             </ErrorBoundary>
-        </SafeAreaProvider>
+        </ThemeProvider>
     );
 }
 

@@ -1,9 +1,9 @@
-import { useColorScheme } from "react-native";
+import { createContext, useContext } from "react";
 
 import { DARK_COLORS, LIGHT_COLORS } from "./colors";
 import { FONTS, TYPOGRAPHY } from "./typography";
 
-const LIGHT_THEME = {
+export const LIGHT_THEME = {
     scheme: "light" as "light" | "dark",
     colors: LIGHT_COLORS,
     fonts: FONTS,
@@ -14,10 +14,12 @@ const LIGHT_THEME = {
 };
 export type Theme = typeof LIGHT_THEME;
 
-const DARK_THEME: Theme = { ...LIGHT_THEME, scheme: "dark", colors: DARK_COLORS };
+export const DARK_THEME: Theme = { ...LIGHT_THEME, scheme: "dark", colors: DARK_COLORS };
+
+export const ThemeContext = createContext(LIGHT_THEME);
 
 export function useTheme(): Theme {
-    return useColorScheme() === "dark" ? DARK_THEME : LIGHT_THEME;
+    return useContext(ThemeContext);
 }
 
 const styleCaches = { light: new WeakMap<object, unknown>(), dark: new WeakMap<object, unknown>() };
