@@ -1,0 +1,59 @@
+import fc from "fast-check";
+
+import { startFaultProxy } from "./faultProxy";
+import { createModel, operationSequence, runOperation } from "./operations";
+import { SimulatedPhone } from "./SimulatedPhone";
+import { startTestServer } from "../support/testServer";
+
+const SEQUENCE_COUNT = Number(process.env.FAULT_SEQUENCE_COUNT ?? 100);
+const SEED = Number(process.env.FAULT_SEED ?? 1);
+const TIMEOUT_PER_SEQUENCE_MS = 5000;
+
+let server;
+let proxy;
+beforeAll(async () => {
+    server = await startTestServer({ backend: "postgres", environment: { LOG_LEVEL: "silent" } });
+    proxy = await startFaultProxy(server.url);
+});
+afterAll(() => Promise.all([proxy.close(), server.close()]));
+
+function sortByAmount(rows) {
+    return [...rows].sort((left, right) => left.amount - right.amount);
+}
+
+async function checkSequence(operations) {
+    const phone = new SimulatedPhone(proxy.url);
+    const model = createModel();
+    const system = { phone, model, proxy };
+    await phone.restartApp();
+    await phone.completeOnboarding();
+    await phone.restartTracking();
+    for (const operation of operations) await runOperation(system, operation);
+
+    phone.writeFaults = [];
+    expect(await phone.runtime.syncEngine.syncNow()).toBe(true);
+    await runOperation(system, { name: "deliverDelayedRequests", writeFaults: [] });
+    await phone.restartApp();
+
+    const deviceRows = sortByAmount(phone.listRows());
+    expect(deviceRows).toMatchObject(
+        sortByAmount(model.rows).map(({ isDeleted, ...row }) => ({
+            ...row,
+            syncState: "synced",
+            ...(isDeleted ? { merchant: "", deletedAt: expect.any(String) } : { deletedAt: null }),
+        })),
+    );
+    const { accountId } = phone.runtime.stores.account.getState();
+    const changes = await server.repositories.transactions.listChanges(accountId, 0, 1000);
+    expect(deviceRows).toMatchObject(sortByAmount(changes.map(({ record }) => record)));
+}
+
+it(
+    `ends ${SEQUENCE_COUNT} faulty sequences with device and server equal to the model`,
+    () =>
+        fc.assert(fc.asyncProperty(operationSequence, checkSequence), {
+            seed: SEED,
+            numRuns: SEQUENCE_COUNT,
+        }),
+    SEQUENCE_COUNT * TIMEOUT_PER_SEQUENCE_MS,
+);
