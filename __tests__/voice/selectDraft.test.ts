@@ -25,6 +25,8 @@ it.each([
         { "Flat 45 lakh rupees": -1, "Flat 45 rupees": -7 },
         "4500000.00",
     ],
+    ["no amount for a form that nobody says", { "Gas seventy hundred": 0 }, null],
+    ["a hundred after a word that ends like a number", { "Electricity hundred rupees": 0 }, "100.00"],
     ["one number over two", { "Cab two uh sixty rupees": -1, "Cab two sixty rupees": -2 }, "260.00"],
     ["a round price in a near tie", { "Auto sixteen": -1, "Auto sixty": -1.5 }, "60.00"],
     ["an unrounded price that was heard clearly", { "Auto sixteen": -1, "Auto sixty": -5 }, "16.00"],

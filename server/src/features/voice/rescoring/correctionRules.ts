@@ -30,7 +30,7 @@ const TO_PREFIX = `\\b(?:came|comes?|up|down|close|equal|amount(?:s|ed)?|rounded
 /** After these, "for" introduces a price: "bought a pen for hundred". */
 const FOR_PREFIX = `\\b(?:bought|buy|purchased|sold|booked|ordered|recharged|filled|(?:got|took) [a-z]+)\\b.*(?<!(?:\\bfor|${TENS}|${SCALE}) )`;
 const MONEY_VERB =
-    "\\b(?:paid|spent|sent|received|transferred|invested|deposited|credited|earned|borrowed|lent)";
+    "\\b(?:paid|spent|sent|received?|transferred|invested|deposited|credited|earned|borrowed|lent)";
 const BRAND = `(?:${Object.values(MERCHANT_KEYWORDS).flat().join("|")})`;
 const NO_EARLIER_NUMBER = `(?<!${NUMBER}.*|\\b(?:at|by|on) )`;
 const NO_LATER_NUMBER = `(?! ?(?:[ap]\\.?m|k|lacs?|${[...UNITS].join("|")})(?![a-z])|.*${NUMBER})`;
@@ -92,6 +92,8 @@ export const NUMBER_FORMAT_RULES: readonly (readonly [string, string])[] = [
     [`(?<=${ONES})(?<!${TENS}[ -]${ONES})[,.](?= ${TEENS_OR_TENS}(?!.*${CURRENCY}))`, ""],
     // "twelve, fifty" alone, but not the route and fare of "bus twelve, fifty"
     [`^(${TWO_DIGIT_WORDS})[,.](?= ${TWO_DIGIT_WORDS}${END})`, "$1"],
+    // "200 and 50 rupees"
+    [`\\b${NO_EARLIER_NUMBER}([1-9])00 and ([1-9]\\d)(?= ${CURRENCY}|${END})${NO_LATER_NUMBER}`, "$1$2"],
     // "12, 50" alone
     [`^(\\d\\d?)[,.] (\\d\\d)(?=${END})`, "$1$2"],
     // "3 50", "3-50" and "3:50" as the only number, unless it is a time or a quantity

@@ -3,7 +3,7 @@ import { MIN_USUAL_PRICE } from "@dinkhata/domain/transactionText/numberRoles";
 import { readNumbers } from "@dinkhata/domain/transactionText/readNumbers";
 import { tokenizeText } from "@dinkhata/domain/transactionText/tokenizeText";
 
-import { CURRENCY, NUMBER } from "../numberPatterns";
+import { CURRENCY, NUMBER, TENS } from "../numberPatterns";
 
 type Condition = (fields: { transcript: string; amount: number; note: string }) => boolean;
 
@@ -13,10 +13,15 @@ const NO_AMOUNT_PENALTY = 1.5;
 const MISSED_AMOUNT_PENALTY = 3.5;
 /** A currency, a number, or one short word as the whole recording. */
 const SPOKEN_AMOUNT_PATTERN = new RegExp(`${CURRENCY}|${NUMBER}|^\\w{1,4}\\W*$`, "i");
+const MISHEARD_HUNDREDS_PATTERN = new RegExp(`${TENS} hundred`, "i");
 
-/** Recognizers write both "twelve fifty" and "twelve point five zero" as "12.50". */
-export function hasAmbiguousDecimal(transcript: string, amount: number): boolean {
-    return amount % 1 !== 0 && transcript.includes(amount.toFixed(2)) && !/pais/i.test(transcript);
+/**
+ * True for "12.50", which is "twelve fifty" or "twelve point five zero",
+ * and for "sixty hundred", which is a misheard "six hundred" or "hundred".
+ */
+export function hasAmbiguousAmount(transcript: string, amount: number): boolean {
+    const isDecimal = amount % 1 !== 0 && transcript.includes(amount.toFixed(2));
+    return (isDecimal && !/pais/i.test(transcript)) || MISHEARD_HUNDREDS_PATTERN.test(transcript);
 }
 
 const PENALTIES: readonly (readonly [number, Condition])[] = [
@@ -28,9 +33,7 @@ const PENALTIES: readonly (readonly [number, Condition])[] = [
     // Most spoken prices end in 0, and the rest mostly in 5, 49 or 99. This separates "eighty" from "eighteen".
     [1, ({ amount, note }) => note !== "" && amount % 10 !== 0],
     [1, ({ amount, note }) => note !== "" && amount % 5 !== 0 && amount % 50 !== 49],
-    [2, ({ transcript, amount }) => hasAmbiguousDecimal(transcript, amount)],
-    // "Sixty hundred" is a misheard "six hundred".
-    [3, ({ transcript }) => /ty hundred/i.test(transcript)],
+    [3, ({ transcript, amount }) => hasAmbiguousAmount(transcript, amount)],
 ];
 
 /** Returns how implausible a draft is, in the natural-log units of `Hypothesis.score`. */

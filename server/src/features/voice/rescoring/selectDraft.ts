@@ -5,7 +5,7 @@ import {
 } from "@dinkhata/domain/transactionText/parseTransactionText";
 
 import { correctTranscript } from "./correctTranscript";
-import { getDraftPenalty, hasAmbiguousDecimal } from "./draftPenalties";
+import { getDraftPenalty, hasAmbiguousAmount } from "./draftPenalties";
 import type { Hypothesis } from "../speechRecognizer";
 
 interface Candidate extends VoiceResponse {
@@ -39,6 +39,6 @@ export function selectDraft(hypotheses: readonly Hypothesis[], context: ParseCon
     const { transcript, draft, amountWeight } = best;
     const isConfident =
         amountWeight >= MIN_AMOUNT_PROBABILITY * sumWeights(candidates) &&
-        !hasAmbiguousDecimal(transcript, Number(draft.amount));
+        !hasAmbiguousAmount(transcript, Number(draft.amount));
     return { transcript, draft: isConfident ? draft : { ...draft, amount: null } };
 }
