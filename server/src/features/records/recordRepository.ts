@@ -70,10 +70,12 @@ export function createRecordRepository<Row extends SyncRecord>(
         },
 
         async listChanges(accountId, afterSequence, limit) {
+            // The subquery hides the limit from the planner, which then prefers the ordered index scan. With a
+            // known limit above its row estimate, as on an unanalysed table, it sorts all the later rows.
             const { rows } = await pool.query<{ sequence: string }>(
                 `SELECT sequence, ${table.selectList} FROM ${table.collection.name}
                  WHERE account_id = $1 AND sequence > $2
-                 ORDER BY sequence LIMIT $3`,
+                 ORDER BY sequence LIMIT (SELECT $3::integer)`,
                 [accountId, afterSequence, limit],
             );
             return rows.map(({ sequence, ...record }) => ({
