@@ -10,6 +10,18 @@ const serviceUrlSchema = z.url({ protocol: /^https?$/, abort: true }).refine((te
     return protocol === "https:" || LOOPBACK_HOSTNAME.test(hostname);
 }, "Expected an https:// address, or http:// on loopback");
 
+/** Express would also accept a hop count such as "1", and read it as the address 0.0.0.1. */
+const proxySchema = z
+    .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(["loopback", "linklocal", "uniquelocal"])])
+    .refine((text) => !text.endsWith("/0"));
+
+const proxyListSchema = z
+    .string()
+    .refine(
+        (text) => text.split(",").every((entry) => proxySchema.safeParse(entry.trim()).success),
+        "Expected comma-separated IP addresses, subnets other than /0, loopback, linklocal or uniquelocal",
+    );
+
 const environmentSchema = z.object({
     DATABASE_URL: z
         .string("Set it to a postgres:// address")
@@ -20,7 +32,7 @@ const environmentSchema = z.object({
     TLS_CERT_FILE: z.string().optional(),
     TLS_KEY_FILE: z.string().optional(),
     /** Comma-separated addresses or subnets of proxies that terminate TLS. */
-    TRUSTED_PROXIES: z.string().optional(),
+    TRUSTED_PROXIES: proxyListSchema.optional(),
     LOG_LEVEL: z.enum(["silent", "error", "warn", "info"]).default("info"),
     ACCOUNTS_PER_HOUR: countSchema.default(60),
     REQUESTS_PER_MINUTE: countSchema.default(600),
@@ -41,6 +53,13 @@ export type ServerConfig = z.infer<typeof environmentSchema> & { requiresHttps: 
 
 export class ConfigError extends Error {
     override name = "ConfigError";
+}
+
+/** Attributes a failure at start to the environment variable whose value caused it. */
+export function toConfigError(variableName: string, cause: unknown): ConfigError {
+    // The AggregateError for a host with several addresses has a code and an empty message.
+    const { message, code } = cause as NodeJS.ErrnoException;
+    return new ConfigError(`${variableName}: ${message.split("\n")[0] || code}`, { cause });
 }
 
 export function loadConfig(

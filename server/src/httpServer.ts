@@ -1,12 +1,12 @@
 import { once } from "node:events";
 import { readFileSync } from "node:fs";
-import { createServer as createHttpServer, type RequestListener } from "node:http";
+import { createServer as createHttpServer, type RequestListener, type Server } from "node:http";
 import { createServer as createHttpsServer } from "node:https";
 import type { AddressInfo } from "node:net";
 
 import { REQUEST_TIMEOUT_MS } from "@dinkhata/domain/limits";
 
-import { ConfigError, type ServerConfig } from "./config";
+import { type ServerConfig, toConfigError } from "./config";
 
 export interface HttpServer {
     url: string;
@@ -24,25 +24,32 @@ function readTlsFile(variableName: string, path: string): Buffer {
     try {
         return readFileSync(path);
     } catch (error) {
-        throw new ConfigError(`${variableName}: ${(error as Error).message}`);
+        throw toConfigError(variableName, error);
+    }
+}
+
+function createServer(listener: RequestListener, { TLS_CERT_FILE, TLS_KEY_FILE }: ListenConfig): Server {
+    if (!TLS_CERT_FILE || !TLS_KEY_FILE) return createHttpServer(listener);
+    const cert = readTlsFile("TLS_CERT_FILE", TLS_CERT_FILE);
+    const key = readTlsFile("TLS_KEY_FILE", TLS_KEY_FILE);
+    try {
+        // closeAllConnections misses a connection in its handshake, which by default delays a shutdown for 120 s.
+        return createHttpsServer({ cert, key, handshakeTimeout: REQUEST_TIMEOUT_MS }, listener);
+    } catch (error) {
+        throw toConfigError("TLS_CERT_FILE or TLS_KEY_FILE", error);
     }
 }
 
 export async function startHttpServer(listener: RequestListener, config: ListenConfig): Promise<HttpServer> {
-    const { HOST, PORT, TLS_CERT_FILE, TLS_KEY_FILE } = config;
-    const tls = TLS_CERT_FILE &&
-        TLS_KEY_FILE && {
-            cert: readTlsFile("TLS_CERT_FILE", TLS_CERT_FILE),
-            key: readTlsFile("TLS_KEY_FILE", TLS_KEY_FILE),
-            // closeAllConnections misses a connection in its handshake, which by default delays a shutdown for 120 s.
-            handshakeTimeout: REQUEST_TIMEOUT_MS,
-        };
-    const server = tls ? createHttpsServer(tls, listener) : createHttpServer(listener);
+    const { HOST, PORT, TLS_CERT_FILE } = config;
+    const server = createServer(listener, config);
     server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
-    await once(server.listen(PORT, HOST), "listening");
+    await once(server.listen(PORT, HOST), "listening").catch((error: NodeJS.ErrnoException) => {
+        throw toConfigError(error.code === "EADDRINUSE" || error.code === "EACCES" ? "PORT" : "HOST", error);
+    });
 
     return {
-        url: `${tls ? "https" : "http"}://${HOST}:${(server.address() as AddressInfo).port}`,
+        url: `${TLS_CERT_FILE ? "https" : "http"}://${HOST}:${(server.address() as AddressInfo).port}`,
         async close() {
             // server.close ends only the connections that are idle at the time of the call.
             const idleTimer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);

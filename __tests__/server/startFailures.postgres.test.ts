@@ -1,0 +1,21 @@
+import { once } from "node:events";
+import { type AddressInfo, createServer } from "node:net";
+
+import { startProductionServer } from "./productionServer";
+
+/** Holds a loopback port and drops every connection to it. */
+const portHolder = createServer((socket) => socket.destroy());
+const getHeldPort = () => String((portHolder.address() as AddressInfo).port);
+
+beforeAll(() => once(portHolder.listen(0, "127.0.0.1"), "listening"));
+afterAll(() => once(portHolder.close(), "close"));
+
+it.each([
+    ["TRUSTED_PROXIES", () => ({ TRUSTED_PROXIES: "true" })],
+    ["DATABASE_URL", () => ({ DATABASE_URL: `postgres://user:secret@127.0.0.1:${getHeldPort()}/dinkhata` })],
+    ["PORT", () => ({ PORT: getHeldPort() })],
+    ["TLS_CERT_FILE or TLS_KEY_FILE", () => ({ TLS_CERT_FILE: __filename, TLS_KEY_FILE: __filename })],
+])("exits with one line that names %s", async (expectedVariable, getEnvironment) => {
+    const start = startProductionServer({ TRUSTED_PROXIES: "loopback", ...getEnvironment() });
+    await expect(start).rejects.toThrow(new RegExp(`exitCode=1: ${expectedVariable}: (?!.*secret).+\\n$`));
+});
