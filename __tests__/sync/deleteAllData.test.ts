@@ -1,3 +1,4 @@
+import { postBrief } from "../../src/api/briefApi";
 import { loadAppRuntime } from "../../src/runtime/appRuntime";
 import { addTransaction } from "../../src/state/transactionActions";
 import { buildNewTransaction, createTestDevice, startTestRuntime } from "../support/testDevice";
@@ -58,4 +59,52 @@ it("keeps local data on a later 401 once the account has outlived a failed delet
     await server.repositories.accounts.deleteAccount(runtime.stores.account.getState().accountId);
     await runtime.syncEngine.syncNow();
     expect(device.keyValueStore.values.has("transactions:0")).toBe(true);
+});
+
+it("deletes an account whose creation is in flight", async () => {
+    const newDevice = createTestDevice(server.url);
+    const newRuntime = await startTestRuntime(newDevice);
+    const deleteAccount = jest.spyOn(server.repositories.accounts, "deleteAccount");
+    await Promise.allSettled([newRuntime.ensureAccount(), newRuntime.deleteAllData()]);
+    expect([newDevice.keyValueStore.values.size, await newDevice.tokenStore.getToken()]).toEqual([0, null]);
+    expect(deleteAccount).toHaveBeenCalledTimes(1);
+});
+
+it("creates no account for a runtime that was erased", async () => {
+    const newDevice = createTestDevice(server.url);
+    const newRuntime = await startTestRuntime(newDevice);
+    await newRuntime.deleteAllData();
+    await expect(newRuntime.ensureAccount()).rejects.toThrow("eraseStorage");
+    expect(await newDevice.tokenStore.getToken()).toBeNull();
+});
+
+it("completes the deletion when another request gets a 401 while it starts", async () => {
+    await server.repositories.accounts.deleteAccount(runtime.stores.account.getState().accountId);
+    jest.spyOn(device.connectivity, "isOnline").mockImplementationOnce(async () => {
+        await expect(postBrief(runtime.httpClient)).rejects.toMatchObject({ details: { status: 401 } });
+        return true;
+    });
+    await runtime.deleteAllData();
+    expect(device.keyValueStore.values.size).toBe(0);
+});
+
+it.each([
+    ["notifications", "cancelAll"],
+    ["tokenStore", "deleteToken"],
+    ["keyValueStore", "clear"],
+])("completes the deletion after the app was killed at %s.%s", async (dependencyName, methodName) => {
+    jest.spyOn(device[dependencyName], methodName).mockRejectedValueOnce(new Error("SIGKILL"));
+    await expect(runtime.deleteAllData()).rejects.toThrow("SIGKILL");
+    await (await loadAppRuntime(device)).syncEngine.syncNow();
+    expect([device.keyValueStore.values.size, await device.tokenStore.getToken()]).toEqual([0, null]);
+});
+
+it("leaves no second account behind when the first could not be stored", async () => {
+    const newDevice = createTestDevice(server.url);
+    const newRuntime = await startTestRuntime(newDevice);
+    const setToken = jest.spyOn(newDevice.tokenStore, "setToken");
+    jest.spyOn(newDevice.keyValueStore, "multiSet").mockRejectedValueOnce(new Error("SQLITE_FULL"));
+    await expect(newRuntime.ensureAccount()).rejects.toThrow("SQLITE_FULL");
+    await newRuntime.ensureAccount();
+    expect(new Set(setToken.mock.calls.flat()).size).toBe(1);
 });

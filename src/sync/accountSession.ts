@@ -1,5 +1,7 @@
 import { Mutex } from "async-mutex";
 
+import type { Credentials } from "@dinkhata/domain/schemas/account";
+
 import { listSyncedStores } from "./syncedStores";
 import { deleteAccount, postAccount } from "../api/accountApi";
 import { ApiError, getApiErrorDetails } from "../api/apiError";
@@ -19,8 +21,11 @@ export function createAccountSession({ stores, dependencies }: StoreContext): Ac
     const { tokenStore, connectivity, notifications, clock } = dependencies;
     const { writer, account } = stores;
     const anonymousClient = createHttpClient(dependencies.apiBaseUrl, connectivity);
-    const registrationMutex = new Mutex();
+    // A deletion waits for a registration in flight, which would otherwise store its token afterwards.
+    const accountMutex = new Mutex();
     let cachedToken: string | null = null;
+    /** Kept until they are stored, so that a retry after a failed write creates no second account. */
+    let unsavedCredentials: Credentials | undefined;
 
     /** Storage goes last: if a step fails, `isDeletionRequested` survives and the next 401 repeats them all. */
     async function eraseDevice(): Promise<void> {
@@ -53,9 +58,11 @@ export function createAccountSession({ stores, dependencies }: StoreContext): Ac
     };
 
     async function registerAccount(): Promise<void> {
+        if (writer.status.getState().isErased) throw new Error("ensureAccount was called after eraseStorage");
         if (account.getState().accountId !== null) return;
         const timezone = clock.getTimezone();
-        const { accountId, token } = await postAccount(anonymousClient, { timezone });
+        unsavedCredentials ??= await postAccount(anonymousClient, { timezone });
+        const { accountId, token } = unsavedCredentials;
         await tokenStore.setToken(token);
         cachedToken = token;
         await writer.runBatch((batch) => {
@@ -68,24 +75,31 @@ export function createAccountSession({ stores, dependencies }: StoreContext): Ac
             }
             batch.setValue(stores.syncProgress, { cursors: {} });
             const settings = { ...account.getState().settings, timezone };
-            batch.setValue(account, { accountId, settings, areSettingsPending: true });
+            batch.setValue(account, {
+                accountId,
+                settings,
+                areSettingsPending: true,
+                isDeletionRequested: false,
+            });
         });
+        unsavedCredentials = undefined;
     }
 
     async function deleteAllData(): Promise<void> {
         if (account.getState().accountId !== null) {
             if (!(await connectivity.isOnline())) throw new ApiError({ kind: "offline" });
             await writer.runBatch((batch) => batch.setValue(account, { isDeletionRequested: true }));
-            await deleteAccount(httpClient);
         }
+        // Checked again, because the 401 of another request can have cleared accountId in the meantime.
+        if (account.getState().accountId !== null) await deleteAccount(httpClient);
         await eraseDevice();
     }
 
     return {
         httpClient,
-        ensureAccount: () => registrationMutex.runExclusive(registerAccount),
+        ensureAccount: () => accountMutex.runExclusive(registerAccount),
         deleteAllData: () =>
-            deleteAllData().catch((error: unknown) => {
+            accountMutex.runExclusive(deleteAllData).catch((error: unknown) => {
                 // A 401 means that an earlier attempt reached the server; its handler has erased the device.
                 if (!writer.status.getState().isErased) throw error;
             }),
