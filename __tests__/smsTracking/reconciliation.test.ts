@@ -163,7 +163,7 @@ const CASES: [title: string, messages: IncomingMessage[], expectedRows: string[]
     [
         "the reversal of a card bill payment is not income, whatever its reference",
         [buildAlert("cardBill", 0, 9000, "", 1), buildAlert("reversal", 2 * DAY_MINUTES, 9000, "", 2)],
-        ["+9000.00 (transfer)", "-9000.00 Card bill payment (transfer)"],
+        ["+9000.00 (transfer)", "-9000.00 Credit card bill (transfer)"],
     ],
     [
         "the late reversal of a transfer between own accounts is not income",

@@ -10,7 +10,7 @@ export function findLinkedExpense(
     return transactions.findByKey("mealId", mealId).find((row) => row.deletedAt === null);
 }
 
-/** An expense that its meal created shares the meal's time and lifetime. A linked SMS payment has its own. */
+/** An expense that its meal created shares the meal's time and lifetime. A linked bank payment has its own. */
 export function isOwnedByMeal(expense: StoredTransaction): boolean {
     return expense.source === "manual";
 }

@@ -2,11 +2,12 @@ import { z } from "zod";
 
 import { DIRECTIONS } from "@dinkhata/domain/schemas/transaction";
 
-/** What the bank reported for an SMS or imported row, kept from its first edit on. */
+/** What the bank reported for an SMS or imported row, kept from its first edit or merge on. */
 export const originalFieldsSchema = z.object({
     amount: z.string(),
     direction: z.enum(DIRECTIONS),
     currency: z.string(),
+    /** The merchants of all reports of the payment, joined by spaces. */
     merchant: z.string(),
     occurredAt: z.string(),
 });

@@ -13,6 +13,8 @@ export const SETTLEMENT_WINDOW_MS = 7 * DAY_MS;
 export const storedAlertSchema = z.object({
     senderHeader: z.string(),
     senderKind: z.enum(SENDER_KINDS),
+    /** Absent for a sender that the allowlist does not name. */
+    institution: z.string().optional(),
     receivedAtMs: z.number(),
     /** 16 bits of the body's hash: enough to tell simultaneous messages apart, too few to recover any text. */
     checksum: z.string(),
@@ -25,8 +27,12 @@ export type StoredAlert = z.infer<typeof storedAlertSchema>;
 
 export type BucketFields = Pick<StoredAlert, "amount" | "direction" | "currency" | "receivedAtMs">;
 
-/** Equal payments that are at most `windowMs` apart have the same bucket or adjacent ones. */
 export function getBucketKey(fields: BucketFields, windowMs: number, bucketOffset = 0): string {
     const bucketIndex = Math.floor(fields.receivedAtMs / windowMs) + bucketOffset;
     return `${fields.amount}|${fields.direction}|${fields.currency}|${bucketIndex}`;
+}
+
+/** An equal payment that is at most `windowMs` from `fields` is in one of these buckets. */
+export function listNearbyBucketKeys(fields: BucketFields, windowMs: number): string[] {
+    return [-1, 0, 1].map((bucketOffset) => getBucketKey(fields, windowMs, bucketOffset));
 }

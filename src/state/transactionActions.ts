@@ -38,26 +38,26 @@ export function applyUserEdit(
 ): StoredTransaction {
     const row = reviseRecord(current, changes, now);
     if (!isFromBank(current)) return row;
-    return { ...row, originalFields: retainOriginalFields(current, { isDeleted: row.deletedAt !== null }) };
+    const isDeleted = row.deletedAt !== null;
+    return {
+        ...row,
+        originalFields: retainOriginalFields(current, { isDeleted }),
+        ...(!isDeleted && row.merchant !== current.merchant && { isMerchantEdited: true }),
+    };
 }
 
 /** Resolves to the version that was replaced. */
 function reviseTransaction(
     context: StoreContext,
     id: string,
-    changes: Partial<StoredTransaction>,
+    getNextVersion: (current: StoredTransaction, now: Date) => StoredTransaction,
     options: SaveOptions = {},
 ): Promise<StoredTransaction> {
     const { stores, dependencies } = context;
     return stores.writer.runBatch((batch) => {
         const current = stores.transactions.getState().findById(id);
         if (!current) throw new Error(`No transaction has id=${id}`);
-        stageTransaction(
-            context,
-            batch,
-            applyUserEdit(current, changes, dependencies.clock.getNow()),
-            options,
-        );
+        stageTransaction(context, batch, getNextVersion(current, dependencies.clock.getNow()), options);
         return current;
     });
 }
@@ -80,12 +80,14 @@ export async function editTransaction(
 ): Promise<void> {
     const changes =
         edit.merchant === undefined ? edit : { ...edit, merchant: normalizeMerchant(edit.merchant) };
-    await reviseTransaction(context, id, changes, options);
+    await reviseTransaction(context, id, (current, now) => applyUserEdit(current, changes, now), options);
 }
 
 /** Resolves to a function that undoes the deletion. Only that function still holds the merchant. */
 export async function deleteTransaction(context: StoreContext, id: string): Promise<() => Promise<unknown>> {
-    const deletedAt = context.dependencies.clock.getNow().toISOString();
-    const { merchant } = await reviseTransaction(context, id, { deletedAt });
-    return () => reviseTransaction(context, id, { merchant, deletedAt: null });
+    const { merchant, originalFields } = await reviseTransaction(context, id, (current, now) =>
+        applyUserEdit(current, { deletedAt: now.toISOString() }, now),
+    );
+    const restoredFields = { merchant, originalFields, deletedAt: null };
+    return () => reviseTransaction(context, id, (current, now) => reviseRecord(current, restoredFields, now));
 }

@@ -4,7 +4,7 @@ import { CATEGORIES } from "@dinkhata/domain/categories/category";
 import type { PaymentKind } from "@dinkhata/domain/narration/paymentKind";
 import { DIRECTIONS, TRANSACTION_SOURCES, transactionCollection } from "@dinkhata/domain/schemas/transaction";
 
-import { originalFieldsSchema, toUneditedRow } from "./originalFields";
+import { originalFieldsSchema } from "./originalFields";
 import {
     type BucketFields,
     DOUBLE_ALERT_WINDOW_MS,
@@ -12,6 +12,7 @@ import {
     SETTLEMENT_WINDOW_MS,
     storedAlertSchema,
 } from "./storedAlert";
+import type { KeySelector } from "../storage/keyIndex";
 import type { RecordDefinition, RecordQueries, RecordStore } from "../storage/recordStore";
 import { storedRecordSchema } from "../storage/storedRecord";
 
@@ -39,6 +40,8 @@ const storedTransactionSchema = storedRecordSchema.extend({
     // The remaining fields stay on the device.
     senderHeader: z.string().optional(),
     originalFields: originalFieldsSchema.optional(),
+    /** The user entered the merchant, so no later report replaces it. */
+    isMerchantEdited: z.boolean().optional(),
     /** `hashText` of the normalised bank reference. */
     referenceHash: z.string().optional(),
     /** The row moves the user's own money, and was hidden for that reason. */
@@ -64,11 +67,6 @@ export type TransactionIndexName =
 export type TransactionStore = RecordStore<StoredTransaction, TransactionIndexName>;
 export type TransactionQueries = RecordQueries<StoredTransaction, TransactionIndexName>;
 
-/** True for a kind that moves the user's own money even when the opposite half is unknown. */
-export function isTransferKind(paymentKind: PaymentKind | undefined): boolean {
-    return paymentKind === "walletTopUp" || paymentKind === "cardBillPayment";
-}
-
 export function isFromBank({ source }: StoredTransaction): boolean {
     return source === "sms" || source === "csv";
 }
@@ -77,14 +75,35 @@ export function isReturn({ paymentKind }: StoredTransaction): boolean {
     return paymentKind === "reversal" || paymentKind === "refund";
 }
 
-/** Returns the payment as it was first reported, before any edit. */
-export function getReportedPayment(row: StoredTransaction): BucketFields {
-    const uneditedRow = toUneditedRow(row);
-    return row.alerts?.[0] ?? { ...uneditedRow, receivedAtMs: Date.parse(uneditedRow.occurredAt) };
+export function isUnmatchedImport({ source, alerts }: StoredTransaction): boolean {
+    return source === "csv" && !alerts;
 }
 
-function listBucketKeys({ alerts = [] }: StoredTransaction, windowMs: number): string[] {
-    return alerts.map((alert) => getBucketKey(alert, windowMs));
+export function listReferenceHashes({
+    referenceHash,
+    alerts = [],
+}: StoredTransaction): (string | undefined)[] {
+    return [referenceHash, ...alerts.map((alert) => alert.referenceHash)];
+}
+
+/** Returns the payment as it was first reported, before any edit. */
+export function getReportedPayment(row: StoredTransaction): BucketFields {
+    const { amount, direction, currency, occurredAt } = row.originalFields ?? row;
+    return row.alerts?.[0] ?? { amount, direction, currency, receivedAtMs: Date.parse(occurredAt) };
+}
+
+function isReturnableDebit(row: StoredTransaction): boolean {
+    return (
+        row.paymentKind !== undefined &&
+        row.pairing !== "return" &&
+        getReportedPayment(row).direction === "out"
+    );
+}
+
+function createBucketSelector(
+    isIndexed: (row: StoredTransaction) => boolean,
+): KeySelector<StoredTransaction> {
+    return (row) => (isIndexed(row) ? [getBucketKey(getReportedPayment(row), SETTLEMENT_WINDOW_MS)] : []);
 }
 
 export const TRANSACTION_RECORDS: RecordDefinition<StoredTransaction, TransactionIndexName> = {
@@ -98,18 +117,10 @@ export const TRANSACTION_RECORDS: RecordDefinition<StoredTransaction, Transactio
         originalAmount: (row) => [row.originalFields?.amount],
         // `alertBucket` finds the rows that have alerts.
         dedupeKey: (row) => (row.alerts ? [] : [row.dedupeKey]),
-        referenceHash: ({ referenceHash, alerts = [] }) => [
-            referenceHash,
-            ...alerts.map((alert) => alert.referenceHash),
-        ],
-        alertBucket: (row) => listBucketKeys(row, DOUBLE_ALERT_WINDOW_MS),
-        debitBucket: (row) =>
-            row.alerts?.[0]?.direction === "out" ? listBucketKeys(row, SETTLEMENT_WINDOW_MS) : [],
-        returnBucket: (row) => (isReturn(row) ? listBucketKeys(row, SETTLEMENT_WINDOW_MS) : []),
-        // Imported rows that no alert has matched yet.
-        importBucket: (row) =>
-            row.source === "csv" && !row.alerts
-                ? [getBucketKey(getReportedPayment(row), SETTLEMENT_WINDOW_MS)]
-                : [],
+        referenceHash: listReferenceHashes,
+        alertBucket: ({ alerts = [] }) => alerts.map((alert) => getBucketKey(alert, DOUBLE_ALERT_WINDOW_MS)),
+        debitBucket: createBucketSelector(isReturnableDebit),
+        returnBucket: createBucketSelector((row) => isReturn(row) && !row.pairing),
+        importBucket: createBucketSelector(isUnmatchedImport),
     },
 };

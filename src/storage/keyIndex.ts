@@ -24,3 +24,10 @@ export function createKeyIndex<Row>(initialRows: Iterable<Row>, selectKeys: KeyS
         findRows: (key) => rowsByKey.get(key) ?? new Set(),
     };
 }
+
+/** Returns the first `limit` of `rows` without visiting the rest. `limit` is at least 1. */
+export function takeRows<Row>(rows: Iterable<Row>, limit: number): Row[] {
+    const firstRows: Row[] = [];
+    for (const row of rows) if (firstRows.push(row) === limit) break;
+    return firstRows;
+}

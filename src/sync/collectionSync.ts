@@ -4,6 +4,7 @@ import type { PushResult, SyncRecord } from "@dinkhata/domain/schemas/sync";
 import type { HttpClient } from "../api/httpClient";
 import { createRecordApi } from "../api/recordApi";
 import type { AppStores } from "../state/appStores";
+import { takeRows } from "../storage/keyIndex";
 import type { RecordStore } from "../storage/recordStore";
 import type { StoredRecord } from "../storage/storedRecord";
 
@@ -40,9 +41,7 @@ export function createCollectionSync(
 
     return {
         async pushBatch() {
-            const rows: StoredRecord[] = [];
-            for (const row of store.getState().findUnsynced("pending"))
-                if (rows.push(row) === MAX_BATCH_SIZE) break;
+            const rows = takeRows(store.getState().findUnsynced("pending"), MAX_BATCH_SIZE);
             if (rows.length === 0) return false;
             const { results } = await api.pushRecords(rows);
             await writer.runBatch((batch) => {

@@ -2,6 +2,7 @@ import type { Category } from "@dinkhata/domain/categories/category";
 import { classifyCategory } from "@dinkhata/domain/categories/classifyCategory";
 import { parseNarration } from "@dinkhata/domain/narration/parseNarration";
 import type { PaymentKind } from "@dinkhata/domain/narration/paymentKind";
+import { DEFAULT_MERCHANTS } from "@dinkhata/domain/text/defaultMerchants";
 
 import type { StatementTransaction } from "./rows/createRowReader";
 import {
@@ -39,13 +40,10 @@ async function buildImportRow(context: StoreContext, row: StatementTransaction):
     const { stores, dependencies } = context;
     const { amount, direction, currency, occurredAt, typeLabel } = row;
     const narration = parseNarration(row.narration || typeLabel);
-    const { merchant } = narration;
     const paymentKind = narration.kind === "payment" && typeLabel ? classifyTypeLabel(row) : narration.kind;
+    const merchant = narration.merchant || DEFAULT_MERCHANTS[paymentKind];
     // The narration has the reference that the bank's alert prints. The column can hold another number.
     const reference = narration.reference ?? row.reference;
-    const isTransfer = paymentKind === "cardBillPayment" || paymentKind === "walletTopUp";
-    const isExcludedCash =
-        paymentKind === "cashWithdrawal" && stores.smsTracking.getState().cashWithdrawalPolicy === "exclude";
     return createTransaction(context, {
         amount,
         direction,
@@ -55,8 +53,6 @@ async function buildImportRow(context: StoreContext, row: StatementTransaction):
         category: selectCategory(stores.categoryCorrections.getState(), row, merchant),
         source: "csv",
         paymentKind,
-        hidden: isTransfer || isExcludedCash,
-        ...(isTransfer && { isTransfer }),
         ...(reference !== null && { referenceHash: await dependencies.hashText(reference) }),
     });
 }

@@ -1,8 +1,9 @@
 import { findDuplicates } from "./findDuplicates";
-import { findTransferPairs } from "./findTransferPairs";
+import { hasSameAmount } from "../../../state/reconcile/compareRows";
+import { recordPayment } from "../../../state/reconcile/recordPayment";
+import { createStagedRows } from "../../../state/reconcile/stagedRows";
 import type { StoreContext } from "../../../state/storeContext";
-import type { StoredTransaction } from "../../../state/transactionRecords";
-import { reviseRecord } from "../../../storage/storedRecord";
+import { getReportedPayment, isFromBank, type StoredTransaction } from "../../../state/transactionRecords";
 
 export interface PlannedRow {
     /** The row as it would be stored. */
@@ -13,8 +14,8 @@ export interface PlannedRow {
 
 export interface ImportPlan {
     rows: PlannedRow[];
-    /** Stored rows that turn out to be one half of a transfer. */
-    revisedRows: StoredTransaction[];
+    /** The new rows, and the stored rows that the statement pairs with or adds details to. */
+    changedRows: StoredTransaction[];
 }
 
 export interface ImportCounts {
@@ -24,7 +25,16 @@ export interface ImportCounts {
     transferCount: number;
 }
 
-const TRANSFER_FIELDS = { hidden: true, isTransfer: true };
+/** Orders rows as their alerts arrive, so that a reversal follows every payment that it could return. */
+function compareByArrival(left: StoredTransaction, right: StoredTransaction): number {
+    if (left.occurredAt !== right.occurredAt) return left.occurredAt < right.occurredAt ? -1 : 1;
+    return Number(left.direction === "in") - Number(right.direction === "in");
+}
+
+/** False for a typed entry, and for a row that has only the reference in common, as a payment has with its fee. */
+function isSameBankPayment(row: StoredTransaction, duplicate: StoredTransaction): boolean {
+    return isFromBank(duplicate) && hasSameAmount(row, getReportedPayment(duplicate));
+}
 
 /** Decides what an import would store, without writing. `forcedIds` are duplicates to import anyway. */
 export function planImport(
@@ -34,18 +44,28 @@ export function planImport(
 ): ImportPlan {
     const transactions = stores.transactions.getState();
     const duplicates = findDuplicates(transactions, rows, clock.getTimezone());
-    const includedRows = new Set(rows.filter((row, index) => !duplicates[index] || forcedIds.has(row.id)));
-    const pairedRows = findTransferPairs(transactions, [...includedRows]);
-    return {
-        rows: rows.map((row, index) => ({
-            transaction: pairedRows.has(row) ? { ...row, ...TRANSFER_FIELDS } : row,
-            duplicateOf: duplicates[index],
-            isIncluded: includedRows.has(row),
-        })),
+    const plannedRows = rows.map((transaction, index) => ({
+        transaction,
+        duplicateOf: duplicates[index],
+        isIncluded: !duplicates[index] || forcedIds.has(transaction.id),
+    }));
 
-        revisedRows: [...pairedRows]
-            .filter((row) => !includedRows.has(row) && !row.isTransfer)
-            .map((row) => reviseRecord(row, TRANSFER_FIELDS, clock.getNow())),
+    const stagedRows = createStagedRows(transactions, clock.getNow());
+    const { cashWithdrawalPolicy } = stores.smsTracking.getState();
+    const sortedRows = [...plannedRows].sort((left, right) =>
+        compareByArrival(left.transaction, right.transaction),
+    );
+    for (const { transaction, duplicateOf, isIncluded } of sortedRows) {
+        if (isIncluded) recordPayment(stagedRows, transaction, undefined, cashWithdrawalPolicy);
+        else if (duplicateOf && isSameBankPayment(transaction, duplicateOf))
+            recordPayment(stagedRows, transaction, stagedRows.findById(duplicateOf.id), cashWithdrawalPolicy);
+    }
+    return {
+        rows: plannedRows.map((row) => ({
+            ...row,
+            transaction: stagedRows.findById(row.transaction.id) ?? row.transaction,
+        })),
+        changedRows: stagedRows.listChangedRows(),
     };
 }
 
@@ -58,7 +78,7 @@ export function importRows(
     return context.stores.writer.runBatch((batch) => {
         const plan = planImport(context, rows, forcedIds);
         const newRows = plan.rows.filter((row) => row.isIncluded).map((row) => row.transaction);
-        batch.putRecords(context.stores.transactions, [...newRows, ...plan.revisedRows]);
+        batch.putRecords(context.stores.transactions, plan.changedRows);
         return {
             importedCount: newRows.length,
             duplicateCount: rows.length - newRows.length,

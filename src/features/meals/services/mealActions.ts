@@ -11,7 +11,7 @@ import { findLinkedExpense, isOwnedByMeal } from "../../../state/mealLink";
 import type { StoredMeal } from "../../../state/mealRecords";
 import type { StoreContext } from "../../../state/storeContext";
 import { applyUserEdit } from "../../../state/transactionActions";
-import type { StoredTransaction } from "../../../state/transactionRecords";
+import { isFromBank, type StoredTransaction } from "../../../state/transactionRecords";
 import { createRecordFields, reviseRecord, toTombstone } from "../../../storage/storedRecord";
 
 export type MealInput = Pick<Meal, "type" | "description" | "eatenAt" | "cost">;
@@ -23,7 +23,7 @@ interface SaveMealOptions {
     shouldLinkPayment?: boolean;
 }
 
-/** Returns the unlinked SMS expense of the meal's cost and local day that is nearest in time. */
+/** Returns the unlinked SMS or imported expense of the meal's cost and local day that is nearest in time. */
 export function findLinkablePayment(
     { stores, dependencies }: StoreContext,
     { cost, eatenAt }: Pick<Meal, "cost" | "eatenAt">,
@@ -35,7 +35,7 @@ export function findLinkablePayment(
     return stores.transactions
         .getState()
         .listRange(getDayRange(toLocalDate(eatenAt, timezone), timezone))
-        .filter((row) => row.source === "sms" && row.direction === "out" && row.amount === cost)
+        .filter((row) => isFromBank(row) && row.direction === "out" && row.amount === cost)
         .filter((row) => row.mealId === null && isCountedInTotals(row, currency))
         .sort((left, right) => getDistanceMs(left) - getDistanceMs(right))[0];
 }

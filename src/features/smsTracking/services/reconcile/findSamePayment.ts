@@ -1,6 +1,7 @@
 import { REFERENCE_WINDOW_DAYS } from "@dinkhata/domain/duplicates/matchDuplicates";
 import { DAY_MS, MINUTE_MS } from "@dinkhata/domain/time/localDay";
 
+import type { ParsedAlert } from "./parsedAlert";
 import {
     hasCompatibleMerchant,
     hasDifferentReference,
@@ -8,10 +9,9 @@ import {
     hasSameInstitution,
     hasSameReference,
     hasSharedMerchantWord,
-} from "./compareRows";
-import type { ParsedAlert } from "./parsedAlert";
-import { type Match, selectBestMatch } from "./selectBestMatch";
-import type { StagedRows } from "./stagedRows";
+} from "../../../../state/reconcile/compareRows";
+import { type Match, selectBestMatch } from "../../../../state/reconcile/selectBestMatch";
+import type { StagedRows } from "../../../../state/reconcile/stagedRows";
 import { DOUBLE_ALERT_WINDOW_MS, type StoredAlert } from "../../../../state/storedAlert";
 import { isFromBank, type StoredTransaction } from "../../../../state/transactionRecords";
 

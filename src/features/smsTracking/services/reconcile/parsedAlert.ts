@@ -1,4 +1,4 @@
-import type { PaymentKind } from "@dinkhata/domain/narration/paymentKind";
+import { DEFAULT_MERCHANTS } from "@dinkhata/domain/text/defaultMerchants";
 
 import { guessCategory } from "../../../../state/categoryCorrections";
 import { createTransaction } from "../../../../state/createTransaction";
@@ -6,7 +6,7 @@ import type { StoreContext } from "../../../../state/storeContext";
 import type { StoredAlert } from "../../../../state/storedAlert";
 import type { StoredTransaction } from "../../../../state/transactionRecords";
 import type { SmsTransaction } from "../parseSmsMessage";
-import type { ResolvedSender } from "../senders/resolveSender";
+import { getInstitutionName, type ResolvedSender } from "../senders/resolveSender";
 
 const CHECKSUM_HEX_DIGITS = 4;
 
@@ -15,13 +15,6 @@ export interface ParsedAlert {
     alert: StoredAlert;
     row: StoredTransaction;
 }
-
-/** Shown when the message names no merchant. */
-export const DEFAULT_MERCHANTS: Partial<Record<PaymentKind, string>> = {
-    cashWithdrawal: "Cash withdrawal",
-    walletTopUp: "Wallet top-up",
-    cardBillPayment: "Card bill payment",
-};
 
 export async function createParsedAlert(
     context: StoreContext,
@@ -34,6 +27,7 @@ export async function createParsedAlert(
     const alert = {
         senderHeader: sender.header,
         senderKind: sender.kind,
+        institution: getInstitutionName(sender.header),
         receivedAtMs,
         checksum,
         amount,
@@ -41,7 +35,7 @@ export async function createParsedAlert(
         currency,
         referenceHash,
     };
-    const name = merchant || (DEFAULT_MERCHANTS[kind] ?? "");
+    const name = merchant || DEFAULT_MERCHANTS[kind];
     const row = await createTransaction(context, {
         amount,
         direction,

@@ -1,18 +1,17 @@
-import { findImportedRow } from "./findImportedRow";
 import { findSamePayment, isAlertRecorded } from "./findSamePayment";
-import { markTransfers } from "./markTransfers";
-import { mergeAlert } from "./mergeAlert";
+import { createImportedRowFinder } from "./importedRowFinder";
 import type { ParsedAlert } from "./parsedAlert";
-import { createStagedRows } from "./stagedRows";
-import type { ScanCounts } from "../../../../state/smsTrackingState";
+import { mergeReport } from "../../../../state/reconcile/mergeReport";
+import { recordPayment } from "../../../../state/reconcile/recordPayment";
+import { createStagedRows } from "../../../../state/reconcile/stagedRows";
+import type { ScanCounts, SmsTrackingState } from "../../../../state/smsTrackingState";
 import type { StoredTransaction, TransactionQueries } from "../../../../state/transactionRecords";
 
-export interface ReconcileOptions {
+interface ReconcileOptions extends Pick<SmsTrackingState, "cashWithdrawalPolicy"> {
     /** The alerts that follow. They are not recorded yet, but they compete for imported rows. */
     nextPage: readonly ParsedAlert[];
     now: Date;
     timezone: string;
-    hidesCashWithdrawals: boolean;
 }
 
 export interface Reconciliation extends Pick<ScanCounts, "addedCount" | "duplicateCount" | "transferCount"> {
@@ -23,35 +22,30 @@ export interface Reconciliation extends Pick<ScanCounts, "addedCount" | "duplica
 export function reconcileAlerts(
     transactions: TransactionQueries,
     page: readonly ParsedAlert[],
-    { nextPage, now, timezone, hidesCashWithdrawals }: ReconcileOptions,
+    { nextPage, now, timezone, cashWithdrawalPolicy }: ReconcileOptions,
 ): Reconciliation {
     const rows = createStagedRows(transactions, now);
-    const knownAlerts = [...page, ...nextPage];
+    const findImportedRow = createImportedRowFinder(rows, [...page, ...nextPage], timezone);
     let addedCount = 0;
 
-    function recordAlert(parsed: ParsedAlert): StoredTransaction {
+    function recordAlert(parsed: ParsedAlert): void {
         const existing = findSamePayment(rows, parsed);
         // The bank's alert can show that the row of a payment app's alert is on a statement after all.
         const isFirstBankAlert =
             existing?.source === "sms" &&
             parsed.alert.senderKind === "bank" &&
             existing.alerts?.every(({ senderKind }) => senderKind === "payment");
-        const importedRow =
-            !existing || isFirstBankAlert ? findImportedRow(rows, parsed, knownAlerts, timezone) : undefined;
+        const importedRow = !existing || isFirstBankAlert ? findImportedRow(parsed) : undefined;
         if (existing && importedRow) {
-            const redundantRow = mergeAlert(rows, existing, parsed);
+            const redundantRow = mergeReport(rows, existing, parsed.row);
             if (redundantRow.deletedAt === null) rows.reviseRow(redundantRow, { hidden: true });
         }
         const matchedRow = importedRow ?? existing;
-        if (matchedRow) return mergeAlert(rows, matchedRow, parsed);
-
-        addedCount += 1;
-        const isHidden = hidesCashWithdrawals && parsed.row.paymentKind === "cashWithdrawal";
-        return rows.putRow(isHidden ? { ...parsed.row, hidden: true } : parsed.row);
+        if (!matchedRow) addedCount += 1;
+        recordPayment(rows, parsed.row, matchedRow, cashWithdrawalPolicy);
     }
 
-    for (const parsed of page)
-        if (!isAlertRecorded(rows, parsed.alert)) markTransfers(rows, recordAlert(parsed));
+    for (const parsed of page) if (!isAlertRecorded(rows, parsed.alert)) recordAlert(parsed);
 
     const changedRows = rows.listChangedRows();
     const newTransfers = changedRows.filter(

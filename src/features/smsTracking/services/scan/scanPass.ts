@@ -48,7 +48,7 @@ async function scanEnvelopes(
                 nextPage: nextPage.alerts,
                 now: clock.getNow(),
                 timezone: clock.getTimezone(),
-                hidesCashWithdrawals: state.cashWithdrawalPolicy === "exclude",
+                cashWithdrawalPolicy: state.cashWithdrawalPolicy,
             });
             const counts = { ...readCounts, ...rowCounts };
             const page = { envelopes: slicePage(pageIndex), counts, isLast: pageIndex === pageCount - 1 };

@@ -1,20 +1,21 @@
+import { DAY_MS } from "@dinkhata/domain/time/localDay";
+
 import {
     hasCompatibleMerchant,
     hasDifferentReference,
     hasSameAmount,
     hasSameInstitution,
-    hasSameReference,
     hasSharedMerchantWord,
 } from "./compareRows";
 import { type Match, selectBestMatch } from "./selectBestMatch";
 import type { StagedRows } from "./stagedRows";
-import { DOUBLE_ALERT_WINDOW_MS, SETTLEMENT_WINDOW_MS } from "../../../../state/storedAlert";
+import { DOUBLE_ALERT_WINDOW_MS, SETTLEMENT_WINDOW_MS } from "../storedAlert";
 import {
     getReportedPayment,
     isReturn,
-    isTransferKind,
+    listReferenceHashes,
     type StoredTransaction,
-} from "../../../../state/transactionRecords";
+} from "../transactionRecords";
 
 /** Strongest first. */
 const PAIR_EVIDENCE = [
@@ -27,10 +28,8 @@ const PAIR_EVIDENCE = [
 ] as const;
 
 function hasSharedReference(left: StoredTransaction, right: StoredTransaction): boolean {
-    const rightReports = [right, ...(right.alerts ?? [])];
-    return [left, ...(left.alerts ?? [])].some((report) =>
-        rightReports.some((other) => hasSameReference(report, other)),
-    );
+    const rightHashes = listReferenceHashes(right);
+    return listReferenceHashes(left).some((hash) => hash !== undefined && rightHashes.includes(hash));
 }
 
 /** The wallet confirms the top-up, while the bank may report it as a payment to some UPI id. */
@@ -41,15 +40,21 @@ function isTopUpPair(debit: StoredTransaction, credit: StoredTransaction): boole
     return debit.paymentKind === "payment" && isFromBankOnly && credit.alerts?.[0]?.senderKind === "payment";
 }
 
+/** A statement does not name its institution, so a row without alerts can be from any. */
+function hasCompatibleInstitution({ alerts }: StoredTransaction, other: StoredTransaction): boolean {
+    if (!alerts || !other.alerts) return true;
+    return other.alerts.some((otherAlert) => alerts.some((alert) => hasSameInstitution(alert, otherAlert)));
+}
+
 /** Recognises money that came back without the reference of its payment. */
 function isReturnPair(debit: StoredTransaction, credit: StoredTransaction): boolean {
-    if (!isReturn(credit)) return false;
-    if (!credit.alerts?.some((alert) => debit.alerts?.some((other) => hasSameInstitution(alert, other))))
-        return false;
+    if (!isReturn(credit) || !hasCompatibleInstitution(debit, credit)) return false;
     const isSameMerchant = hasCompatibleMerchant(debit, credit);
     if (credit.paymentKind === "refund") return debit.isTransfer === true && isSameMerchant;
     const isOwnMoney = debit.isTransfer === true || debit.paymentKind === "cashWithdrawal";
-    return isOwnMoney || (isSameMerchant && !hasDifferentReference(debit, credit));
+    // The reversal of own money can have any reference, and any merchant if the institution is known to match.
+    if (isOwnMoney) return isSameMerchant || Boolean(debit.alerts && credit.alerts);
+    return isSameMerchant && !hasDifferentReference(debit, credit);
 }
 
 function matchPair(
@@ -67,8 +72,9 @@ function matchPair(
     if (hasSharedReference(debit, credit)) return ["reference", intervalMs];
     if (intervalMs <= DOUBLE_ALERT_WINDOW_MS && isTopUpPair(debit, credit))
         return [debit.paymentKind === "walletTopUp" ? "namedTopUp" : "unnamedTopUp", intervalMs];
-    // The alert of an instant reversal can overtake that of its payment.
-    const isInWindow = delayMs >= -DOUBLE_ALERT_WINDOW_MS && delayMs <= SETTLEMENT_WINDOW_MS;
+    // The alert of an instant reversal can precede that of its payment. A statement row is often dated noon.
+    const toleranceMs = debit.alerts && credit.alerts ? DOUBLE_ALERT_WINDOW_MS : DAY_MS / 2;
+    const isInWindow = delayMs >= -toleranceMs && delayMs <= SETTLEMENT_WINDOW_MS;
     if (!isInWindow || !isReturnPair(debit, credit)) return undefined;
     if (debit.pairing) return ["returnOfCompletedTransfer", intervalMs];
     return [hasSharedMerchantWord(debit, credit) ? "namedReturn" : "unnamedReturn", intervalMs];
@@ -78,9 +84,10 @@ function findCounterpart(rows: StagedRows, row: StoredTransaction): StoredTransa
     const payment = getReportedPayment(row);
     const isDebit = payment.direction === "out";
     const oppositePayment = { ...payment, direction: isDebit ? "in" : "out" } as const;
+    const referenceHashes = new Set(listReferenceHashes(row));
     const candidates = [
-        ...(row.alerts ?? []).flatMap(({ referenceHash }) => rows.findByKey("referenceHash", referenceHash)),
-        ...rows.findNearby("alertBucket", oppositePayment),
+        ...[...referenceHashes].flatMap((referenceHash) => rows.findByKey("referenceHash", referenceHash)),
+        ...(row.alerts ? rows.findNearby("alertBucket", oppositePayment) : []),
         ...(isDebit ? rows.findNearby("returnBucket", oppositePayment) : []),
         ...(isReturn(row) ? rows.findNearby("debitBucket", oppositePayment) : []),
     ];
@@ -111,7 +118,9 @@ function pairRow(
 
 /** Hides `inputRow` if it moves the user's own money, together with the opposite half if that is known. */
 export function markTransfers(rows: StagedRows, inputRow: StoredTransaction): void {
-    let row = isTransferKind(inputRow.paymentKind) ? hideTransfer(rows, inputRow) : inputRow;
+    const isOwnTransfer =
+        inputRow.paymentKind === "walletTopUp" || inputRow.paymentKind === "cardBillPayment";
+    let row = isOwnTransfer ? hideTransfer(rows, inputRow) : inputRow;
     // A debit can have two counterparts: the credit of its transfer, and a later reversal.
     for (
         let counterpart = findCounterpart(rows, row);

@@ -1,10 +1,11 @@
 import { listMerchantWords } from "@dinkhata/domain/duplicates/merchantWords";
 
-import type { BucketFields, StoredAlert } from "../../../../state/storedAlert";
-import type { StoredTransaction } from "../../../../state/transactionRecords";
-import { getInstitutionName } from "../senders/resolveSender";
+import type { StoredAlert } from "../storedAlert";
+import type { StoredTransaction } from "../transactionRecords";
 
-export function hasSameAmount(left: BucketFields, right: BucketFields): boolean {
+type Money = Pick<StoredAlert, "amount" | "currency">;
+
+export function hasSameAmount(left: Money, right: Money): boolean {
     return left.amount === right.amount && left.currency === right.currency;
 }
 
@@ -18,10 +19,7 @@ export function hasCompatibleMerchant(left: StoredTransaction, right: StoredTran
 }
 
 export function hasSameInstitution(left: StoredAlert, right: StoredAlert): boolean {
-    const [leftName, rightName] = [left, right].map(
-        ({ senderHeader }) => getInstitutionName(senderHeader) ?? senderHeader,
-    );
-    return leftName === rightName;
+    return (left.institution ?? left.senderHeader) === (right.institution ?? right.senderHeader);
 }
 
 type Referenced = Pick<StoredAlert, "referenceHash">;

@@ -1,0 +1,11 @@
+import type { PaymentKind } from "../narration/paymentKind";
+
+/** The merchant of a payment whose alert or narration names none. */
+export const DEFAULT_MERCHANTS: Record<PaymentKind, string> = {
+    payment: "",
+    refund: "",
+    reversal: "",
+    cashWithdrawal: "Cash withdrawal",
+    walletTopUp: "Wallet top-up",
+    cardBillPayment: "Credit card bill",
+};
