@@ -87,7 +87,7 @@ export async function loadRecordStore<Row extends StoredRecord, IndexName extend
     function replaceRow(row: Row): void {
         const previousRow = rowsById.get(row.id);
         rowsById.set(row.id, row);
-        for (const index of [timeIndex, unsyncedIndex, ...keyIndexes.values()]) {
+        for (const index of [unsyncedIndex, ...keyIndexes.values()]) {
             if (previousRow) index.removeRow(previousRow);
             index.insertRow(row);
         }
@@ -100,6 +100,7 @@ export async function loadRecordStore<Row extends StoredRecord, IndexName extend
             entries: shardWrite.entries,
             applyToMemory() {
                 shardWrite.applyToMemory();
+                timeIndex.putRows(rows, (id) => rowsById.get(id));
                 rows.forEach(replaceRow);
                 setState({ lastWrittenRows: rows });
             },

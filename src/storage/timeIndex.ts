@@ -3,8 +3,8 @@ import type { TimeRange, Timestamp } from "@dinkhata/domain/time/localDay";
 export interface TimeIndex<Row> {
     /** Oldest first. */
     rows: readonly Row[];
-    insertRow(row: Row): void;
-    removeRow(row: Row): void;
+    /** Inserts `nextRows`, each in place of the version that `findPreviousRow` returns for its id. */
+    putRows(nextRows: readonly Row[], findPreviousRow: (id: string) => Row | undefined): void;
     /** Oldest first. */
     listRange(range: TimeRange): Row[];
 }
@@ -19,9 +19,11 @@ export function createTimeIndex<Row extends { id: string }>(
         return rowTimestamp === timestamp ? row.id < id : rowTimestamp < timestamp;
     }
 
-    const rows = [...initialRows].sort((left, right) =>
-        isBefore(left, getTimestamp(right), right.id) ? -1 : 1,
-    );
+    function compareRows(left: Row, right: Row): number {
+        return isBefore(left, getTimestamp(right), right.id) ? -1 : 1;
+    }
+
+    const rows = [...initialRows].sort(compareRows);
 
     function findLowerBound(timestamp: Timestamp, id = ""): number {
         let [low, high] = [0, rows.length];
@@ -33,10 +35,35 @@ export function createTimeIndex<Row extends { id: string }>(
         return low;
     }
 
+    /** Moves each stored row at most once. A splice per row would move it once for every older new row. */
+    function insertRows(newRows: Row[]): void {
+        const insertions = newRows
+            .sort(compareRows)
+            .map((row, offset) => ({ row, offset, index: findLowerBound(getTimestamp(row), row.id) }));
+        let endIndex = rows.length;
+        for (const row of newRows) rows.push(row);
+        for (const { row, offset, index } of insertions.reverse()) {
+            for (; endIndex > index; endIndex -= 1) rows[endIndex + offset] = rows[endIndex - 1] as Row;
+            rows[index + offset] = row;
+        }
+    }
+
     return {
         rows,
-        insertRow: (row) => void rows.splice(findLowerBound(getTimestamp(row), row.id), 0, row),
-        removeRow: (row) => void rows.splice(findLowerBound(getTimestamp(row), row.id), 1),
+        putRows(nextRows, findPreviousRow) {
+            const newRows: Row[] = [];
+            for (const row of nextRows) {
+                const previousRow = findPreviousRow(row.id);
+                const keepsIndex = previousRow && getTimestamp(previousRow) === getTimestamp(row);
+                if (keepsIndex) {
+                    rows[findLowerBound(getTimestamp(row), row.id)] = row;
+                    continue;
+                }
+                if (previousRow) rows.splice(findLowerBound(getTimestamp(previousRow), row.id), 1);
+                newRows.push(row);
+            }
+            insertRows(newRows);
+        },
         listRange: ({ start, end }) => rows.slice(findLowerBound(start), findLowerBound(end)),
     };
 }
