@@ -19,6 +19,9 @@ const CASES_BY_RULE: Record<string, [string, number][]> = {
         ["चाय २५", 25],
         ["৪০ cha", 40],
         ["40 rupees and 50 paise", 40.5],
+        ["99 rupees 50", 99.5],
+        ["ninety nine rupees fifty for milk", 99.5],
+        ["200 rupees 30 roti", 200],
     ],
     "speech-to-text punctuation": [
         ["Auto, eighty rupees.", 80],
@@ -101,6 +104,23 @@ const CASES_BY_RULE: Record<string, [string, number][]> = {
         ["2bhk 15000 per month", 15000],
         ["chai 20 samosa 15 total 35", 35],
     ],
+    "counted cash": [
+        ["2 500 rupee notes", 1000],
+        ["two five hundred rupee notes to the driver", 1000],
+        ["3 notes of ₹200", 600],
+        ["500 ke do note diye", 1000],
+        ["a 500 rupee note", 500],
+        ["physics notes 200", 200],
+    ],
+    "sums that were not paid": [
+        ["got a 200 rupee discount paid 1800 for jeans", 1800],
+        ["shirt 900 discount 200", 900],
+        ["₹100 off pizza 349", 349],
+        ["auto 80 got 20 rupees change", 80],
+        ["paid 500 got 50 rs cashback", 500],
+        ["50 rs cashback on 500 recharge", 50],
+        ["oil change 450 discount 50", 450],
+    ],
     corrections: [
         ["auto eighty no ninety", 90],
         ["Lunch 200 rupees, no wait, 250.", 250],
@@ -146,6 +166,8 @@ describe("parseTransactionText amount", () => {
     it.each([
         "bus 25 chai 10",
         "samosa 4, 100",
+        "samosa 2 rupees 40",
+        "five ten rupee coins",
         "lunch 500 chai 20",
         "pen twenty and book ninety rupees",
         "snacks 200-300",

@@ -47,8 +47,11 @@ export const MAX_VALUE_BY_LABEL: ReadonlyMap<string, number> = new Map([
 export const NUMBERED_NOUNS = createTermSet(`
     bus, train, flight, platform, gate, terminal, coach, nh, highway, lane, ward, level, token, season,
     odometer, seat, room, flat, house, shop, plot, block, table, class, card, account, order, invoice, model,
-    balance, discount, change, mrp, dolo, crocin, paracetamol
+    dolo, crocin, paracetamol
 `);
+
+/** A sum beside one of these is the amount only when the text has no other, even if it has a currency. */
+export const UNPAID_SUM_WORDS = createTermSet("discount, off, saved, change, balance, left, remaining, mrp");
 
 export const TOTAL_WORDS = createTermSet("total, =, altogether, kul, my share, mera hissa");
 export const CORRECTION_WORDS = createTermSet(`

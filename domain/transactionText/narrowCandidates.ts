@@ -1,7 +1,21 @@
 import type { Decimal } from "decimal.js";
 
-import { CONJUNCTIONS, NUMBERED_NOUNS, PRICE_PREFIXES, PRICE_SUFFIXES, TOTAL_WORDS } from "./amountWords";
-import { getLabel, hasCurrency, isInCode, isLakhOrLitres, MIN_USUAL_PRICE } from "./numberRoles";
+import {
+    CONJUNCTIONS,
+    NUMBERED_NOUNS,
+    PRICE_PREFIXES,
+    PRICE_SUFFIXES,
+    TOTAL_WORDS,
+    UNPAID_SUM_WORDS,
+} from "./amountWords";
+import {
+    getLabel,
+    hasCurrency,
+    hasNumberBefore,
+    isInCode,
+    isLakhOrLitres,
+    MIN_USUAL_PRICE,
+} from "./numberRoles";
 import { getWord, hasWord, skipKinds, type Token } from "./token";
 import { findSpendingCategory } from "../categories/classifyCategory";
 
@@ -68,6 +82,19 @@ const PREFERENCES: readonly Preference[] = [
 const isTotal: Preference = (tokens, { index }) =>
     TOTAL_WORDS.has(getWord(tokens, skipKinds(tokens, index - 1, -1, ["punctuation", "currency", "filler"])));
 
+/** False for the 200 of "200 rupee discount" and of "discount of ₹200". */
+const isPaidSum: Preference = (tokens, { index }) => {
+    const labelIndex = skipKinds(tokens, index - 1, -1, ["currency"]) + 1;
+    const label = getLabel(tokens, getWord(tokens, labelIndex - 1) === "of" ? labelIndex - 1 : labelIndex);
+    const suffixIndex = skipKinds(tokens, index + 1, 1, ["currency"]);
+    // In "shirt 900 discount 200", the word labels the number after it.
+    const hasOwnNumber = tokens[skipKinds(tokens, suffixIndex + 1, 1, ["currency", "connector"])]?.value;
+    // A cashback is the transaction itself when it comes first: "50 cashback on 500 recharge".
+    return ![label, hasOwnNumber ? "" : getWord(tokens, suffixIndex)].some(
+        (word) => UNPAID_SUM_WORDS.has(word) || (word === "cashback" && hasNumberBefore(tokens, index)),
+    );
+};
+
 /** Food and fares have no model numbers, so a number after one is its price. */
 function isAfterFoodOrFare(tokens: readonly Token[], { index }: Candidate): boolean {
     const label = getLabel(tokens, index);
@@ -99,7 +126,7 @@ export function narrowCandidates(
         const preferred = rivals.filter((candidate) => isPreferred(tokens, candidate, rivals));
         return preferred.length > 0 ? preferred : rivals;
     }
-    const prices = [isTotal, isPlausiblePrice].reduce(applyPreference, candidates);
+    const prices = [isTotal, isPlausiblePrice, isPaidSum].reduce(applyPreference, candidates);
     return prices.length > MAX_RIVAL_COUNT || isPriceList(tokens, prices)
         ? prices
         : PREFERENCES.reduce(applyPreference, prices);

@@ -28,7 +28,8 @@ export const FIXED_PHRASES = createTermSet(`
     99 acres, microsoft 365, one way, one time, 2 wheeler, 4 wheeler, two wheeler, four wheeler, google one,
     sun direct, sun nxt, sun cream, sun screen, sun glasses, sun flower, sun pharma, note book, vitamin a,
     after tax, post tax, chicken 65 biryani, india today, black friday, good friday, tgi fridays, just dial,
-    per month, per day, per week, per year, per night
+    per month, per day, per week, per year, per night,
+    oil change
 `);
 
 export const NAME_HOMOGRAPHS = createTermSet("diya, dia, di, mili, aaya");

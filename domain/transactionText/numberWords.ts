@@ -85,5 +85,7 @@ export const HOMOGRAPHS: ReadonlySet<string> = new Set([
 ]);
 
 export const PAISE_WORDS = createTermSet("paise, paisa, पैसे, cents");
+export const CASH_NOUNS = createTermSet("note, notes, coin, coins, sikka, sikke, नोट");
+export const DENOMINATIONS: ReadonlySet<number> = new Set([1, 2, 5, 10, 20, 50, 100, 200, 500, 2000]);
 export const MULTIPLICATION_WORDS = createTermSet("x, ×, *, into, times");
 export const ADDITION_WORDS = createTermSet("+, plus");

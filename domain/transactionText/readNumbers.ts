@@ -1,7 +1,8 @@
 import { Decimal } from "decimal.js";
 
+import { matchCashCount } from "./matchCashCount";
 import { matchNumber } from "./matchNumber";
-import { isQuantity, MAX_COUNT } from "./numberRoles";
+import { isQuantity, MAX_COUNT, MIN_USUAL_PRICE } from "./numberRoles";
 import { ADDITION_WORDS, MULTIPLICATION_WORDS, PAISE_WORDS } from "./numberWords";
 import { getWord, mergeTokens, skipKinds, type Token } from "./token";
 import { collectMatches, type Match } from "../categories/phraseIndex";
@@ -21,6 +22,19 @@ function matchPaise(tokens: readonly Token[], start: number): Match<Decimal> | u
     // "paise" also means money: "500 paise diye".
     if (!paise?.lt(PAISE_PER_RUPEE) || !PAISE_WORDS.has(getWord(tokens, index + 1))) return undefined;
     return { value: paise.div(PAISE_PER_RUPEE).plus(hasRupees ? firstValue : 0), start, end: index + 2 };
+}
+
+/** Reads "99 rupees 50". */
+function matchUnmarkedPaise(tokens: readonly Token[], start: number): Match<Decimal> | undefined {
+    const [rupees, paise] = [tokens[start]?.value, tokens[start + 2]?.value];
+    if (!rupees || !paise || !/^(?:rup|रुप)/.test(getWord(tokens, start + 1))) return undefined;
+    // "80 rupees 80" repeats the amount, and "200 rupees 30 roti" adds a count.
+    const isSeparate =
+        paise.eq(rupees) || ["content", "unit", "currency"].includes(tokens[start + 3]?.kind ?? "");
+    if (isSeparate || !/^\d\d$/.test(paise.toFixed())) return undefined;
+    // "samosa 2 rupees 40" could also be a count and a price.
+    const isAmbiguous = rupees.lt(MIN_USUAL_PRICE) && tokens[start - 1]?.kind === "content";
+    return { value: paise.div(PAISE_PER_RUPEE).plus(isAmbiguous ? NaN : rupees), start, end: start + 3 };
 }
 
 function createOperationMatcher(operators: ReadonlySet<string>, operation: "mul" | "add"): NumberMatcher {
@@ -48,6 +62,8 @@ function createOperationMatcher(operators: ReadonlySet<string>, operation: "mul"
 const NUMBER_MATCHERS: readonly NumberMatcher[] = [
     matchNumber,
     matchPaise,
+    matchUnmarkedPaise,
+    matchCashCount,
     createOperationMatcher(MULTIPLICATION_WORDS, "mul"),
     createOperationMatcher(ADDITION_WORDS, "add"),
 ];
