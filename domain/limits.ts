@@ -16,4 +16,5 @@ export const RECORDING_TOLERANCE_SECONDS = 1;
 export const MAX_RECORDING_BYTES = 1024 * 1024;
 export const MAX_CSV_BYTES = 5 * 1024 * 1024;
 export const MAX_CSV_ROWS = 5000;
+export const MAX_CSV_COLUMNS = 256;
 export const REQUEST_TIMEOUT_MS = 10_000;

@@ -178,6 +178,25 @@ describe("transfers", () => {
         expect(listStoredRows()).toMatchObject([TRANSFER, { hidden: false }]);
     });
 
+    it.each([
+        ["Credit limit,150000", "Credit", true],
+        ["Savings account", "Credit", false],
+        ["Never share your card number", "Credit,Balance", false],
+    ])(
+        "below %j and a header ending in %j, gives a received payment hidden=%s",
+        async (heading, labels, hidden) => {
+            const { transactions } = readStatement([
+                heading,
+                `Date,Narration,Debit,${labels}`,
+                "01/12/2026,POS CARD NO 4410 DMART,900,",
+                "02/12/2026,PAYMENT RECEIVED,,9500",
+                "03/12/2026,PAYU PAYMENTS,,300",
+            ]);
+            await importRows(runtime, await buildImportRows(runtime, transactions));
+            expect(listStoredRows().map((row) => row.hidden)).toEqual([false, hidden, false]);
+        },
+    );
+
     it("does not take a wallet that is the source of funds for a top-up", async () => {
         const { transactions } = readStatement([
             "Date,Activity,Source/Destination,Debit,Credit",

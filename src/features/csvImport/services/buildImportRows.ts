@@ -16,6 +16,9 @@ import type { StoredTransaction } from "../../../state/transactionRecords";
 
 /** Rows that are built between two renders of the progress bar. */
 const CHUNK_SIZE = 100;
+/** Tells a bill payment from the other credits on a card, which name a merchant or a reward. */
+const CARD_PAYMENT_WORDING =
+    /\b(?:(?:re)?payment|pymt|pmt)(?: received| recd| via|$)|\b(?:bbps|neft|imps|nach)\b|^auto ?(?:pay|debit)\b/i;
 
 function selectCategory(
     corrections: CategoryCorrections,
@@ -30,17 +33,18 @@ function selectCategory(
     return applyCategoryCorrection(corrections, { merchant, direction, category }).category;
 }
 
-function classifyTypeLabel({ typeLabel, direction }: StatementTransaction): PaymentKind {
-    const { kind } = parseNarration(typeLabel);
-    // A payment app gives any money in the type "Payment received".
-    return kind === "cardBillPayment" && direction === "in" ? "payment" : kind;
+/** Classifies a row whose narration alone shows an ordinary payment. */
+function classifyByContext({ narration, typeLabel, isCardCredit }: StatementTransaction): PaymentKind {
+    if (isCardCredit && [narration, typeLabel].some((text) => CARD_PAYMENT_WORDING.test(text)))
+        return "cardBillPayment";
+    return typeLabel === "" ? "payment" : parseNarration(typeLabel).kind;
 }
 
 async function buildImportRow(context: StoreContext, row: StatementTransaction): Promise<StoredTransaction> {
     const { stores, dependencies } = context;
     const { amount, direction, currency, occurredAt, typeLabel } = row;
     const narration = parseNarration(row.narration || typeLabel);
-    const paymentKind = narration.kind === "payment" && typeLabel ? classifyTypeLabel(row) : narration.kind;
+    const paymentKind = narration.kind === "payment" ? classifyByContext(row) : narration.kind;
     const merchant = narration.merchant || DEFAULT_MERCHANTS[paymentKind];
     // The narration has the reference that the bank's alert prints. The column can hold another number.
     const reference = narration.reference ?? row.reference;

@@ -1,10 +1,9 @@
-import { MAX_CSV_BYTES, MAX_CSV_ROWS } from "@dinkhata/domain/limits";
+import { MAX_CSV_BYTES, MAX_CSV_COLUMNS, MAX_CSV_ROWS } from "@dinkhata/domain/limits";
 import { formatCount } from "@dinkhata/domain/text/formatCount";
 import { toStorableLine } from "@dinkhata/domain/text/storableText";
 
 import type { RowErrorCause, RowFault } from "./rows/rowError";
 import type { StatementErrorCode } from "./statementError";
-import { MAX_COLUMN_COUNT } from "./table/splitRows";
 
 export type FileFailure = StatementErrorCode | "unreadable";
 
@@ -13,7 +12,7 @@ const SAVE_AS_UTF8 = "Open it in Excel or Google Sheets, save it as CSV UTF-8, a
 export const FILE_FAILURE_MESSAGES: Record<FileFailure, string> = {
     tooLarge: `This file is larger than ${MAX_CSV_BYTES / 1024 ** 2} MB. Download a shorter period as CSV and try again.`,
     tooManyRows: `This file has more than ${formatCount(MAX_CSV_ROWS, "row")}. Split it and try again.`,
-    tooManyColumns: `This file has more than ${MAX_COLUMN_COUNT} columns. Choose a statement with one transaction on each line.`,
+    tooManyColumns: `This file has more than ${MAX_CSV_COLUMNS} columns. Choose a statement with one transaction on each line.`,
     empty: "This file is empty. Download the statement again.",
     pdf: "This is a PDF. Download the statement from your bank as CSV instead.",
     spreadsheet: `This is a spreadsheet or ZIP file, not a CSV. ${SAVE_AS_UTF8}`,

@@ -78,6 +78,16 @@ export function parseAmountCell(cell: string, decimalSeparator: DecimalSeparator
     return { amount, sign: sign?.[0] ?? "none", currency: findCurrency(affixes) };
 }
 
+export function toMinorUnits(amount: Amount, isNegative: boolean): number {
+    return Number(amount.replace(".", "")) * (isNegative ? -1 : 1);
+}
+
+/** Returns the signed value of `cell` in minor units, or null if it is no amount. */
+export function parseMinorUnits(cell: string, decimalSeparator: DecimalSeparator): number | null {
+    const amountCell = parseAmountCell(cell, decimalSeparator);
+    return amountCell && toMinorUnits(amountCell.amount, ["minus", "debit"].includes(amountCell.sign));
+}
+
 export function isAmountCell(cell: string): boolean {
     return (parseAmountCell(cell, ".") ?? parseAmountCell(cell, ",")) !== null;
 }

@@ -1,17 +1,12 @@
 import { SAMPLE_SIZE } from "./selectColumn";
-import { parseAmountCell } from "../cells/parseAmountCell";
-import type { StatementTable, TableColumn } from "../table/readTable";
+import { parseMinorUnits } from "../cells/parseAmountCell";
+import type { StatementTable } from "../table/readTable";
 
 /** Returns the signed values of the first SAMPLE_SIZE data rows in minor units, with 0 for any other cell. */
-export function readMinorUnits(table: StatementTable, column: TableColumn): number[] {
-    return table.dataRows.slice(0, SAMPLE_SIZE).map(({ cells }) => {
-        const cell = parseAmountCell(cells[column.index] ?? "", table.decimalSeparator);
-        return cell ? toMinorUnits(cell.amount, cell.sign === "minus" || cell.sign === "debit") : 0;
-    });
-}
-
-export function toMinorUnits(amount: string, isNegative: boolean): number {
-    return Number(amount.replace(".", "")) * (isNegative ? -1 : 1);
+export function readMinorUnits(table: StatementTable, columnIndex: number): number[] {
+    return table.dataRows
+        .slice(0, SAMPLE_SIZE)
+        .map(({ cells }) => parseMinorUnits(cells[columnIndex] ?? "", table.decimalSeparator) ?? 0);
 }
 
 /** Counts the adjacent rows whose balances differ by the later row's amount, oldest or newest first. */

@@ -37,6 +37,8 @@ export type SignRule = keyof typeof SIGN_RULES;
 export interface ColumnMapping {
     /** 0-based column indexes. */
     columns: Partial<Record<ColumnRole, number>>;
+    /** The index of the running balance, whose changes give the sign of amounts that have none. */
+    balanceIndex?: number;
     dateOrder: DateOrder;
     amountLayout: AmountLayout;
     /** Not used by the "debitCredit" layout. */

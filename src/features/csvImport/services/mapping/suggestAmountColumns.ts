@@ -27,7 +27,7 @@ function listNumericColumns(table: StatementTable): NumericColumn[] {
     return table.columns
         .filter((column) => [undefined, "direction"].includes(column.role) && hasMostly(column, isAmountCell))
         .filter((column) => !isRowCounter(column) && !hasMostly(column, (value) => IDENTIFIER.test(value)))
-        .map((column) => ({ column, numbers: readMinorUnits(table, column) }))
+        .map((column) => ({ column, numbers: readMinorUnits(table, column.index) }))
         .filter(({ numbers }) => numbers.some(Boolean));
 }
 

@@ -76,10 +76,11 @@ export function suggestMapping(
             status: selectLabelledColumn(otherColumns, "status")?.index,
             currency: labelCurrency ? undefined : selectLabelledColumn(otherColumns, "currency")?.index,
         },
+        balanceIndex: balance?.index,
         dateOrder: suggestDateOrder(date?.values ?? [], lastDate),
         amountLayout: selectAmountLayout(amountColumns),
         signRule: "negativeOut",
         currency: labelCurrency ?? findPreambleCurrency(table) ?? defaultCurrency,
     };
-    return suggestDirections(table, mapping, balance);
+    return suggestDirections(table, mapping);
 }

@@ -1,6 +1,7 @@
 import { ZERO_AMOUNT } from "@dinkhata/domain/money/amount";
 import type { Direction, Transaction } from "@dinkhata/domain/schemas/transaction";
 
+import { readBalanceSigns } from "./readBalanceSigns";
 import type { RowFault } from "./rowError";
 import {
     type AmountCell,
@@ -57,13 +58,14 @@ export function collectSigns(table: StatementTable, mapping: ColumnMapping): Set
 
 function createSingleColumnReader(table: StatementTable, mapping: ColumnMapping): MoneyReader {
     const signs = collectSigns(table, mapping);
-    const isMarkerRequired = signs.has("debit") && signs.has("credit");
+    const balanceSigns = signs.size === 1 && signs.has("none") ? readBalanceSigns(table, mapping) : undefined;
+    const isSignRequired = balanceSigns !== undefined || (signs.has("debit") && signs.has("credit"));
     return (cells) => {
         const cell = readAmount(table, getCell(cells, mapping, "amount"));
         if ("cause" in cell) return cell;
-        const sign = readSign(cells, mapping, cell);
+        const sign = balanceSigns?.get(cells) ?? readSign(cells, mapping, cell);
         if (sign === null) return { cause: "unknownDirection", value: getCell(cells, mapping, "direction") };
-        if (sign === "none" && isMarkerRequired) return { cause: "unknownDirection", value: "" };
+        if (sign === "none" && isSignRequired) return { cause: "unknownDirection", value: "" };
         return buildMoney(cells, mapping, cell, SIGN_RULES[mapping.signRule][sign]);
     };
 }

@@ -8,6 +8,7 @@ import { parseReferenceCell } from "../cells/parseReferenceCell";
 import { type ColumnMapping, getCell, LAYOUT_ROLES } from "../mapping/columnMapping";
 import { isTextCell } from "../table/classifyRow";
 import type { HeaderRole } from "../table/headerRoles";
+import { isCardStatement } from "../table/isCardStatement";
 import type { StatementTable } from "../table/readTable";
 import type { TextRow } from "../table/splitRows";
 
@@ -19,6 +20,8 @@ export interface StatementTransaction extends Money {
     typeLabel: string;
     /** The normalised cell of the reference column. */
     reference: string | null;
+    /** Money in on a credit card's statement. */
+    isCardCredit: boolean;
 }
 
 export type RowReader = (row: TextRow) => StatementTransaction | RowFault;
@@ -74,6 +77,8 @@ export function createRowReader(
     { mapping, timezone, lastDate }: RowOptions,
 ): RowReader {
     const readMoney = createMoneyReader(table, mapping);
+    // The footer of a bank account's statement can mention cards, but its table has a balance.
+    const isCard = mapping.balanceIndex === undefined && isCardStatement(table);
     // toTimestamp is the slowest step of a row, and rows without a time share their result.
     const timestampCache = new Map<string, Timestamp>();
 
@@ -102,6 +107,7 @@ export function createRowReader(
             narration: isBlankCell(narration) ? "" : narration,
             typeLabel: getCell(cells, mapping, "type"),
             reference: parseReferenceCell(getCell(cells, mapping, "reference")),
+            isCardCredit: isCard && money.direction === "in",
         };
     }
 

@@ -72,7 +72,6 @@ export function readRows(table: StatementTable, options: RowOptions): StatementR
         }
     });
 
-    output.errors.push(...listOutsideErrors(table, mapping, readRow));
-    output.errors.sort((left, right) => left.lineNumber - right.lineNumber);
-    return output;
+    const errors = [...output.errors, ...listOutsideErrors(table, mapping, readRow)];
+    return { ...output, errors: errors.sort((left, right) => left.lineNumber - right.lineNumber) };
 }

@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 
-import { MAX_CSV_ROWS } from "@dinkhata/domain/limits";
+import { MAX_CSV_COLUMNS, MAX_CSV_ROWS } from "@dinkhata/domain/limits";
 
 import { StatementError } from "../statementError";
 
@@ -14,7 +14,6 @@ export interface TextRow {
     followsBlankRow: boolean;
 }
 
-export const MAX_COLUMN_COUNT = 256;
 /** Bounds the work before transactions can be counted. It allows for wrapped narrations and page headers. */
 const MAX_TEXT_ROW_COUNT = 4 * MAX_CSV_ROWS;
 const MAX_CELL_LENGTH = 400;
@@ -67,12 +66,12 @@ export function splitRows(fileText: string, delimiter: string): TextRow[] {
             return;
         }
         const fieldCount = fields.length;
-        if (fields.slice(MAX_COLUMN_COUNT).some(Boolean))
+        if (fields.slice(MAX_CSV_COLUMNS).some(Boolean))
             throw new StatementError(
                 "tooManyColumns",
-                `fieldCount=${fieldCount} exceeds MAX_COLUMN_COUNT=${MAX_COLUMN_COUNT}`,
+                `fieldCount=${fieldCount} exceeds MAX_CSV_COLUMNS=${MAX_CSV_COLUMNS}`,
             );
-        const cells = fields.slice(0, MAX_COLUMN_COUNT).map(cleanCell);
+        const cells = fields.slice(0, MAX_CSV_COLUMNS).map(cleanCell);
         while (cells.at(-1) === "") cells.pop();
         if (rows.push({ lineNumber, cells, fieldCount, followsBlankRow }) > MAX_TEXT_ROW_COUNT)
             throw new StatementError(
