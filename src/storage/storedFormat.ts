@@ -1,7 +1,7 @@
 import type { z } from "zod";
 
 /** Raise it, with a migration in `decodeEntry`, when stored data no longer fits its schema. */
-const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 1;
 
 export function encodeEntry(data: unknown): string {
     return JSON.stringify({ version: FORMAT_VERSION, data });
