@@ -6,6 +6,8 @@ it.each([
     ["taxi 30 aed", "INR", "AED"],
     ["12 euros museum", "INR", "EUR"],
     ["chai ₹20", "USD", "INR"],
+    ["chai 20 rupees", "USD", "INR"],
+    ["Rs. 20 chai", "AED", "INR"],
     ["2500 saree", "INR", "INR"],
     ["dollar store 300", "INR", "INR"],
 ])("reads %j with accountCurrency=%s as %s", (text, accountCurrency, expectedCurrency) => {

@@ -1,6 +1,11 @@
 import { CURRENCIES, getCurrencySymbol } from "@dinkhata/domain/money/currencies";
 
-const CURRENCY_ALIASES: Record<string, string> = { INR: "₹", EUR: "€|euros?", GBP: "£", AED: "dirhams?" };
+const CURRENCY_ALIASES: Record<string, string> = {
+    INR: "₹|rs\\.?|rupees?",
+    EUR: "€|euros?",
+    GBP: "£",
+    AED: "dirhams?",
+};
 const DOLLAR_ALIASES = "\\$|dollars?";
 
 function isBesideNumber(text: string, aliases: string): boolean {
