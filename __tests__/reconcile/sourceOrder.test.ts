@@ -1,3 +1,5 @@
+import fc from "fast-check";
+
 import { DEFAULT_TIMEZONE, toLocalDate } from "@dinkhata/domain/time/localDay";
 
 import { buildImportRows } from "../../src/features/csvImport/services/buildImportRows";
@@ -181,4 +183,63 @@ it("pairs every row of a file that has more equal payments than one lookup retur
         Array(150).fill(buildLine(0, cells)),
     );
     expect(await importLines(app, ...lines)).toMatchObject({ importedCount: 300, transferCount: 300 });
+});
+
+describe("random payments with few distinct amounts, days and merchants", () => {
+    const paymentArbitrary = fc.record({
+        dayIndex: fc.nat(3),
+        amount: fc.constantFrom(20, 500),
+        name: fc.constantFrom("PVR", "DMART"),
+        kind: fc.constantFrom("card", "upi", "doubleAlert", "transfer", "reversal"),
+    });
+
+    function buildReports({ dayIndex, amount, name, kind }, index: number) {
+        const minute = dayIndex * DAY_MINUTES + index * 10;
+        const buildUpiLine = (code: string, cells: string) =>
+            buildLine(dayIndex, `UPI/${code}/${700_000_000_001 + index}/${name}/HDFC,${cells}`);
+        const buildLaterAlert = (template) => buildAlert(template, minute + 1, amount, name, index + 1);
+        const debitAlert = buildAlert("upiDebit", minute, amount, name, index + 1);
+        const debitLine = buildUpiLine("DR", `${amount},`);
+        const [alerts, lines] = {
+            card: [[buildLaterAlert("cardPurchase")], [buildLine(dayIndex, `${name},${amount},`)]],
+            upi: [[debitAlert], [debitLine]],
+            doubleAlert: [
+                [buildAlert("appPayment", minute - 1, amount, name, 900 + index), debitAlert],
+                [debitLine],
+            ],
+            transfer: [
+                [debitAlert, buildLaterAlert("upiCredit")],
+                [debitLine, buildUpiLine("CR", `,${amount}`)],
+            ],
+            reversal: [
+                [debitAlert, buildLaterAlert("reversal")],
+                [debitLine, buildUpiLine("REV", `,${amount}`)],
+            ],
+        }[kind];
+        return { alerts, lines };
+    }
+
+    it.each(["scan import", "import scan import"])(
+        "count once each after: %s",
+        async (stepNames) => {
+            await fc.assert(
+                fc.asyncProperty(fc.array(paymentArbitrary, { minLength: 1 }), async (payments) => {
+                    const reports = [...payments]
+                        .sort((left, right) => left.dayIndex - right.dayIndex)
+                        .map(buildReports);
+                    const rows = await runSteps(stepNames, {
+                        alerts: reports.flatMap(({ alerts }) => alerts),
+                        lines: reports.flatMap(({ lines }) => lines),
+                    });
+                    const expectedAmounts = payments
+                        .filter(({ kind }) => kind !== "transfer" && kind !== "reversal")
+                        .map(({ amount }) => -amount);
+                    const countedAmounts = rows.filter((row) => !row.endsWith(")")).map(parseFloat);
+                    expect(countedAmounts.sort()).toEqual(expectedAmounts.sort());
+                }),
+                { seed: 1, numRuns: 50 },
+            );
+        },
+        60_000,
+    );
 });
