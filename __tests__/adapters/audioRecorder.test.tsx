@@ -108,7 +108,7 @@ describe.each(["android", "ios"] as const)("on %s", (platform) => {
         jest.spyOn(Platform, "select").mockImplementation((values) => values[platform]);
     });
 
-    it("records, reads the completed file and deletes it on dispose", async () => {
+    it("records, reads the completed file and deletes it on releaseRecorder", async () => {
         const recording = await createAudioRecorder().startRecording();
         expect(recording.getStatus()).toEqual({ isRecording: true, durationMs: 1200, levelDb: -20 });
 
@@ -116,13 +116,13 @@ describe.each(["android", "ios"] as const)("on %s", (platform) => {
         expect([mediaType, ...new Uint8Array(bytes)]).toEqual(["audio/mp4", 1, 2, 3]);
         expect(recording.getStatus()).toEqual({ isRecording: false, durationMs: 0, levelDb: -160 });
 
-        await recording.dispose();
+        await recording.releaseRecorder();
         expectResourcesReleased();
         expect(AudioModule.setAudioModeAsync).toHaveBeenCalledTimes(platform === "ios" ? 2 : 0);
     });
 
-    it("stops and deletes a running recording on dispose", async () => {
-        await (await createAudioRecorder().startRecording()).dispose();
+    it("stops and deletes a running recording on releaseRecorder", async () => {
+        await (await createAudioRecorder().startRecording()).releaseRecorder();
         expectResourcesReleased();
     });
 
@@ -132,7 +132,7 @@ describe.each(["android", "ios"] as const)("on %s", (platform) => {
             mockSystem.failingMethod = methodName;
             const result = createAudioRecorder()
                 .startRecording()
-                .then((recording) => recording.dispose());
+                .then((recording) => recording.releaseRecorder());
             await expect(result).rejects.toThrow(`${methodName} failed`);
             expectResourcesReleased();
         },
@@ -143,11 +143,11 @@ describe.each(["android", "ios"] as const)("on %s", (platform) => {
         const recording = await createAudioRecorder().startRecording();
         await createAudioRecorder().deleteOrphanedRecordings();
         expect([...mockFiles.keys()]).toEqual(["file:///cache/DocumentPicker/statement.csv"]);
-        await recording.dispose();
+        await recording.releaseRecorder();
     });
 
     it("passes the native constructor every option that useAudioRecorder passes", async () => {
-        await (await createAudioRecorder().startRecording()).dispose();
+        await (await createAudioRecorder().startRecording()).releaseRecorder();
         renderHook(() => useAudioRecorder(RECORDING_OPTIONS));
         const [adapterOptions, hookOptions] = jest.mocked(AudioModule.AudioRecorder).mock.calls.flat();
         expect(adapterOptions).toMatchObject(JSON.parse(JSON.stringify(hookOptions)));

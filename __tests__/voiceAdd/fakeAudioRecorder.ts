@@ -26,7 +26,7 @@ export function createFakeAudioRecorder() {
                     levelDb: system.levelDb,
                 }),
                 stopAndReadAudio,
-                async dispose() {
+                async releaseRecorder() {
                     system.isMicrophoneOn = false;
                     system.fileCount -= 1;
                 },

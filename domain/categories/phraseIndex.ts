@@ -1,5 +1,5 @@
 /** A trie over words. */
-export interface PhraseIndex<Value> {
+interface PhraseIndex<Value> {
     value?: Value;
     children?: Map<string, PhraseIndex<Value>>;
 }

@@ -94,7 +94,7 @@ const MATCH_PASSES: readonly MatchPass[] = [
     createReferencePass("paymentKey"),
     ...createMerchantPasses([0]),
     ...createMerchantPasses([-1, 1]),
-    // Finds an edited or converted amount. It is last because a payment's fee has the same reference.
+    // Finds a converted amount. It is last because a payment's fee has the same reference.
     createReferencePass("direction"),
 ];
 

@@ -6,7 +6,7 @@ import { MAX_AMOUNT_INTEGER_DIGITS } from "../limits";
 export type Amount = string;
 
 export type AmountError = "empty" | "malformed" | "zero" | "negative" | "tooLarge" | "tooManyDecimals";
-export type AmountResult = { amount: Amount; error?: never } | { amount: null; error: AmountError };
+type AmountResult = { amount: Amount; error?: never } | { amount: null; error: AmountError };
 
 export const ZERO_AMOUNT: Amount = "0.00";
 

@@ -5,7 +5,7 @@ import { toStorableLine } from "./storableText";
 const CLEAN_MERCHANT = /^(?!.*\d{10})[!-~]+(?: [!-~]+)*$/;
 
 /** Masks each run of 10 or more digits (a phone or account number) to its last 4. */
-export function maskLongNumbers(text: string): string {
+function maskLongNumbers(text: string): string {
     return text.replace(/\d{10,}/g, (digits) => `••${digits.slice(-4)}`);
 }
 

@@ -1,6 +1,6 @@
 import { type LocalDate, type Timestamp, toLocalDate } from "./localDay";
 
-export interface DayGroup<Row> {
+interface DayGroup<Row> {
     date: LocalDate;
     rows: Row[];
 }

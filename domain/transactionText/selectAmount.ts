@@ -7,7 +7,7 @@ import { ADDITION_WORDS, MULTIPLICATION_WORDS } from "./numberWords";
 import { getWord, hasWord, skipKinds, type Token, type TokenKind } from "./token";
 import { type Amount, parseAmount } from "../money/amount";
 
-export interface AmountSelection {
+interface AmountSelection {
     amount: Amount | null;
     /** The token index of the amount, or -1. */
     amountIndex: number;

@@ -55,7 +55,7 @@ async function startRecording(recorder: ExpoRecorder, files: RecordingFiles): Pr
         await recorder.stop();
     }
 
-    async function dispose(): Promise<void> {
+    async function releaseRecorder(): Promise<void> {
         try {
             await stopRecorder();
         } finally {
@@ -72,7 +72,7 @@ async function startRecording(recorder: ExpoRecorder, files: RecordingFiles): Pr
         recorder.record();
         isRunning = true;
     } catch (error) {
-        await dispose();
+        await releaseRecorder();
         throw error;
     }
 
@@ -86,7 +86,7 @@ async function startRecording(recorder: ExpoRecorder, files: RecordingFiles): Pr
             if (!recorder.uri) throw new Error("recorder.uri is empty after stop()");
             return files.readFile(recorder.uri);
         },
-        dispose,
+        releaseRecorder,
     };
 }
 

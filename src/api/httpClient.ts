@@ -7,7 +7,7 @@ import { errorResponseSchema } from "@dinkhata/domain/schemas/apiError";
 import { ApiError } from "./apiError";
 import type { Connectivity } from "../dependencies/platform";
 
-export interface ApiRequest<Response> {
+interface ApiRequest<Response> {
     method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
     path: string;
     query?: Record<string, string>;

@@ -9,7 +9,7 @@ import {
 
 import type { HttpClient } from "./httpClient";
 
-export interface RecordApi {
+interface RecordApi {
     pushRecords(rows: readonly SyncRecord[]): Promise<PushResponse<SyncRecord>>;
     pullRecords(cursor: string): Promise<PullResponse<SyncRecord>>;
 }

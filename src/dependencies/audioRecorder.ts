@@ -17,14 +17,14 @@ export interface ActiveRecording {
     getStatus(): RecordingStatus;
     stopAndReadAudio(): Promise<RecordedAudio>;
     /** Stops the recorder if it is still running, deletes its file and releases the microphone. */
-    dispose(): Promise<void>;
+    releaseRecorder(): Promise<void>;
 }
 
 export interface AudioRecorder {
     /** Never shows the system prompt. */
     hasPermission(): Promise<boolean>;
     requestPermission(): Promise<PermissionOutcome>;
-    /** The previous recording must be disposed first. A rejection leaves no file. */
+    /** The previous recording must be released first. A rejection leaves no file. */
     startRecording(): Promise<ActiveRecording>;
     /** Deletes the files of a process that was killed while recording. No recording may be active. */
     deleteOrphanedRecordings(): Promise<void>;

@@ -1,4 +1,4 @@
-export interface PickedFile {
+interface PickedFile {
     name: string;
     /** Null when the file exceeds `maxByteCount`, in which case it is not read. */
     text: string | null;

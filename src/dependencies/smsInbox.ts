@@ -9,7 +9,7 @@ export interface SmsEnvelope {
     receivedAtMs: number;
 }
 
-export interface EnvelopeQuery {
+interface EnvelopeQuery {
     /** Exclusive. */
     beforeId: number;
     /** Inclusive. */

@@ -9,7 +9,7 @@ import type { KeyValueStore } from "../dependencies/platform";
 /** A row is at most about 2 KB, so a shard stays far below the 2 MB that Android can read as one value. */
 export const SHARD_CAPACITY = 100;
 
-export interface ShardSet<Row> {
+interface ShardSet<Row> {
     loadedRows: Row[];
     /** Shards that could not be read. They stay in storage and are never written again. */
     unreadableKeys: string[];

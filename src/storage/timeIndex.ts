@@ -1,6 +1,6 @@
 import type { TimeRange, Timestamp } from "@dinkhata/domain/time/localDay";
 
-export interface TimeIndex<Row> {
+interface TimeIndex<Row> {
     /** Oldest first. */
     rows: readonly Row[];
     /** Inserts `nextRows`, each in place of the version that `findPreviousRow` returns for its id. */

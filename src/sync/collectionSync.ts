@@ -8,7 +8,7 @@ import { takeRows } from "../storage/keyIndex";
 import type { RecordStore } from "../storage/recordStore";
 import type { StoredRecord } from "../storage/storedRecord";
 
-export interface CollectionSync {
+interface CollectionSync {
     /** Resolves to false when no row was pending. */
     pushBatch(): Promise<boolean>;
     /** Resolves to true when the server has more changes. */

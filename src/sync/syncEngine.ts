@@ -13,10 +13,10 @@ import type { ReadableStore } from "../storage/valueStore";
 /** Groups the writes of a scan or of quick edits into one pass. */
 const WRITE_DELAY_MS = 500;
 
-export interface SyncStatus {
+interface SyncStatus {
     /** There is no network, or the last pass got no usable response. */
     isOffline: boolean;
-    /** `runSuspended` is active. Other background work, such as an inbox scan, stops too. */
+    /** `runSuspended` is active. */
     isSuspended: boolean;
     /** Rises after each pass that changed data on the server. */
     uploadRevision: number;
@@ -28,6 +28,8 @@ export interface SyncEngine {
     syncNow(): Promise<boolean>;
     /** Syncs now, after local writes, on reconnect, on return to the foreground and after a backoff. */
     startAutoSync(): Unsubscribe;
+    /** True while suspended and after storage was erased. No background work may start then. */
+    isHalted(): boolean;
     /** Ends the active pass and runs `operation` while no pass runs. */
     runSuspended(operation: () => Promise<void>): Promise<void>;
 }
@@ -46,9 +48,12 @@ export function createSyncEngine(context: StoreContext, session: AccountSession)
     let failureCount = 0;
     let isAutoSyncActive = false;
 
+    function isHalted(): boolean {
+        return status.getState().isSuspended || stores.writer.status.getState().isErased;
+    }
+
     function canSync(): boolean {
-        const hasStarted = stores.account.getState().onboardingStep !== "welcome";
-        return hasStarted && !status.getState().isSuspended && !stores.writer.status.getState().isErased;
+        return stores.account.getState().onboardingStep !== "welcome" && !isHalted();
     }
 
     function cancelTimer(): void {
@@ -122,5 +127,5 @@ export function createSyncEngine(context: StoreContext, session: AccountSession)
         }
     }
 
-    return { status, syncNow, startAutoSync, runSuspended };
+    return { status, syncNow, startAutoSync, isHalted, runSuspended };
 }

@@ -17,11 +17,9 @@ export async function reconcileNotification(
     try {
         const permission = await notifications.getPermission();
         if (permission !== "granted") return permission;
-        // "Delete all my data" cancels the notification, which must not be scheduled again afterwards.
-        const isDeleting =
-            syncEngine.status.getState().isSuspended || stores.writer.status.getState().isErased;
         const time = stores.account.getState().settings.briefTime;
-        if (!isDeleting) await notifications.scheduleDaily({ ...NOTIFICATION_CONTENT, time });
+        // "Delete all my data" cancels the notification, which must not be scheduled again afterwards.
+        if (!syncEngine.isHalted()) await notifications.scheduleDaily({ ...NOTIFICATION_CONTENT, time });
         return "scheduled";
     } catch {
         return "failed";

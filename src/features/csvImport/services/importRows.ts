@@ -12,7 +12,7 @@ export interface PlannedRow {
     isIncluded: boolean;
 }
 
-export interface ImportPlan {
+interface ImportPlan {
     rows: PlannedRow[];
     /** The new rows, and the stored rows that the statement pairs with or adds details to. */
     changedRows: StoredTransaction[];

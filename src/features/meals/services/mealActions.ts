@@ -14,7 +14,7 @@ import { applyUserEdit } from "../../../state/transactionActions";
 import { isFromBank, type StoredTransaction } from "../../../state/transactionRecords";
 import { createRecordFields, reviseRecord, toTombstone } from "../../../storage/storedRecord";
 
-export type MealInput = Pick<Meal, "type" | "description" | "eatenAt" | "cost">;
+type MealInput = Pick<Meal, "type" | "description" | "eatenAt" | "cost">;
 
 interface SaveMealOptions {
     /** The meal to edit. Without it, a meal is added. */

@@ -6,7 +6,7 @@ import type { TransactionQueries } from "../../../state/transactionRecords";
 const HISTORY_ROW_COUNT = 2000;
 const MAX_SUGGESTION_COUNT = 6;
 
-export interface KnownMerchant {
+interface KnownMerchant {
     /** The newest spelling. */
     merchant: string;
     key: string;

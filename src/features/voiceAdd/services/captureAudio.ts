@@ -65,6 +65,6 @@ export async function captureAudio(
     try {
         return await pollRecording(recording, options);
     } finally {
-        await recording.dispose();
+        await recording.releaseRecorder();
     }
 }

@@ -4,7 +4,7 @@ import { MONTHS } from "@dinkhata/domain/transactionText/dateWords";
 /** "yearDayMonth" reads a date that starts with a 4-digit year in that order, and any other day first. */
 export type DateOrder = "dayFirst" | "monthFirst" | "yearFirst" | "yearDayMonth";
 
-export interface TimeCell {
+interface TimeCell {
     /** "HH:mm:ss". */
     time: string;
     /** "Z", "+05:30", or "" for local time. */

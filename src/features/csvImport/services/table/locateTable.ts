@@ -3,7 +3,7 @@ import type { TextRow } from "./splitRows";
 import { isDateCell, parseDateCell } from "../cells/parseDateCell";
 import { findMaximum } from "../findMaximum";
 
-export interface TableSection {
+interface TableSection {
     /** Empty when the table has no header. */
     labels: string[];
     /** The rows below the header, including any footer. */

@@ -14,7 +14,7 @@ interface ReconcileOptions extends Pick<SmsTrackingState, "cashWithdrawalPolicy"
     timezone: string;
 }
 
-export interface Reconciliation extends Pick<ScanCounts, "addedCount" | "duplicateCount" | "transferCount"> {
+interface Reconciliation extends Pick<ScanCounts, "addedCount" | "duplicateCount" | "transferCount"> {
     changedRows: StoredTransaction[];
 }
 

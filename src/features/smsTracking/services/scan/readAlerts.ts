@@ -5,7 +5,7 @@ import { parseSmsMessage } from "../parseSmsMessage";
 import { createParsedAlert, type ParsedAlert } from "../reconcile/parsedAlert";
 import { resolveSender } from "../senders/resolveSender";
 
-export interface AlertPage extends Pick<ScanCounts, "checkedCount" | "otpCount"> {
+interface AlertPage extends Pick<ScanCounts, "checkedCount" | "otpCount"> {
     alerts: ParsedAlert[];
 }
 

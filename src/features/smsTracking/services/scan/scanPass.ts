@@ -9,7 +9,7 @@ import { extractSenderHeader, resolveSender } from "../senders/resolveSender";
 /** Bounds the bodies in memory, and the time for which a scan blocks the event loop. */
 export const BODY_PAGE_SIZE = 40;
 
-export interface ScanPass {
+interface ScanPass {
     context: StoreContext;
     inbox: SmsInbox;
     /** Checked before each read and each write. Once false, it stays false. */

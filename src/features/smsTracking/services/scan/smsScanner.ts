@@ -9,9 +9,9 @@ import type { ReadableStore } from "../../../../storage/valueStore";
 import { resolveSender } from "../senders/resolveSender";
 
 /** The SMS app writes a message to the inbox some time after the system has announced it. */
-export const LIVE_SCAN_DELAYS_MS = [0, 500, 1500, 4000, 10_000];
+const LIVE_SCAN_DELAYS_MS = [0, 500, 1500, 4000, 10_000];
 
-export interface ScanStatus {
+interface ScanStatus {
     /** "paused" means that tracking is on without the SMS permission. */
     outcome: "ok" | "paused" | "failed";
     /** The completed fraction of the running scan, between 0 and 1. */
@@ -35,9 +35,7 @@ export function createSmsScanner(runtime: AppRuntime, smsInbox: SmsInbox | undef
     let isStopped = false;
 
     function canScan(): boolean {
-        const isBlocked =
-            isStopped || syncEngine.status.getState().isSuspended || stores.writer.status.getState().isErased;
-        return stores.account.getState().settings.trackingEnabled && !isBlocked;
+        return stores.account.getState().settings.trackingEnabled && !isStopped && !syncEngine.isHalted();
     }
 
     /** Reports each change after which a running pass would work from stale settings. */
