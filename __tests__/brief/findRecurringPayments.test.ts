@@ -79,6 +79,31 @@ describe("findRecurringPayments", () => {
         expect(listExpectedDates(transactions)).toEqual([TODAY, "2027-01-20"]);
     });
 
+    it.each([
+        ["shopping", "1647.00", []],
+        ["other", "1590.00", []],
+        ["other", "1647.00", [TODAY]],
+        ["bills", "1590.00", [TODAY]],
+    ])("beside another payment in %s, %s and 1647.00 are due on %j", (category, amount, expectedDates) => {
+        const transactions = [
+            ...buildSeries(["2026-11-07"], amount, { category }),
+            ...buildSeries(["2026-11-19"], "420.00", { category }),
+            ...buildSeries(["2026-12-07"], "1647.00", { category }),
+        ];
+        expect(listExpectedDates(transactions)).toEqual(expectedDates);
+    });
+
+    it("rejects frequent food orders whose amounts repeat every 30 days", () => {
+        const amounts = ["422.00", "318.50", "564.00", "250.00", "700.00"];
+        const transactions = Array.from({ length: 15 }, (_, index) =>
+            buildPayment(addDays(TODAY, -1 - 6 * index), amounts[index % 5], {
+                merchant: "Swiggy",
+                category: "food",
+            }),
+        );
+        expect(listExpectedDates(transactions)).toEqual([]);
+    });
+
     it("names rent without a merchant by its category", () => {
         const transactions = buildSeries(PRIOR_DATES, "18000.00", { merchant: "", category: "rent" });
         expect(findRecurringPayments(transactions, TODAY, ACCOUNT)).toMatchObject([{ merchant: "Rent" }]);

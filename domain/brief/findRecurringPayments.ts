@@ -79,6 +79,12 @@ function predictNextDate(cycles: readonly Payment[]): LocalDate | undefined {
     return agreeingDates[Math.floor((agreeingDates.length - 1) / 2)];
 }
 
+/** Decides for a merchant that also has payments outside `cycles`, where two can be similar by chance. */
+function isDistinctPlan(cycles: readonly Payment[], category: Category): boolean {
+    const hasRepeatedAmount = new Set(cycles.map(({ amount }) => amount)).size < cycles.length;
+    return BILL_CATEGORIES.includes(category) || (category === "other" && hasRepeatedAmount);
+}
+
 /** `payments` belong to one merchant and are sorted newest first. */
 function findMerchantSeries(payments: readonly Payment[]): RecurringPayment[] {
     const seriesList = groupByAmount(payments).flatMap((group): RecurringPayment[] => {
@@ -86,6 +92,7 @@ function findMerchantSeries(payments: readonly Payment[]): RecurringPayment[] {
         const nextExpectedDate = cycles.length >= MIN_PAYMENT_COUNT && predictNextDate(cycles);
         if (!nextExpectedDate) return [];
         const [latest] = group;
+        if (cycles.length < payments.length && !isDistinctPlan(cycles, latest.category)) return [];
         return [
             {
                 merchant: getTransactionTitle(latest),
