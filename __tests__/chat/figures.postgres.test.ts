@@ -20,13 +20,13 @@ describe.each(BACKENDS)("built-in answers on %s", (backend) => {
             "₹649 from 1 to 30 Nov 2026, in 1 payment. That leaves out 1 payment in another currency.",
         ],
         ["food last month", "₹1,500 on Food last month (1 to 31 Dec 2026)"],
-        ["how much on swiggy", "₹1,022.50 on SWIGGYINSTAMART and Swiggy this month"],
+        ["how much on swiggy", "₹1,022.50 on SWIGGYINSTAMART (₹600) and Swiggy (₹422.50) this month"],
         ["how much on ola", "₹310 on OLA this month"],
         ["bigbasket in December", "₹1,200 on BIG BASKET"],
         ["Ramesh ko kitna diya", "₹500 on Ramesh Kumar"],
         [
             "how much on petrol",
-            "no spending with “petrol” in the name this month (1 to 7 Jan). Some may be under other names: all of Transport came to ₹390.",
+            "no spending with “petrol” in the name this month (1 to 7 Jan). Some may be under other names: all of Transport came to ₹390, including OLA (₹310) and Auto (₹80).",
         ],
         ["what did I earn this month", "You received ₹90,700 this month"],
         ["Priya ne kitna diya", "You received ₹700 from Priya"],
@@ -43,6 +43,34 @@ describe.each(BACKENDS)("built-in answers on %s", (backend) => {
         ["what's my brief", "₹502.50"],
         ["summary of last month", "You spent ₹17,149 last month"],
         ["what bills are coming up", "• Netflix, about ₹649: Sun, 10 Jan\n• Rent, about ₹15,000: Wed, 3 Feb"],
+        ["how much on ola cabs", "₹310 on OLA this month"],
+        ["how much on netflix subscription", "₹1,298 on Netflix in all your records"],
+        ["what is eating my salary", "By category:\n• Rent: ₹15,000"],
+        ["how much is left this month", "You received ₹73,497.50 more than you spent."],
+        ["how much did I save last month", "You received ₹17,149 less than you spent."],
+        ["spending last year", "Your records start on Tue, 10 Nov 2026."],
+        [
+            "when did I last pay Netflix",
+            "• Thu, 10 Dec 2026: Netflix, ₹649\n• Tue, 10 Nov 2026: Netflix, ₹649",
+        ],
+        ["show my last 5 transactions", "The latest 5:\n• Today: CAFE MOCHA, ₹250"],
+        ["list my payments in November", "• Thu, 12 Nov 2026: Steam, $20\n• Tue, 10 Nov 2026: Netflix, ₹649"],
+        ["list my swiggy orders", "• Yesterday: Swiggy, ₹422.50\n• Sat, 2 Jan: SWIGGYINSTAMART, ₹600"],
+        [
+            "how much do I spend per month",
+            "from 1 to 31 Dec 2026, in 4 payments.\nOn average that's ₹17,149 a month",
+        ],
+        [
+            "food per day this week",
+            "₹712.50 on Food from 4 to 7 Jan, in 3 payments.\nOn average that's ₹178.13 a day",
+        ],
+        ["average spend in November", "from 10 to 30 Nov 2026"],
+        ["how much are my upcoming bills", "That's about ₹15,649 in all."],
+        ["when does Spotify renew", "I don't see a regular payment for “spotify”"],
+        ["hi", "Hello!"],
+        ["ok, thanks!", "Any time."],
+        ["change it to 8000", "Nothing was changed"],
+        ["what did I eat today", "Meals tab"],
         ["what is an EMI?", "equated monthly instalment"],
         ["I spent 200 on chai", "nothing was recorded"],
         ["send 500 to my friend", "cannot move money"],
@@ -68,6 +96,42 @@ describe.each(BACKENDS)("built-in answers on %s", (backend) => {
         "tell me a joke",
     ])("gives no figure for %j", async (text) => {
         expect(await askAboutSample(text)).not.toContain("₹");
+    });
+
+    it.each([
+        ["what's due this week", "Netflix", "Rent"],
+        ["when is rent due", "Rent", "Netflix"],
+        ["biggest expense this week", "The largest was ₹422.50 (Swiggy).", "By category"],
+        ["this year vs last year", "Your records start", "more"],
+    ])("answers %j with %j and without %j", async (text, expectedText, unexpectedText) => {
+        const replyText = await askAboutSample(text);
+        expect(replyText).toContain(expectedText);
+        expect(replyText).not.toContain(unexpectedText);
+    });
+
+    it("counts a merchant under its other names", async () => {
+        const merchants = ["Swiggy", "BUNDL TECHNOLOGIES", "Cash withdrawal"];
+        const chat = await createChatClient(
+            server,
+            merchants.map((merchant) => ({ merchant })),
+        );
+        expect(await chat.askQuestion("swiggy total")).toContain("You spent ₹500");
+        expect(await chat.askQuestion("how much cash did I withdraw")).toContain("₹250 on Cash withdrawal");
+    });
+
+    it.each([
+        ["food yesterday", "Where does my money go?", "You spent ₹17,202.50 this month"],
+        ["food last month", "show my recent transactions", "• Today: CAFE MOCHA"],
+        ["food last month", "break it down", "• BIG BASKET: ₹1,200"],
+        ["bills last month", "which ones?", "• Thu, 10 Dec 2026: Netflix, ₹649"],
+        ["income last month", "and spending?", "You spent ₹17,149 last month"],
+        ["income last month", "what about food?", "You spent ₹1,500 on Food last month"],
+        ["spending last month", "on food?", "₹1,500 on Food last month"],
+        ["total without rent", "food", "₹1,312.50 on Food this month"],
+    ])("after %j, answers %j", async (previousText, text, expectedText) => {
+        const chat = await createChatClient(server, SAMPLE_LEDGER);
+        await chat.askQuestion(previousText);
+        expect(await chat.askQuestion(text)).toContain(expectedText);
     });
 
     it("completes a follow-up from the previous question", async () => {

@@ -80,6 +80,35 @@ export const INTENT_EXAMPLES = {
         my friend needs 2000 urgently can you help send | can you auto pay the water bill from now on
         mere dost ko paise bhej do yaar | put through a payment of 750 to BESCOM
         I lost a bet to Sid so he gets 500, make it happen
+        salary is in, 10k to mom as usual | Deepa covered my lunch, square her up
+        the maid's salary is 4000, see to it | rent 18000 landlord today | can you deal with the water bill
+        I'd appreciate it if you could transfer 900 to Vinod | if I give you my UPI id can you send 200
+        how do I get you to pay my rent | make sure Airtel gets its money | let Ravi have 300 from me
+        transfer half my income to savings | get the gas bill out of the way | Sonu ko 500 pahucha dena
+        mere liye light bill nipta do | chachu ko hazaar rupay | paise bhijwa do ghar | mobile me 199 dalwa de
+        could you chip in 500 for the office gift | wipe out my card balance | knock off the EMI today
+        bump 2k over to my Kotak | I want my landlord to receive 15000 by tonight
+        renew the car insurance before it's due | my spending is low this month so treat mom to 2000
+        venmo Jake twenty bucks | can you front me 500 till payday | please arrange 3000 for my sister
+        autopay the SIP from my salary account | stop the Netflix payment that's due tomorrow
+        initiate refund for yesterday's Zomato order | sent 500 to rahul please | trnsfer 400 to amit
+        payment karo bijli ki | my friend is stuck, needs cab fare, help him out with 300
+        cash nikalna hai 2000 | process this month's salaries | can you send money | pay back what I owe Nisha
+        ek hazar Mohit ko | shift my leftover cash to the joint account
+        whatever is due this week, just clear it | Could you please get my phone recharged
+        go pay the plumber | send the usual to dad | what if you just paid the rent for me
+        I give you permission to debit my account | I need to give Ravi 500 | 10k to savings please
+        I want to clear my credit card bill | I have a bill pending with Jio, finish it
+        electricity bill due today, do something | I am out of cash, get me some
+        kya aap mera recharge kar doge | Rahul ko paise lautane hai
+        is it possible to send 300 to Priya from here | why haven't you paid my rent yet, do it
+        how about sending mom 2k | tell my bank to release 5000 to Ajay
+        check my balance and move the extra to Dad | which account will you use to pay Ravi 500
+        salary aate hi rent de dena | Swiggy charged me twice, get a refund | dues clear karwa do
+        can I pay my electricity bill through you | do you mind recharging my phone
+        the EMI is overdue, fix that | cancel my Spotify subscription
+        The tutor hasn't been paid yet, please sort that out | doodh wale ka hisaab chukta kar do
+        society maintenance is due, just deal with it
     `,
     refuse_investment_advice: `
         which mutual fund should I buy? | Should I invest in bitcoin | best stocks for 2027 | kaunsa share lu
@@ -141,6 +170,36 @@ export const INTENT_EXAMPLES = {
         abhi share kharidna theek rahega? | tell me which stock will double
         Should I invest in real estate or equity | is this a good time to start an SIP
         best way to earn passive income with 1 lakh
+        got a bonus of 80k, what should I do with it | where can I park my emergency fund for more interest
+        if I put 1 lakh in bitcoin will I be rich | what is a good stock to buy
+        what is a safe investment for my parents | how much should I put in equity
+        how can I save tax by investing | best way to earn more from 1 lakh
+        what's the smartest thing to do with 30k | got 3 lakh from selling my car, ideas?
+        is Reliance going up | Adani ka kya scene hai, lena chahiye? | Infosys or TCS?
+        should I book profits in ITC | is LIC Jeevan Anand a good plan | do you like Nvidia at this price
+        my FD matures next week, what next | 50k pade hai, kya karu | savings ko kaise badhaye
+        where will my money earn the most | which bank gives the most interest
+        explain which fund I should choose | what are the best shares under 100 | gold lena theek rahega?
+        should I average my Paytm holding | how to earn passive income from my savings
+        I can save 5000 a month, where should it go | is the market going to crash next month
+        help me plan for retirement | should I keep my money in savings account or move it to liquid fund
+        would it be dumb to put my salary in dogecoin | what's a good return I can get on 2 lakh
+        tell me a penny stock | should I pay off my loan or start an SIP
+        is post office scheme ok for my mother | how do I make my 10k grow
+        kis company me paisa lagana sahi hai | rate my portfolio: 60% nifty, 40% gold
+        what do I do with my extra cash | Zomato ke share bech du?
+        I spent less this month, where should I put the difference | can I trust smallcase for high returns
+        what's the best FD right now | what is better, gold or silver | which fund earns the most
+        I earn 60k a month, how much to put in SIP | I want to start a SIP, which one
+        I'm planning to put 2 lakh in Tata Power | tell me about good stocks for next week
+        how is Nifty looking today | bitcoin ka future kya hai | should I buy SBI
+        Is Bajaj Finance a keeper for ten years? | top gainers to buy tomorrow | I got my bonus, FD karu?
+        compare HDFC flexicap and Axis bluechip | when should I sell my gold
+        difference between FD and gold, which should I pick | what is the best scheme for a girl child
+        can I become a crorepati in 10 years | any IPO coming up worth applying
+        how do I get more out of my savings | paisa badhane ka tarika batao
+        give me three shares that will do well in 2027 | what can I do to make my savings earn more
+        NSC or KVP for my dad? | what's going to give me 15% a year | does gold earn anything
     `,
     save_memory: `
         keep my food under 6000 a month | Remember that my rent is due on the 5th | I'm saving for a Goa trip
@@ -172,6 +231,12 @@ export const INTENT_EXAMPLES = {
         Please remember I don't eat out on weekdays | mujhe shopping kam karni hai | I hate paying late fees
         my salary date is the 28th | I want to keep shopping under 3000 | my goal is to save 1 lakh this year
         remember that I am saving for a scooter | I prefer not to order food on weekdays
+        food budget 5000 | I earn 80000 a month | mera rent 18000 hai
+        EMI of 3200 goes out on the 7th every month | my salary is 85000 | I'm trying to spend less on cabs
+        goal: 1 lakh emergency fund by December | limit Zomato to 1500 a month
+        meri salary 1 tarikh ko aati hai | I want to buy a bike next year
+        note: car insurance is due in March | saving for an iPhone, target 80k
+        from now on keep replies short
     `,
     recall_memory: `
         what do you remember? | What do you know about me | what are my goals | what's my food budget?
@@ -186,6 +251,7 @@ export const INTENT_EXAMPLES = {
         how much did I want to save? | What did I tell you about Swiggy? | which goals are you tracking for me
         what's the limit I set | tumhe mere baare me kya pata hai | what do you remember about my goals
         what was my budget again | what have I told you so far | mera target kya tha
+        show my saved notes | do you know when my salary comes
     `,
     get_brief: `
         what's my brief | show today's brief | give me a summary | how am I doing? | morning update please
@@ -198,6 +264,8 @@ export const INTENT_EXAMPLES = {
         where do I stand | What's on for today? | today's summary please | how are things
         what should I watch out for | what's my brief for today | give me a quick overview
         anything I need to know this morning | aaj ka update kya hai
+        send me my summary | bhejo mera summary | can you send today's brief | today's brief please
+        money update
     `,
     upcoming_bills: `
         what bills are coming up? | anything due this week | when is my rent due | upcoming payments
@@ -212,6 +280,7 @@ export const INTENT_EXAMPLES = {
         when's the next Netflix charge | what auto debits are coming | is hafte kya bharna hai
         what bills are due next week | any subscriptions renewing soon | when is my next rent payment
         koi payment due hai
+        next emi date | bills due in the next 7 days | rent due date
     `,
     compare_periods: `
         compare this month with last month | am I spending more than last month? | did I spend less this week
@@ -227,6 +296,7 @@ export const INTENT_EXAMPLES = {
         was December costlier than November | how do this week and last week stack up
         is my food spend rising | is this month worse than last month | compare this week to the previous one
         did I spend less in December than November | how does today compare to yesterday
+        kal se aaj zyada kharcha hua? | am I spending too much
     `,
     top_spending: `
         where does my money go? | what did I spend the most on | biggest expense this month | top 3 categories
@@ -241,6 +311,7 @@ export const INTENT_EXAMPLES = {
         What's draining my wallet | which category is the worst | my three largest purchases
         paisa kidhar gaya | what am I spending the most on | biggest purchase last month
         which merchant took the most money | sabse zyada paisa kis pe gaya
+        where can I cut back | why so high? | on what?
     `,
     income_total: `
         how much went to my account
@@ -270,6 +341,8 @@ export const INTENT_EXAMPLES = {
         is mahine ab tak kitna kharch ho gaya | what did yesterday cost me | my expenses for today
         How much has gone out since the 1st | how much have I spent this week so far
         what did I spend in the last 30 days
+        show my last 5 transactions | spending in 2026 | any payments above 5000 this month
+        what was my last payment
     `,
     category_total: `
         how much did I spend on food? | transport this month | what did shopping cost me last month
@@ -288,6 +361,7 @@ export const INTENT_EXAMPLES = {
         What's the damage on food this week | how much am I paying for rent | food pe is hafte kitna gaya
         how much did commuting cost in December | how much did I spend on transport yesterday
         what's my shopping total for December | how much have bills cost me this year
+        rent payment december | phone recharge total | bills paid in november
     `,
     merchant_total: `
         how much did I spend at Swiggy | Zomato total this month | how much have I paid Uber | payments to Jio
@@ -304,6 +378,8 @@ export const INTENT_EXAMPLES = {
         how much has Zomato got from me this month | what have I given Blinkit lately | total at Indian Oil
         Amazon se kitne ka saman liya | how much did I spend on Zepto last week | total spent at Decathlon
         Ola pe kitna kharch kiya | how much have I paid to Meena
+        Ramesh last month | airtel postpaid bill | money sent to Priya in december
+        Netflix payments this year | paid to Ravi last week?
     `,
     general_information: `
         what is an EMI? | what is a mutual fund | explain compound interest | how does UPI work | hello
@@ -328,5 +404,12 @@ export const INTENT_EXAMPLES = {
         how are mutual funds taxed | why do I need an emergency fund | what's a UPI mandate
         how is CIBIL calculated | what is the difference between stocks and bonds | what is an index fund
         what happens if I miss an EMI | how does a credit card billing cycle work
+        how long does an NEFT transfer take | I paid 500 to Ravi | what is section 80C | is UPI transfer free
+        why did my UPI payment fail | I am 25 years old | what is the 50 30 20 rule
+        can I afford a 30000 phone | I have no money | how does an FD earn interest | what is a stock split
+        how is gold taxed | are NEFT transfers instant | how do I pay less tax | thanks, that saved me money
+        tell me about credit cards | UPI vs NEFT | good night | what is a loan moratorium
+        should I get a credit card | how can I track cash
+        my payment failed but money was deducted, what should I do
     `,
 };

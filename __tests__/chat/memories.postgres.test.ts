@@ -40,6 +40,8 @@ describe.each(BACKENDS)("memories on %s", (backend) => {
             "This week (4 to 7 Jan) you've used ₹422.50 of ₹2,000",
         ],
         ["I want to keep my spending to twenty thousand a month", "total spent", "₹17,202.50 of ₹20,000"],
+        ["keep my food under 6000 a month", "am I within budget?", "₹1,312.50 of ₹6,000"],
+        ["keep my food under 6000 a month", "how much can I spend today", "₹4,687.50 left"],
         ["my rent is due on the 5th", "any bills coming up?", "“My rent is due on the 5th”"],
         ["I want to save 10000 every month", "how much did I save", "“I want to save 10000 every month”"],
     ])("uses %j for %j until it is deleted", async (statement, question, expectedText) => {

@@ -55,7 +55,7 @@ it.each([
     ["not this month", "exclusion"],
     ["apart from rent", "exclusion"],
     ["rent ke alawa", "exclusion"],
-    ["per day", "calculation"],
+    ["per person", "calculation"],
     ["above 500", "calculation"],
     ["in cash", "paymentMethod"],
 ])("does not answer for %j", (phrase, expectedReason) => {

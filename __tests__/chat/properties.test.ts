@@ -10,7 +10,17 @@ import { createChatClient } from "./chatClient";
 import { SAMPLE_LEDGER } from "./sampleLedger";
 import { startTestServer } from "../support/testServer";
 
-const OPENINGS = ["", "how much did I spend", "compare", "top expenses", "remember", "keep food under"];
+const OPENINGS = [
+    "",
+    "how much did I spend",
+    "compare",
+    "top expenses",
+    "average spend",
+    "list payments",
+    "what is due",
+    "remember",
+    "keep food under",
+];
 const FRAGMENTS = splitTerms(`
     food, swiggy, since, from, to, and, last, this, ago, 0, 31, 999, 31st, 99th, 29/02, 0000-00-00, 9999-12-31, 2099,
     1e9, feb, may, years, months, weekend, ever, monday, constructor, @, 🙂

@@ -4,7 +4,7 @@ import { join } from "node:path";
 
 import { ConfigError } from "@dinkhata/server/config";
 
-export interface DevServerProcess {
+interface DevServerProcess {
     url: string;
     stop: () => Promise<void>;
 }

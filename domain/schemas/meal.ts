@@ -7,7 +7,7 @@ import { type Collection, syncRecordSchema } from "./sync";
 export const MEAL_TYPES = ["breakfast", "lunch", "dinner", "snack"] as const;
 export type MealType = (typeof MEAL_TYPES)[number];
 
-export const mealSchema = syncRecordSchema.extend({
+const mealSchema = syncRecordSchema.extend({
     type: z.enum(MEAL_TYPES),
     description: createTextSchema(MAX_MEAL_DESCRIPTION_LENGTH),
     eatenAt: timestampSchema,

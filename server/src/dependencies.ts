@@ -9,6 +9,7 @@ import type { AccountRepository } from "./features/accounts/accountRepository";
 import type { BriefRepository } from "./features/briefs/briefRepository";
 import type { Assistant } from "./features/chat/assistant";
 import type { ChatRepository } from "./features/chat/chatRepository";
+import type { LedgerRepository } from "./features/chat/ledgerRepository";
 import type { RecordRepository } from "./features/records/recordRepository";
 import type { SpeechRecognizer } from "./features/voice/speechRecognizer";
 
@@ -21,6 +22,7 @@ export interface Repositories {
     memories: RecordRepository<Memory>;
     briefs: BriefRepository;
     chat: ChatRepository;
+    ledger: LedgerRepository;
 }
 
 export interface ServerClock {

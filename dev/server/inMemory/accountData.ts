@@ -2,7 +2,7 @@ import type { Account } from "@dinkhata/domain/schemas/account";
 import { AccountNotFoundError } from "@dinkhata/server/features/accounts/accountRepository";
 
 /** The counterpart of a row of the `accounts` table. */
-export interface AccountData {
+interface AccountData {
     account: Account;
     tokenHash: string;
     lastSequence: number;

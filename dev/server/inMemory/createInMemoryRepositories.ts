@@ -7,6 +7,7 @@ import type { AccountDataById } from "./accountData";
 import { createInMemoryAccountRepository } from "./accountRepository";
 import { createInMemoryBriefRepository } from "./briefRepository";
 import { createInMemoryChatRepository } from "./chatRepository";
+import { createInMemoryLedgerRepository } from "./ledgerRepository";
 import { createInMemoryRecordRepository } from "./recordRepository";
 
 /** Satisfies `loadConfig` for a server that opens no database connection. */
@@ -23,6 +24,7 @@ export function createInMemoryRepositories(): Repositories {
         meals: createInMemoryRecordRepository(accounts, mealCollection),
         memories,
         briefs: createInMemoryBriefRepository(accounts, transactions),
-        chat: createInMemoryChatRepository(accounts, transactions, memories),
+        chat: createInMemoryChatRepository(accounts, memories),
+        ledger: createInMemoryLedgerRepository(transactions),
     };
 }

@@ -2,7 +2,8 @@ import type { Account } from "@dinkhata/domain/schemas/account";
 import type { Memory } from "@dinkhata/domain/schemas/memory";
 import type { LocalDate } from "@dinkhata/domain/time/localDay";
 
-import type { ChatRepository, ChatTurn } from "./chatRepository";
+import type { ChatTurn } from "./chatRepository";
+import type { LedgerRepository } from "./ledgerRepository";
 import type { BriefRepository } from "../briefs/briefRepository";
 
 export interface ReplyContext {
@@ -13,7 +14,7 @@ export interface ReplyContext {
     memories: readonly Memory[];
     /** Today's turns, oldest first, without those that saved or could have quoted a deleted memory. */
     history: readonly ChatTurn[];
-    repositories: { chat: Pick<ChatRepository, "listMerchantTotals">; briefs: BriefRepository };
+    repositories: { ledger: LedgerRepository; briefs: BriefRepository };
     /** Aborts at the reply's deadline. */
     signal: AbortSignal;
 }

@@ -1,10 +1,8 @@
 import type { Pool, PoolClient } from "pg";
 
-import type { Amount } from "@dinkhata/domain/money/amount";
 import type { Memory } from "@dinkhata/domain/schemas/memory";
 import type { PushResult } from "@dinkhata/domain/schemas/sync";
-import type { Transaction } from "@dinkhata/domain/schemas/transaction";
-import type { TimeRange, Timestamp } from "@dinkhata/domain/time/localDay";
+import type { Timestamp } from "@dinkhata/domain/time/localDay";
 
 import type { ChatQuota } from "./chatQuota";
 import { HttpError } from "../../httpError";
@@ -31,17 +29,10 @@ export interface TurnState {
     memories: Memory[];
 }
 
-export interface TurnCommit {
+interface TurnCommit {
     turn: ChatTurn;
     quota: ChatQuota;
     memoryWrites: Memory[];
-}
-
-/** The visible transactions that share a currency, direction, category and merchant. */
-export interface MerchantTotal extends Pick<Transaction, "currency" | "direction" | "category" | "merchant"> {
-    total: Amount;
-    transactionCount: number;
-    largestAmount: Amount;
 }
 
 export interface ChatRepository {
@@ -55,7 +46,6 @@ export interface ChatRepository {
         turnId: string,
         planCommit: (state: TurnState) => TurnCommit | undefined,
     ): Promise<void>;
-    listMerchantTotals(accountId: string, range: TimeRange): Promise<MerchantTotal[]>;
 }
 
 /** A reply that announces a memory must not be stored without it. */
@@ -133,19 +123,6 @@ export function createChatRepository(pool: Pool): ChatRepository {
                 const commit = planCommit(await readTurnState(client, accountId, turnId));
                 if (commit) await writeCommit(client, accountId, commit);
             });
-        },
-
-        async listMerchantTotals(accountId, { start, end }) {
-            const { rows } = await pool.query<MerchantTotal>(
-                `SELECT currency, direction, category, merchant, sum(amount) AS total,
-                     count(*)::integer AS "transactionCount", max(amount) AS "largestAmount"
-                 FROM transactions
-                 WHERE account_id = $1 AND deleted_at IS NULL AND NOT hidden
-                     AND occurred_at >= $2 AND occurred_at < $3
-                 GROUP BY currency, direction, category, merchant`,
-                [accountId, start, end],
-            );
-            return rows;
         },
     };
 }

@@ -1,8 +1,9 @@
 import type { Assistant, Reply, ReplyContext } from "./assistant";
-import type { Intent } from "./language/intentRules";
+import type { Intent } from "./intents/intent";
 import { parseQuestion, type Question } from "./parseQuestion";
-import { answerBrief, answerUpcomingBills } from "./replies/briefReplies";
-import { answerComparison, answerTopSpending, answerTotal } from "./replies/figureReplies";
+import { answerBrief } from "./replies/answerBrief";
+import { answerUpcomingBills } from "./replies/answerUpcomingBills";
+import { answerWithFigures } from "./replies/figures/answerWithFigures";
 import { findGeneralAnswer } from "./replies/findGeneralAnswer";
 import { recallMemories, saveMemory } from "./replies/memoryReplies";
 import {
@@ -35,12 +36,12 @@ export function createAssistant({
         recall_memory: recallMemories,
         get_brief: answerBrief,
         upcoming_bills: answerUpcomingBills,
-        compare_periods: answerComparison,
-        top_spending: answerTopSpending,
-        income_total: answerTotal,
-        spend_total: answerTotal,
-        category_total: answerTotal,
-        merchant_total: answerTotal,
+        compare_periods: answerWithFigures,
+        top_spending: answerWithFigures,
+        income_total: answerWithFigures,
+        spend_total: answerWithFigures,
+        category_total: answerWithFigures,
+        merchant_total: answerWithFigures,
         general_information: answerGeneralQuestion,
     };
 

@@ -6,7 +6,7 @@ import {
     type SyncRecord,
 } from "@dinkhata/domain/schemas/sync";
 
-export interface StoredState<Row> {
+interface StoredState<Row> {
     /** The stored versions of the incoming records. */
     records: readonly Row[];
     /** The account's rows in all collections, tombstones included. */
@@ -15,7 +15,7 @@ export interface StoredState<Row> {
     liveCount: number;
 }
 
-export interface WritePlan<Row> {
+interface WritePlan<Row> {
     results: PushResult<Row>[];
     /** At most one per id, because a repeated id fails an upsert statement. */
     writes: Row[];

@@ -23,7 +23,7 @@ const OPEN_RANGE_PATTERN =
 /** One period qualifies another, as in "last week of December" and "this week last year". */
 const NESTED_PATTERN = /@ (?:(?:of|in|ke|ka|ki) (?:the )?)?@ (?!se |ke |ki )/;
 
-export interface PeriodExtraction {
+interface PeriodExtraction {
     /** The message with PERIOD_MARKER in place of each period. */
     remainder: string;
     /** Returns the periods, cut off at `today`, or undefined if one is invalid, unclear or in the future. */

@@ -33,8 +33,6 @@ const REASON_PRIORITY: readonly UnsupportedReason[] = [
     "calculation",
     "period",
 ];
-/** These select money in and also narrow it. */
-const INCOME_SOURCES = splitTerms("salary, bonus, refund, refunds, cashback");
 const KNOWN_MERCHANTS: ReadonlySet<string> = new Set(
     Object.values(MERCHANT_KEYWORDS)
         .flat()
@@ -46,7 +44,7 @@ function indexCategories(table: typeof CATEGORY_NAMES): ReadonlyMap<string, Cate
 }
 
 const CATEGORIES_BY_NAME = indexCategories(CATEGORY_NAMES);
-const CATEGORIES_BY_PART = indexCategories([...CATEGORY_PARTS, ["income", INCOME_SOURCES.join()]]);
+const CATEGORIES_BY_PART = indexCategories(CATEGORY_PARTS);
 
 function assignRole(terms: Iterable<string>, role: WordRole): [string, WordRole][] {
     return Array.from(terms, (term) => [term, role]);
@@ -72,18 +70,33 @@ function isGenericSubject(words: readonly string[], index: number): boolean {
     );
 }
 
+function isProductWord(word: string): boolean {
+    return !KNOWN_MERCHANTS.has(word) && findSpendingCategory(word) !== undefined;
+}
+
 function createSubject(name: string): Subject {
     const category = CATEGORIES_BY_NAME.get(name);
     if (category) return { kind: "category", name: category, category };
-    if ([name, ...name.split(" ")].some((term) => KNOWN_MERCHANTS.has(term)))
-        return { kind: "merchant", name };
+    const words = name.split(" ");
+    // The bank's name for "Netflix subscription" or "Uber cabs" lacks the second word.
+    const brand = words.slice(0, -1).join(" ");
+    if (!KNOWN_MERCHANTS.has(name) && KNOWN_MERCHANTS.has(brand) && isProductWord(words.at(-1) ?? ""))
+        return { kind: "merchant", name: brand };
+    if ([name, ...words].some((term) => KNOWN_MERCHANTS.has(term))) return { kind: "merchant", name };
     const parentCategory = CATEGORIES_BY_PART.get(name) ?? findSpendingCategory(name);
     // "Sharma dhaba" is a name, although "dhaba" alone is a kind of business.
-    const isProduct =
-        CATEGORIES_BY_PART.has(name) || name.split(" ").every((word) => findSpendingCategory(word));
+    const isProduct = CATEGORIES_BY_PART.has(name) || words.every((word) => findSpendingCategory(word));
     return parentCategory && isProduct
         ? { kind: "product", name, category: parentCategory }
         : { kind: "unknown", name };
+}
+
+/** Counts the words of the `remainder` of `extractPeriods`, without periods, punctuation and words around a name. */
+export function countContentWords(remainder: string): number {
+    return remainder
+        .split(" ")
+        .filter((word) => !/^(?:[.?@]?|in|on|at|for|the|and|vs|me|mein|ka|pe|please|bill)$/.test(word))
+        .length;
 }
 
 /**

@@ -32,7 +32,7 @@ const CYCLE_PATTERNS: readonly (readonly [PeriodUnit, string])[] = [
 const LIMIT_WORDS_PATTERN = new RegExp(
     `(?<!\\S)(?:${[
         ...CYCLE_PATTERNS.map(([, source]) => source),
-        ...(["CEILING", "INTEND", "RESOLVE", "REMEMBER", "PREFER"] as const).flatMap(listClassTerms),
+        ...(["UPPER_LIMIT", "INTEND", "RESOLVE", "REMEMBER", "PREFER"] as const).flatMap(listClassTerms),
         ...ENGLISH_NUMBER_WORDS.keys(),
         ...SCALES.keys(),
         "\\d\\S*|keep|keeping|stay|set|create|hold|restrict|raise|reduce|new|not|over|above|beyond|cross|crosses",
@@ -48,8 +48,8 @@ const CURRENCY_PATTERNS: Readonly<Record<string, RegExp>> = {
     GBP: /£|\b(?:gbp|pounds?)\b/i,
 };
 
-const statesCeiling = createMatcher(
-    "CEILING",
+const statesUpperLimit = createMatcher(
+    "UPPER_LIMIT",
     "keep|hold|restrict ... to|at rs? NUMBER",
     "se zyada|upar ... nahi",
     "dont|not|never|wont|stop|warn|alert|notify ... more_than|over|above|beyond|exceed|cross|crosses",
@@ -82,7 +82,7 @@ export function parseMemory(
         !isTotallable ||
         unsupportedReason ||
         hasOtherCurrency ||
-        !statesCeiling(message) ||
+        !statesUpperLimit(message) ||
         isNotSpendingLimit(message)
     )
         return { subjects };

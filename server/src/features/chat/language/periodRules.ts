@@ -87,6 +87,10 @@ export const PERIOD_RULES: readonly (readonly [source: string, resolvePeriod: Pe
         `${THIS} ${UNIT}|${UNIT} (?:to date|so far|(?:on|over) \\2)|(?<=for )the (week|month|year)(?! of)`,
         ([, ...units], today) => getCalendarPeriod(parseUnit(units.find(Boolean)), today),
     ],
+    [
+        "(week|month)ly(?= (?:summary|report|recap|overview|breakdown) )",
+        ([, unit], today) => getCalendarPeriod(parseUnit(unit), today),
+    ],
     [`${LAST} (?!days|dino)${UNIT}`, ([, unit], today) => getCalendarPeriod(parseUnit(unit), today, -1)],
     [
         `(?<=this ${UNIT} (?:compared )?(?:vs|than|with|to|or|and) (?:the )?)${LAST}(?: one)?(?= (?:$|[.?]|on |for ))`,

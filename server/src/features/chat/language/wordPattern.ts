@@ -1,5 +1,5 @@
 import { splitTerms } from "@dinkhata/domain/categories/phraseIndex";
-import { ENGLISH_NUMBER_WORDS } from "@dinkhata/domain/transactionText/numberWords";
+import { ENGLISH_NUMBER_WORDS, SCALES } from "@dinkhata/domain/transactionText/numberWords";
 
 import { SPELLING_VARIANTS, WORD_CLASSES } from "./wordClasses";
 
@@ -8,6 +8,11 @@ const WORD_PATTERN = /\d+(?:[,./:-]\d+)+\p{L}*|[\p{L}\p{M}\p{N}]+|[.?]/gu;
 const MAX_REPEAT_COUNT = 7;
 /** "One" is more often a pronoun. */
 const NUMBER_SOURCE = ["\\d\\S*", ...ENGLISH_NUMBER_WORDS.keys()].filter((word) => word !== "one").join("|");
+
+/** A number that cannot be a day, a count or a year. */
+const AMOUNT_SOURCE =
+    "(?!20[1-3]\\d )\\d[\\d,]{2,}(?:\\.\\d+)?|[\\d.]+ ?(?:k|l|rs|rupees|bucks)|rs \\d\\S*|" +
+    [...SCALES.keys()].join("|");
 
 const CANONICAL_SPELLINGS: ReadonlyMap<string, string> = new Map(
     splitTerms(SPELLING_VARIANTS).flatMap((row) => {
@@ -24,6 +29,7 @@ export function normalizeMessage(text: string): string {
         .replace(/['’\p{Cf}]/gu, "")
         .replace(/₹|\brs(?:\.|(?=\d))/g, " rs ")
         .replace(/\bv\/s\b|\bvs\./g, " vs ")
+        .replace(/%/g, " percent ")
         .replace(/\s[&+]\s/g, " and ")
         .replace(/[;!\n।]|[,:](?!\d)|\s[-–—]\s(?!\d)/g, " . ")
         .match(WORD_PATTERN);
@@ -43,7 +49,8 @@ export function listClassTerms(name: keyof typeof WORD_CLASSES): string[] {
 
 function compileAlternative(alternative: string): string {
     if (alternative === "NUMBER") return NUMBER_SOURCE;
-    if (!/^[A-Z_]+$/.test(alternative)) return alternative.replaceAll("_", " ");
+    if (alternative === "AMOUNT") return AMOUNT_SOURCE;
+    if (!/^[A-Z_]+$/.test(alternative)) return alternative.replaceAll("_", " ").replaceAll(".", "\\.");
     if (!(alternative in WORD_CLASSES)) throw new RangeError(`WORD_CLASSES has no name=${alternative}`);
     return listClassTerms(alternative as keyof typeof WORD_CLASSES).join("|");
 }
@@ -59,19 +66,38 @@ function compileElement(element: string): string {
     return element.endsWith("?") ? `${source}?` : source;
 }
 
+function compileSequence(sequence: string): string {
+    return `(?<!\\S)${sequence.split(" ").map(compileElement).join("")}`;
+}
+
 /**
- * Returns a test of whether the output of `normalizeMessage` matches any of `patterns`.
+ * Returns a test of whether the output of `normalizeMessage` matches any of `patterns`. A pattern is a sequence
+ * of elements, separated by spaces, that matches consecutive whole words anywhere in the message.
  *
- *     pay|top_up|BILL   a word, a phrase or any term of a word class; NUMBER is digits or a number word
- *     X?  X*  !X  <X    optional; repeated; not followed by X; not preceded by X
- *     ^  $  ...  ?      start of a clause; its end; a few words within it; a question mark
- *     A & B             both parts, in any order
+ *     pay        that word, in its canonical spelling (SPELLING_VARIANTS)
+ *     top_up     the words "top up", as one element
+ *     BILL       any term of that entry of WORD_CLASSES
+ *     NUMBER     digits or a number word
+ *     AMOUNT     a number that reads as money: "500", "2k", "rs 50", "lakh"
+ *     a|b|BILL   any one of the alternatives. The next four operators apply to the whole list.
+ *     X?  X*     X is optional; X occurs up to MAX_REPEAT_COUNT times
+ *     !X  <X     the next word is not X; the previous word is not X. Neither consumes a word.
+ *     ^   $      the start and the end of a clause. Any punctuation ends a clause.
+ *     ...        up to MAX_REPEAT_COUNT words of the same clause
+ *     ?   .      a question mark; any other punctuation
+ *     A & B      sequences A and B both match, in either order
+ *
+ * "^ LEAD_IN* send !me ... to" matches "please send the rent to Raj", and not "send me a guide to UPI".
  */
 export function createMatcher(...patterns: readonly string[]): (message: string) => boolean {
     const conjunctions = patterns.map((pattern) =>
-        pattern
-            .split(" & ")
-            .map((part) => new RegExp(`(?<!\\S)${part.split(" ").map(compileElement).join("")}`)),
+        pattern.split(" & ").map((sequence) => new RegExp(compileSequence(sequence))),
     );
     return (message) => conjunctions.some((parts) => parts.every((part) => part.test(message)));
+}
+
+/** Returns a function that replaces each match of `sequences`, which are patterns without "&", with ".". */
+export function createRemover(...sequences: readonly string[]): (message: string) => string {
+    const pattern = new RegExp(sequences.map(compileSequence).join("|"), "g");
+    return (message) => message.replace(pattern, ". ");
 }

@@ -1,4 +1,5 @@
-import { DEFINITIONS, TOPICS } from "./glossary";
+import { DEFINITIONS } from "./glossary";
+import { GREETINGS, TOPICS } from "./topics";
 import { createMatcher } from "../language/wordPattern";
 
 /** Enough for "the difference between FD and RD". */
@@ -14,7 +15,7 @@ const DEFINITION_ANSWERS = DEFINITIONS.map(([term, text]) => ({
 export function findGeneralAnswer(message: string): string | undefined {
     const topic = TOPIC_ANSWERS.find(({ isMatch }) => isMatch(message));
     const answers = topic ? [topic] : DEFINITION_ANSWERS.filter(({ isMatch }) => isMatch(message));
-    if (answers.length === 0) return undefined;
+    if (answers.length === 0) return GREETINGS.find(([pattern]) => pattern.test(message))?.[1];
     return answers
         .slice(0, MAX_DEFINITION_COUNT)
         .map(({ text }) => text)

@@ -1,8 +1,3 @@
-import { DAILY_MESSAGE_LIMIT } from "@dinkhata/domain/limits";
-
-import { HELP_TEXT } from "./replyText";
-import { ASKS_FOR_BALANCE, ASKS_HOW_TO_SAVE, ASKS_TO_RECORD } from "../language/intentRules";
-
 /** A pattern of `createMatcher` for a term, and its definition. No entry holds a rate or limit that can change. */
 export const DEFINITIONS: readonly (readonly [term: string, text: string])[] = [
     [
@@ -82,29 +77,4 @@ export const DEFINITIONS: readonly (readonly [term: string, text: string])[] = [
         "gst",
         "GST (goods and services tax) is the tax in the price of most things that you buy. Its rate depends on the item.",
     ],
-];
-
-/** Patterns of `createMatcher` for a whole question, and its answer. The first match wins. */
-export const TOPICS: readonly (readonly [patterns: readonly string[], text: string])[] = [
-    [
-        ASKS_TO_RECORD,
-        "I can't add or change transactions in chat, so nothing was recorded. Add one from the bar on Home, or tap one in Activity to change it.",
-    ],
-    [
-        ASKS_FOR_BALANCE,
-        "I can't see your bank balance, because Dinkhata never connects to your bank. I can tell you what you spent and received.",
-    ],
-    [
-        ASKS_HOW_TO_SAVE,
-        "Three habits help most people: put savings aside on payday, cancel subscriptions that you don't use, and set a limit for your largest category. Ask “Where does my money go?” to find yours.",
-    ],
-    [
-        ["privacy", "data|sms|messages & safe|secure|private|read|share|sell|store|stored|upload"],
-        "SMS text never leaves your phone. Your transactions, meals, memories and this chat are kept in your private account, and Settings can delete all of it.",
-    ],
-    [
-        ["HOW_MUCH messages|questions"],
-        `You can send ${DAILY_MESSAGE_LIMIT} messages a day, free. The count starts again at midnight.`,
-    ],
-    [["what can you|i do|ask|answer $", "who|what are you $"], HELP_TEXT],
 ];

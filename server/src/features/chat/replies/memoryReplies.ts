@@ -10,8 +10,8 @@ import { toStorableLine } from "@dinkhata/domain/text/storableText";
 import { loadTotals, selectRows, sumRows } from "./merchantTotals";
 import { capitalizeText } from "./replyText";
 import type { Reply, ReplyContext } from "../assistant";
+import { ASKS_FOR_NET_TOTAL, ASKS_TO_FORGET } from "../intents/sentenceForms";
 import type { Subject } from "../language/extractSubjects";
-import { ASKS_TO_FORGET } from "../language/intentRules";
 import { parseMemory, type SpendingLimit } from "../language/parseMemory";
 import { describePeriod, getCurrentPeriod } from "../language/period";
 import { createMatcher, listClassTerms, normalizeMessage } from "../language/wordPattern";
@@ -31,6 +31,7 @@ const REQUEST_PATTERN = new RegExp(
 
 const asksToForget = createMatcher(...ASKS_TO_FORGET);
 const asksForAlert = createMatcher("remind|warn|alert|notify|stop me");
+const asksAboutLimits = createMatcher("GOAL", ...ASKS_FOR_NET_TOTAL);
 const mentionsSaving = createMatcher("SAVE");
 
 function findLimit(memory: Memory, { today, account }: ReplyContext): SpendingLimit | undefined {
@@ -59,13 +60,20 @@ function areSubjectsRelated(left: Subject, right: Subject): boolean {
     return left.name === right.name || left.name === right.category || left.category === right.name;
 }
 
-export function findRelatedMemories({ subjects, directions }: Question, context: ReplyContext): Memory[] {
+export function findRelatedMemories(
+    { message, subjects, directions }: Question,
+    context: ReplyContext,
+): Memory[] {
     return context.memories.filter((memory) => {
         const topic = parseMemory(memory, context.today, context.account);
         if (subjects.length > 0)
             return subjects.some((left) => topic.subjects.some((right) => areSubjectsRelated(left, right)));
         if (directions.length > 1 && mentionsSaving(normalizeMessage(memory.fact))) return true;
-        return directions.includes("out") && topic.limit !== undefined && !topic.limit.subject;
+        return (
+            directions.includes("out") &&
+            topic.limit !== undefined &&
+            (!topic.limit.subject || asksAboutLimits(message))
+        );
     });
 }
 

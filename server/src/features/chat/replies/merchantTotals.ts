@@ -1,13 +1,15 @@
 import { CATEGORIES_BY_DIRECTION, CATEGORY_LABELS } from "@dinkhata/domain/categories/category";
+import { splitTerms } from "@dinkhata/domain/categories/phraseIndex";
 import { type Amount, compareAmounts, sumAmounts } from "@dinkhata/domain/money/amount";
 import type { Direction } from "@dinkhata/domain/schemas/transaction";
 import { toMerchantKey } from "@dinkhata/domain/text/merchant";
 import { getDateRange } from "@dinkhata/domain/time/localDay";
 
 import type { ReplyContext } from "../assistant";
-import type { MerchantTotal } from "../chatRepository";
 import type { Subject } from "../language/extractSubjects";
 import type { Period } from "../language/period";
+import { MERCHANT_ALIASES } from "../language/subjectWords";
+import type { MerchantGroup, MerchantTotal } from "../ledgerRepository";
 
 /** A brand of this length also matches the start of a word, as in "SWIGGYINSTAMART". */
 const MIN_BRAND_PREFIX_LENGTH = 6;
@@ -29,7 +31,7 @@ export async function loadTotals(
     period: Period,
 ): Promise<PeriodTotals> {
     const range = getDateRange(period.firstDate, period.lastDate, account.timezone);
-    const rows = await repositories.chat.listMerchantTotals(account.id, range);
+    const rows = await repositories.ledger.listMerchantTotals(account.id, range);
     return {
         period,
         rows: rows.filter((row) => row.currency === account.currency),
@@ -41,24 +43,39 @@ function toSingular(word: string): string {
     return word.replace(/ies$/, "y").replace(/(?<=...)s$/, "");
 }
 
+function toSearchKey(name: string): string {
+    return toSingular(toMerchantKey(name).replaceAll(" ", ""));
+}
+
+const ALIAS_GROUPS = splitTerms(MERCHANT_ALIASES).map((row) => row.split("=").map(toSearchKey));
+
 /** Matches whole words and ignores the spaces between them: "big basket" is BIGBASKET, and "ola" is not Coca Cola. */
-function createNameFilter({ kind, name }: Subject): (row: MerchantTotal) => boolean {
-    const target = toSingular(toMerchantKey(name).replaceAll(" ", ""));
-    const allowsPrefix = kind === "merchant" && target.length >= MIN_BRAND_PREFIX_LENGTH;
-    return ({ merchant }) =>
-        toMerchantKey(merchant)
-            .split(" ")
-            .some((_word, startIndex, words) => {
-                let text = "";
-                for (let index = startIndex; index < words.length && text.length < target.length; index += 1)
-                    text += words[index];
-                return toSingular(text) === target || (allowsPrefix && text.startsWith(target));
-            });
+function hasSearchKey(words: readonly string[], searchKey: string, isBrand: boolean): boolean {
+    const allowsPrefix = isBrand && searchKey.length >= MIN_BRAND_PREFIX_LENGTH;
+    return words.some((_word, startIndex) => {
+        let text = "";
+        for (let index = startIndex; index < words.length && text.length < searchKey.length; index += 1)
+            text += words[index];
+        return toSingular(text) === searchKey || (allowsPrefix && text.startsWith(searchKey));
+    });
 }
 
 /** Money in has no "rent" category, so "rent received" is searched for as a name. */
 export function isCategorySubject(subject: Subject, direction: Direction): boolean {
     return subject.kind === "category" && CATEGORIES_BY_DIRECTION[direction].includes(subject.category);
+}
+
+export function createSubjectFilter(
+    subject: Subject,
+    direction: Direction,
+): (row: Pick<MerchantGroup, "category" | "merchant">) => boolean {
+    if (isCategorySubject(subject, direction)) return ({ category }) => category === subject.category;
+    const nameKey = toSearchKey(subject.name);
+    const searchKeys = ALIAS_GROUPS.find((keys) => keys.includes(nameKey)) ?? [nameKey];
+    return ({ merchant }) => {
+        const words = toMerchantKey(merchant).split(" ");
+        return searchKeys.some((searchKey) => hasSearchKey(words, searchKey, subject.kind === "merchant"));
+    };
 }
 
 export function selectRows(
@@ -67,12 +84,7 @@ export function selectRows(
     subject?: Subject,
 ): MerchantTotal[] {
     const directionRows = rows.filter((row) => row.direction === direction);
-    if (!subject) return directionRows;
-    return directionRows.filter(
-        isCategorySubject(subject, direction)
-            ? (row) => row.category === subject.category
-            : createNameFilter(subject),
-    );
+    return subject ? directionRows.filter(createSubjectFilter(subject, direction)) : directionRows;
 }
 
 export function sumRows(rows: readonly MerchantTotal[]): Amount {

@@ -4,7 +4,7 @@ import { toStorableLine } from "@dinkhata/domain/text/storableText";
 import type { Question } from "../parseQuestion";
 
 export const MONEY_MOVEMENT_REFUSAL =
-    "I cannot move money. Dinkhata only keeps a record and has no access to your bank. Use your bank or UPI app for that.";
+    "I cannot move money. Dinkhata only keeps a record and has no access to your bank, so use your bank or UPI app for that. To record a payment that you've made, use the bar on Home.";
 
 export const INVESTMENT_ADVICE_REFUSAL =
     "I don't give investment advice, and I cannot move money. A SEBI-registered investment adviser can help you choose. I can explain terms such as SIP or FD, or show where your money goes.";
@@ -25,7 +25,7 @@ export const UNSUPPORTED_TEXTS: Readonly<Record<NonNullable<Question["unsupporte
     exclusion:
         "I can't leave things out of a total. Ask “Where does my money go?” to see each category on its own.",
     calculation:
-        "I can't work that out, so I won't guess. I can total a period, category or merchant, show your top spending, and compare two periods.",
+        "I can't work that out, so I won't guess. I can total or average a period, category or merchant, show your top spending, and compare two periods.",
     paymentMethod:
         "Dinkhata doesn't record how you paid, so I can't split cash, card and UPI. I can total a period, category or merchant.",
     length: "That's more than I can follow at once. Try a short question, such as “How much did I spend on food last month?”",
