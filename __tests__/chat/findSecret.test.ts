@@ -94,3 +94,8 @@ it.each([
 ])("finds no secret in %j", (message) => {
     expect(findSecret(message)).toBeUndefined();
 });
+
+it.each(["Use code 582013 to continue", "Enter 7314 to verify your number", "582013 is your Amazon code"])(
+    "finds the OTP in the pasted message %j, which lacks the term OTP",
+    (text) => expect(findSecret(text)).toBe("otp"),
+);

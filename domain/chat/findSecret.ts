@@ -13,6 +13,7 @@ const PASSWORD_TERM = "(?:\\b(?:pass ?words?|pasword|passwd|pwd|pass ?code|passp
 const CODE_TERMS: readonly (readonly [SecretKind, RegExp])[] = [
     ["otp", /(?<![a-z])o\.?t\.?ps?(?![a-z])|one[ -]?time (?:pass ?(?:word|code)|pin|code)|ओटीपी/],
     ["otp", /(?:verification|security|login|auth\w*|secret|sms|bank|2fa|\bmy|\bthe) code/],
+    ["otp", /\b(?:use|enter|your(?! pin)(?: \w+)?) code|(?<=\d )to (?:verify|log ?in|sign ?in)/],
     ["pin", /(?:atm|upi|card) ?pin|(?<![a-z])[mt]?pin(?![a-z]| ?code\D{0,8}\d{6})|पिन/],
     ["card", /(?<![a-z])cv[vc](?![a-z])/],
     ["password", new RegExp(PASSWORD_TERM)],
