@@ -1,3 +1,4 @@
+import { ApiError } from "../../src/api/apiError";
 import { loadAppRuntime } from "../../src/runtime/appRuntime";
 import { setOnboardingStep, updateSettings } from "../../src/state/accountActions";
 import { addTransaction, editTransaction } from "../../src/state/transactionActions";
@@ -132,6 +133,33 @@ it("restores the synced rows of an unreadable shard from the server", async () =
     runtime = await loadAppRuntime(device);
     expect(findRow(row)).toEqual({ ...row, syncState: "synced" });
     expect(runtime.stores.unreadableKeys).toEqual([]);
+});
+
+it("uploads rows when the server rejects the timezone", async () => {
+    await runtime.syncEngine.syncNow();
+    device.clock.setTimezone("Asia/Unlisted");
+    await addRow();
+    expect(await runtime.syncEngine.syncNow()).toBe(true);
+    expect(await listServerRows()).toHaveLength(1);
+});
+
+it("keeps the server account when the stored account entry is unreadable", async () => {
+    await runtime.syncEngine.syncNow();
+    const { accountId } = getAccountState();
+    device.keyValueStore.values.set("account", "corrupt");
+    runtime = await startTestRuntime(device);
+    expect(await runtime.syncEngine.syncNow()).toBe(true);
+    expect(getAccountState().accountId).toBe(accountId);
+});
+
+it("does not run a pass that was queued behind one that timed out", async () => {
+    let queuedPass;
+    const sendRequest = jest.spyOn(runtime.httpClient, "sendRequest").mockImplementation(async () => {
+        queuedPass ??= runtime.syncEngine.syncNow();
+        throw new ApiError({ kind: "timeout" });
+    });
+    expect([await runtime.syncEngine.syncNow(), await queuedPass]).toEqual([false, false]);
+    expect(sendRequest).toHaveBeenCalledTimes(1);
 });
 
 it.each([

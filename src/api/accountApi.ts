@@ -9,13 +9,33 @@ import {
     type NewAccount,
 } from "@dinkhata/domain/schemas/account";
 
+import { getApiErrorDetails } from "./apiError";
 import type { HttpClient } from "./httpClient";
 
 export function postAccount(client: HttpClient, body: NewAccount): Promise<Credentials> {
     return client.sendRequest({ method: "POST", path: "/accounts", body, responseSchema: credentialsSchema });
 }
 
-export function patchAccount(client: HttpClient, body: AccountSettings): Promise<Account> {
+/** Resolves to undefined when `token` belongs to no account. */
+export async function findCredentials(
+    anonymousClient: HttpClient,
+    token: string,
+): Promise<Credentials | undefined> {
+    try {
+        const headers = { Authorization: `Bearer ${token}` };
+        const { id } = await anonymousClient.sendRequest({
+            method: "GET",
+            path: "/accounts/me",
+            headers,
+            responseSchema: accountSchema,
+        });
+        return { accountId: id, token };
+    } catch (error) {
+        if (getApiErrorDetails(error)?.code !== "unauthorized") throw error;
+    }
+}
+
+export function patchAccount(client: HttpClient, body: Partial<AccountSettings>): Promise<Account> {
     return client.sendRequest({ method: "PATCH", path: "/accounts/me", body, responseSchema: accountSchema });
 }
 

@@ -3,7 +3,7 @@ import { Mutex } from "async-mutex";
 import type { Credentials } from "@dinkhata/domain/schemas/account";
 
 import { listSyncedStores } from "./syncedStores";
-import { deleteAccount, postAccount } from "../api/accountApi";
+import { deleteAccount, findCredentials, postAccount } from "../api/accountApi";
 import { ApiError, getApiErrorDetails } from "../api/apiError";
 import { createHttpClient, type HttpClient } from "../api/httpClient";
 import type { StoreContext } from "../state/storeContext";
@@ -61,6 +61,9 @@ export function createAccountSession({ stores, dependencies }: StoreContext): Ac
         if (writer.status.getState().isErased) throw new Error("ensureAccount was called after eraseStorage");
         if (account.getState().accountId !== null) return;
         const timezone = clock.getTimezone();
+        // The token outlives an unreadable account entry. A new account would leave the old one undeletable.
+        const existingToken = stores.account.unreadableKeys.length > 0 && (await tokenStore.getToken());
+        if (existingToken) unsavedCredentials ??= await findCredentials(anonymousClient, existingToken);
         unsavedCredentials ??= await postAccount(anonymousClient, { timezone });
         const { accountId, token } = unsavedCredentials;
         await tokenStore.setToken(token);

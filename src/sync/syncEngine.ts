@@ -24,7 +24,7 @@ interface SyncStatus {
 
 export interface SyncEngine {
     status: ReadableStore<SyncStatus>;
-    /** Resolves after a pass that started after the call: true if it succeeded. It never rejects. */
+    /** Resolves to true if a pass that started after the call succeeded. It never rejects. */
     syncNow(): Promise<boolean>;
     /** Syncs now, after local writes, on reconnect, on return to the foreground and after a backoff. */
     startAutoSync(): Unsubscribe;
@@ -46,6 +46,7 @@ export function createSyncEngine(context: StoreContext, session: AccountSession)
     let queuedPass: Promise<boolean> | undefined;
     let timer: ReturnType<typeof setTimeout> | undefined;
     let failureCount = 0;
+    let timeoutCount = 0;
     let isAutoSyncActive = false;
 
     function isHalted(): boolean {
@@ -70,8 +71,10 @@ export function createSyncEngine(context: StoreContext, session: AccountSession)
         if (!mutex.isLocked() && canSync() && hasPendingChanges(stores)) schedulePass(WRITE_DELAY_MS);
     }
 
-    async function attemptPass(): Promise<boolean> {
+    async function attemptPass(timeoutCountAtCall: number): Promise<boolean> {
         queuedPass = undefined;
+        // The caller has already waited for the previous pass to time out. The backoff timer retries.
+        if (timeoutCount > timeoutCountAtCall) return false;
         cancelTimer();
         if (!canSync()) return false;
         let { uploadRevision } = status.getState();
@@ -84,6 +87,7 @@ export function createSyncEngine(context: StoreContext, session: AccountSession)
             // A storage failure is reported by the writer's status, and is retried like a network failure.
             const details = getApiErrorDetails(error);
             failureCount += 1;
+            if (details?.kind === "timeout") timeoutCount += 1;
             schedulePass(getRetryDelayMs(failureCount, details?.retryAfterMs));
             status.setState({ isOffline: details !== undefined, uploadRevision });
             return false;
@@ -91,7 +95,8 @@ export function createSyncEngine(context: StoreContext, session: AccountSession)
     }
 
     function syncNow(): Promise<boolean> {
-        queuedPass ??= mutex.runExclusive(attemptPass).finally(scheduleIfPending);
+        const timeoutCountAtCall = timeoutCount;
+        queuedPass ??= mutex.runExclusive(() => attemptPass(timeoutCountAtCall)).finally(scheduleIfPending);
         return queuedPass;
     }
 

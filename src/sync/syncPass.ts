@@ -2,6 +2,7 @@ import type { AccountSession } from "./accountSession";
 import { createCollectionSync } from "./collectionSync";
 import { listSyncedStores } from "./syncedStores";
 import { patchAccount } from "../api/accountApi";
+import { getApiErrorDetails } from "../api/apiError";
 import { updateSettings } from "../state/accountActions";
 import type { StoreContext } from "../state/storeContext";
 
@@ -27,7 +28,11 @@ export function createSyncPass(
         if (timezone !== account.getState().settings.timezone) await updateSettings(stores, { timezone });
         const { settings, areSettingsPending } = account.getState();
         if (!areSettingsPending) return false;
-        await patchAccount(session.httpClient, settings);
+        await patchAccount(session.httpClient, settings).catch((error: unknown) => {
+            if (getApiErrorDetails(error)?.status !== 400) throw error;
+            // The server's time zone data can be older than the app's, which must not block the queue.
+            return patchAccount(session.httpClient, { ...settings, timezone: undefined });
+        });
         await writer.runBatch((batch) => {
             if (account.getState().settings === settings)
                 batch.setValue(account, { areSettingsPending: false });
