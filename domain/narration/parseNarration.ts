@@ -3,6 +3,7 @@ import { extractCounterparty, isIdentifier } from "./extractCounterparty";
 import { IndexedText } from "./IndexedText";
 import { classifyOwnTransfer, classifyPayee, classifyReturn, type PaymentKind } from "./paymentKind";
 import { extractNarrationReference } from "./reference";
+import { DEFAULT_MERCHANTS } from "../text/defaultMerchants";
 import { normalizeMerchant } from "../text/merchant";
 import { toStorableLine } from "../text/storableText";
 
@@ -42,8 +43,7 @@ function cleanDescription(text: string): string {
 }
 
 function selectMerchant(text: string, counterparty: string, kind: PaymentKind): string {
-    if (kind === "cashWithdrawal") return "Cash withdrawal";
-    if (kind === "cardBillPayment") return "Credit card bill";
+    if (kind === "cashWithdrawal" || kind === "cardBillPayment") return DEFAULT_MERCHANTS[kind];
     const name = BANK_ENTRY_LABELS.find(({ pattern }) => pattern.test(text))?.label ?? counterparty;
     return name !== "" || (isCodedNarration(text) && /\d/.test(text)) ? name : cleanDescription(text);
 }
