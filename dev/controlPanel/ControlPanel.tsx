@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 
 import { controlsStore, type DevControls, setControls } from "../controls";
@@ -9,7 +9,12 @@ import { SmsControls } from "../sms/SmsControls";
 import { indexedDbKeyValueStore } from "../standIns/browserStorage";
 
 /** Matches the breakpoint in layout.css. */
-const isWideWindow = window.matchMedia("(min-width: 820px)").matches;
+const wideWindowQuery = window.matchMedia("(min-width: 820px)");
+
+function subscribeToWindowWidth(listener: () => void): () => void {
+    wideWindowQuery.addEventListener("change", listener);
+    return () => wideWindowQuery.removeEventListener("change", listener);
+}
 
 async function reinstallApp(): Promise<void> {
     await indexedDbKeyValueStore.clear();
@@ -19,6 +24,7 @@ async function reinstallApp(): Promise<void> {
 
 export function ControlPanel(): ReactElement {
     const platform = useStore(controlsStore, (controls) => controls.platform);
+    const isWideWindow = useSyncExternalStore(subscribeToWindowWidth, () => wideWindowQuery.matches);
 
     async function changePlatform(value: string): Promise<void> {
         await setControls({ platform: value as DevControls["platform"] });

@@ -60,6 +60,13 @@ body {
     justify-content: space-between;
     gap: 8px;
 }
+.panel :is(button, input, select, textarea) {
+    padding: 3px 8px;
+    border: 1px solid #8886;
+    border-radius: 6px;
+    font: inherit;
+    font-size: 12px;
+}
 .panel p {
     margin: 0;
 }
