@@ -73,9 +73,10 @@ test("keeps an offline message, and syncs pending transactions before its retry"
     await app.setControls({ isOffline: true });
     await app.addTypedTransaction("chai 20");
     await app.pressButton("Chat");
-    await expect(app.getText("You're offline. Chat needs internet.")).toBeVisible();
+    await expect(app.getText("Offline. Chat needs internet.")).toBeVisible();
     await submitMessage(app, "How much did I spend today?");
     await expect(app.getText("Not sent. Can't reach the server.")).toBeVisible();
+    await expect(app.getText("Today")).toBeVisible();
     await app.checkScreen("chat-offline");
 
     await app.page.reload();
@@ -84,7 +85,7 @@ test("keeps an offline message, and syncs pending transactions before its retry"
     await app.setControls({ isOffline: false });
     await app.pressButton("Retry");
     await expect(getReplies(app)).toContainText("You spent ₹20 today");
-    await expect(app.getText(/offline|Not sent/)).toHaveCount(0);
+    await expect(app.getText(/Offline|Not sent/)).toHaveCount(0);
 });
 
 test("resumes a send that a restart interrupted, and counts it once", async ({ app, backend }) => {
@@ -118,7 +119,7 @@ test("neither stores nor sends a secret, and says why", async ({ app }) => {
     await app.pressButton("Chat");
     await expect(await askQuestion(app, "what is an OTP?")).toContainText("one-time password");
     await submitMessage(app, "my OTP is 482913");
-    await expect(app.getText(/Not sent: this looks like it has an OTP/)).toBeVisible();
+    await expect(app.getText(/Not sent\. This looks like it has an OTP/)).toBeVisible();
     await app.checkScreen("chat-secret");
     await app.pressButton("Back");
     await app.pressButton("Discard");

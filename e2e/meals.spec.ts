@@ -71,3 +71,13 @@ test("offers to link an SMS payment of the same amount", async ({ app }) => {
     await app.openTab("Activity");
     await expect(app.getText("₹250 out")).toBeVisible();
 });
+
+test("Undo removes a new meal and its expense", async ({ app }) => {
+    await app.openHome({ platform: "ios" });
+    await fillMealForm(app, "Poha", "40");
+    await app.pressButton("Save");
+    await app.pressButton("Undo");
+    await expect(app.getText("No meals yet")).toBeVisible();
+    await app.openTab("Activity");
+    await expect(app.getText(/^No transactions yet/)).toBeVisible();
+});

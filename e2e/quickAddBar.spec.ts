@@ -91,3 +91,15 @@ test("opens the form in a chip's category when the field is empty", async ({ app
     await app.pressButton("Income");
     await expect(app.page.getByRole("radio", { checked: true })).toHaveText(["Money in", "Income"]);
 });
+
+test("keeps the field, its button and the selected category in view above a keyboard", async ({ app }) => {
+    await app.page.setViewportSize({ width: 320, height: 300 });
+    for (const [text, name] of [
+        ["got salary 50000", "Income"],
+        ["chai 20", "Food"],
+    ]) {
+        await app.getField("Type a transaction").fill(text);
+        await expect(app.page.getByRole("radio", { name, checked: true })).toBeInViewport({ ratio: 1 });
+    }
+    await expect(app.getButton("Save typed transaction")).toBeInViewport({ ratio: 1 });
+});

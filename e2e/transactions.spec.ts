@@ -29,6 +29,10 @@ test("shows day totals, and filters and searches by merchant or amount", async (
     await app.getField("Search transactions").fill("cinema");
     await expect(app.getText("Nothing found")).toBeVisible();
     await app.checkScreen("activity-no-match");
+
+    await app.openTab("Home");
+    await app.pressButton("See all");
+    await expect(rows).toHaveCount(4);
 });
 
 test("edits every field and syncs the result with an unchanged dedupeKey", async ({ app, backend }) => {
@@ -99,4 +103,14 @@ test("deletes a transaction and restores it with Undo", async ({ app, backend })
     await app.getTransactionRows("Lunch").click();
     await app.pressButton("Delete");
     await expect.poll(queryLunch).toEqual([{ merchant: "", is_deleted: true }]);
+});
+
+test("fits the largest amount on one line of a narrow screen", async ({ app }) => {
+    await app.page.setViewportSize({ width: 320, height: 568 });
+    await app.getTransactionRows("Lunch").click();
+    const lineHeight = (await app.getText("−₹250").boundingBox())?.height;
+    await app.pressButton(/^Amount/);
+    await app.getField("Amount").fill("9999999999.99");
+    await app.pressButton("Save");
+    await expect(app.getText("−₹9,99,99,99,999.99")).toHaveCSS("height", `${lineHeight}px`);
 });

@@ -246,7 +246,7 @@ test("offers the system settings for a blocked permission, and detects the chang
     await app.openHome({ platform: "ios" });
     await app.pressButton("Add by voice");
     await expect(app.getText("Microphone is turned off")).toBeVisible();
-    await expect(app.getButton("Open settings")).toBeVisible();
+    await expect(app.getButton("Open phone settings")).toBeVisible();
     await app.checkScreen("voice-permission-blocked");
 
     await app.setControls({ isInBackground: true });

@@ -90,7 +90,7 @@ it("announces a blocked permission and opens the system settings", async () => {
         expect.stringMatching(/^Microphone is turned off/),
     );
 
-    await activateButton("Open settings");
+    await activateButton("Open phone settings");
     expect(openSystemSettings).toHaveBeenCalledTimes(1);
 });
 

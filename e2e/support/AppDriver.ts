@@ -8,6 +8,7 @@ import type { DevControls } from "../../dev/controls";
 import type {} from "../../dev/devApi";
 import { SERVER_CONTROLS_PATH } from "../../dev/serverControls";
 
+const MIN_TOUCH_TARGET_SIZE = 44;
 const SCREENSHOT_SIZES = [
     { width: 390, height: 844 },
     { width: 320, height: 568 },
@@ -105,8 +106,8 @@ export class AppDriver {
     }
 
     /**
-     * Fails on a serious axe violation in light or dark. With SCREENSHOT_DIRECTORY set, it also saves
-     * the screen in both schemes and at both phone sizes.
+     * Fails on a small touch target, and on a serious axe violation in light or dark. With
+     * SCREENSHOT_DIRECTORY set, it also saves the screen in both schemes and at both phone sizes.
      */
     async checkScreen(name: string) {
         for (const colorScheme of ["dark", "light"] as const) {
@@ -127,6 +128,22 @@ export class AppDriver {
                 );
             expect(findings, `screen=${name} colorScheme=${colorScheme}`).toEqual([]);
         }
+        expect(await this.listSmallTouchTargets(), `screen=${name}`).toEqual([]);
+    }
+
+    private listSmallTouchTargets() {
+        return this.page
+            .locator(
+                ":is(button, input, select, [role=radio], [role=switch], [role=tab]):not(#control-panel *)",
+            )
+            .evaluateAll(
+                (controls: HTMLElement[], minSize) =>
+                    controls
+                        .filter((control) => control.checkVisibility())
+                        .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < minSize)
+                        .map((control) => control.ariaLabel),
+                MIN_TOUCH_TARGET_SIZE,
+            );
     }
 
     private async waitForRender() {

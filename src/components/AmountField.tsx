@@ -4,6 +4,7 @@ import type { AmountError } from "@dinkhata/domain/money/amount";
 import { getCurrencySymbol } from "@dinkhata/domain/money/currencies";
 
 import { AppText } from "./AppText";
+import { estimateWidthEm, useHeroFontSize } from "./heroFontSize";
 import { TextField, type TextFieldProps } from "./TextField";
 
 export const AMOUNT_ERROR_MESSAGES: Record<AmountError, string> = {
@@ -15,9 +16,6 @@ export const AMOUNT_ERROR_MESSAGES: Record<AmountError, string> = {
     tooLarge: "Enter an amount below 1,000 crore",
 };
 
-/** Keeps the longest amount inside a narrow screen at large system text sizes. */
-const MAX_HERO_FONT_SCALE = 1.2;
-
 interface AmountFieldProps extends Omit<TextFieldProps, "error" | "leading"> {
     currency: string;
     /** The `error` that `parseAmount` returned. */
@@ -25,21 +23,18 @@ interface AmountFieldProps extends Omit<TextFieldProps, "error" | "leading"> {
 }
 
 export function AmountField({ currency, error, ...props }: AmountFieldProps): ReactElement {
-    const maxFontSizeMultiplier = props.isHero ? MAX_HERO_FONT_SCALE : undefined;
+    const { fontSize, onLayout } = useHeroFontSize(estimateWidthEm(props.value ?? ""));
     return (
         <TextField
             inputMode="decimal"
             placeholder="0"
             maxLength={24}
-            maxFontSizeMultiplier={maxFontSizeMultiplier}
+            onLayout={onLayout}
+            style={props.isHero && { fontSize }}
             {...props}
             error={error && AMOUNT_ERROR_MESSAGES[error]}
             leading={
-                <AppText
-                    aria-hidden
-                    variant={props.isHero ? "heroInput" : "input"}
-                    maxFontSizeMultiplier={maxFontSizeMultiplier}
-                >
+                <AppText aria-hidden variant={props.isHero ? "heroInput" : "input"}>
                     {getCurrencySymbol(currency)}
                 </AppText>
             }

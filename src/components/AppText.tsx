@@ -3,7 +3,7 @@ import { Text, type TextProps } from "react-native";
 
 import type { ColorRole } from "../theme/colors";
 import { useTheme } from "../theme/theme";
-import type { TextVariant } from "../theme/typography";
+import { MAX_FONT_SCALES, type TextVariant } from "../theme/typography";
 
 export interface AppTextProps extends TextProps {
     variant?: TextVariant;
@@ -20,6 +20,10 @@ export function AppText({
 }: AppTextProps): ReactElement {
     const { typography, colors } = useTheme();
     return (
-        <Text {...props} style={[typography[variant], { color: colors[color], textAlign: align }, style]} />
+        <Text
+            maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+            {...props}
+            style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+        />
     );
 }

@@ -7,7 +7,7 @@ import { Icon } from "./Icon";
 import { Touchable, type TouchableProps } from "./Touchable";
 import { type Theme, useStyles } from "../theme/theme";
 
-interface ChipProps extends Omit<TouchableProps, "children"> {
+export interface ChipProps extends Omit<TouchableProps, "children"> {
     /** The visible text, when it differs from `label`. */
     text?: string;
     icon?: LucideIcon;
@@ -43,8 +43,8 @@ const createStyles = ({ colors, spacing, radius, size }: Theme) =>
             flexDirection: "row",
             alignItems: "center",
             justifyContent: "center",
-            gap: 6,
-            paddingHorizontal: spacing.m + 2,
+            gap: spacing.label,
+            paddingHorizontal: spacing.inset,
             borderRadius: radius.full,
             borderWidth: 1,
             borderColor: colors.chipBorder,

@@ -68,7 +68,7 @@ const createStyles = ({ colors, spacing, radius }: Theme) =>
         container: {
             flex: 1,
             justifyContent: "center",
-            paddingHorizontal: spacing.xl,
+            paddingHorizontal: spacing.gutter,
             pointerEvents: "box-none",
         },
         dialog: {

@@ -8,7 +8,7 @@ import { IconBadge } from "./IconBadge";
 import { type Theme, useStyles } from "../theme/theme";
 
 interface EmptyStateProps {
-    icon: LucideIcon;
+    icon?: LucideIcon;
     title?: string;
     /** Says what to do next. */
     message: string;
@@ -19,7 +19,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
     const styles = useStyles(createStyles);
     return (
         <View style={styles.container}>
-            <IconBadge icon={icon} isLarge />
+            {icon && <IconBadge icon={icon} isLarge />}
             {title !== undefined && (
                 <AppText role="heading" variant="sheetTitle" align="center">
                     {title}

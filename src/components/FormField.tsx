@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useEffect } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
 import { AppText } from "./AppText";
+import { type Theme, useStyles } from "../theme/theme";
 
 interface FormFieldProps {
     label?: string;
@@ -11,6 +12,7 @@ interface FormFieldProps {
 
 /** Puts a label above a control or card, and an error below it. */
 export function FormField({ label, error, children }: FormFieldProps): ReactElement {
+    const styles = useStyles(createStyles);
     // iOS has no live regions.
     useEffect(() => {
         if (error !== undefined) AccessibilityInfo.announceForAccessibility(error);
@@ -32,4 +34,4 @@ export function FormField({ label, error, children }: FormFieldProps): ReactElem
     );
 }
 
-const styles = StyleSheet.create({ field: { gap: 6 } });
+const createStyles = ({ spacing }: Theme) => StyleSheet.create({ field: { gap: spacing.label } });

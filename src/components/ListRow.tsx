@@ -8,6 +8,10 @@ import { Icon } from "./Icon";
 import { IconBadge } from "./IconBadge";
 import { Touchable } from "./Touchable";
 import { type Theme, useStyles } from "../theme/theme";
+import { useHasLargeText } from "../theme/useHasLargeText";
+
+/** A longer value goes below the title. */
+const MAX_INLINE_VALUE_LENGTH = 26;
 
 export interface ListRowProps {
     title: string;
@@ -22,33 +26,37 @@ export interface ListRowProps {
 /** A row of a Card. */
 export function ListRow({ title, description, icon, value, trailing, onPress }: ListRowProps): ReactElement {
     const styles = useStyles(createStyles);
+    const hasLargeText = useHasLargeText();
     const isKeyValuePair = value !== undefined && !icon;
+    const isStacked = hasLargeText || (value ?? "").length > MAX_INLINE_VALUE_LENGTH;
     const content = (
         <>
-            {icon && <IconBadge icon={icon} />}
-            <View style={isKeyValuePair && !description ? styles.key : styles.text}>
-                <AppText
-                    variant={isKeyValuePair ? "body" : "bodyStrong"}
-                    color={isKeyValuePair ? "textSecondary" : "text"}
-                >
-                    {title}
-                </AppText>
-                {description !== undefined && (
-                    <AppText variant="metadata" color="textSecondary">
-                        {description}
+            {icon && !hasLargeText && <IconBadge icon={icon} />}
+            <View style={[styles.text, !isStacked && styles.inline]}>
+                <View style={!isStacked && (isKeyValuePair && !description ? styles.key : styles.text)}>
+                    <AppText
+                        variant={isKeyValuePair ? "body" : "bodyStrong"}
+                        color={isKeyValuePair ? "textSecondary" : "text"}
+                    >
+                        {title}
+                    </AppText>
+                    {description !== undefined && (
+                        <AppText variant="metadata" color="textSecondary">
+                            {description}
+                        </AppText>
+                    )}
+                </View>
+                {value !== undefined && (
+                    <AppText
+                        variant={isKeyValuePair ? "bodyStrong" : "body"}
+                        color={isKeyValuePair ? "text" : "textSecondary"}
+                        align={isStacked ? undefined : "right"}
+                        style={styles.value}
+                    >
+                        {value}
                     </AppText>
                 )}
             </View>
-            {value !== undefined && (
-                <AppText
-                    variant={isKeyValuePair ? "bodyStrong" : "body"}
-                    color={isKeyValuePair ? "text" : "textSecondary"}
-                    align="right"
-                    style={styles.value}
-                >
-                    {value}
-                </AppText>
-            )}
             {trailing ?? (onPress && <Icon icon={ChevronRight} color="textSecondary" isSmall />)}
         </>
     );
@@ -74,6 +82,7 @@ const createStyles = ({ spacing, size }: Theme) =>
             paddingVertical: spacing.m,
         },
         text: { flex: 1 },
+        inline: { flexDirection: "row", alignItems: "center", gap: spacing.m },
         key: { maxWidth: "75%", marginRight: "auto" },
-        value: { flexShrink: 1 },
+        value: { flexShrink: 1, minWidth: 0 },
     });

@@ -8,6 +8,7 @@ import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 import type { ColorRole } from "../theme/colors";
 import { type Theme, useStyles, useTheme } from "../theme/theme";
+import { useHasLargeText } from "../theme/useHasLargeText";
 
 const TONE_COLORS = {
     neutral: { foreground: "textSecondary", background: "input" },
@@ -29,11 +30,18 @@ interface NoticeProps {
 export function Notice({ tone = "neutral", icon, action, onDismiss, children }: NoticeProps): ReactElement {
     const { colors } = useTheme();
     const styles = useStyles(createStyles);
+    const hasLargeText = useHasLargeText();
     const { foreground, background } = TONE_COLORS[tone];
     return (
-        <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[background] }]}>
-            <Icon icon={icon} color={foreground} />
-            <AppText color={foreground} style={styles.text}>
+        <View
+            aria-live="polite"
+            style={[styles.notice, hasLargeText && styles.wrapped, { backgroundColor: colors[background] }]}
+        >
+            {!hasLargeText && <Icon icon={icon} color={foreground} />}
+            <AppText
+                color={foreground}
+                style={[styles.text, hasLargeText ? styles.wrappedText : styles.rowText]}
+            >
                 {children}
             </AppText>
             {action && (
@@ -61,15 +69,17 @@ const createStyles = ({ fonts, spacing, radius, size }: Theme) =>
         notice: {
             flexDirection: "row",
             alignItems: "center",
-            gap: spacing.m,
-            paddingHorizontal: spacing.m + 2,
+            columnGap: spacing.m,
+            paddingHorizontal: spacing.inset,
             borderRadius: radius.input,
         },
-        text: { flex: 1, paddingVertical: spacing.m - 1 },
+        wrapped: { flexWrap: "wrap", justifyContent: "space-between" },
+        text: { paddingVertical: spacing.m },
+        rowText: { flex: 1 },
+        wrappedText: { width: "100%" },
         action: {
             minHeight: size.touchTarget,
             minWidth: size.touchTarget,
-            maxWidth: "35%",
             alignItems: "center",
             justifyContent: "center",
         },

@@ -34,8 +34,8 @@ export function Screen({
             behavior="padding"
             style={[styles.screen, { paddingTop: top, marginBottom: isAboveTabBar ? 0 : bottom }]}
         >
-            {title !== undefined && <ScreenHeader title={title} {...headerProps} />}
             <View style={styles.body}>
+                {title !== undefined && <ScreenHeader title={title} {...headerProps} />}
                 {hasOwnScrolling ? (
                     children
                 ) : (
@@ -49,15 +49,26 @@ export function Screen({
                 )}
                 <SnackbarHost />
             </View>
-            {footer && <View style={[styles.footer, hasFooterDivider && styles.divided]}>{footer}</View>}
+            {footer && (
+                <View
+                    style={[
+                        styles.footer,
+                        isAboveTabBar && styles.aboveTabBar,
+                        hasFooterDivider && styles.divided,
+                    ]}
+                >
+                    {footer}
+                </View>
+            )}
         </KeyboardAvoidingView>
     );
 }
 
 const createStyles = ({ colors, spacing }: Theme) =>
     StyleSheet.create({
-        screen: { flex: 1, backgroundColor: colors.background },
-        body: { flex: 1 },
+        // Above a keyboard, the body gives way first and then the top of the footer, so its field stays in view.
+        screen: { flex: 1, justifyContent: "flex-end", backgroundColor: colors.background },
+        body: { flex: 1, overflow: "hidden" },
         content: {
             flexGrow: 1,
             paddingHorizontal: spacing.gutter,
@@ -65,6 +76,7 @@ const createStyles = ({ colors, spacing }: Theme) =>
             paddingBottom: spacing.l,
             gap: spacing.m,
         },
-        footer: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.s + 2, gap: spacing.s },
+        footer: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.m, gap: spacing.s },
+        aboveTabBar: { paddingBottom: spacing.s },
         divided: { borderTopWidth: 1, borderColor: colors.border },
     });

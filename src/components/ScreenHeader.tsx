@@ -1,20 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "./AppText";
+import { HeaderButton, type HeaderButtonProps } from "./HeaderButton";
 import { IconButton } from "./IconButton";
 import { type Theme, useStyles } from "../theme/theme";
-
-/** The header does not scroll, so larger text would leave a small screen no room for content. */
-const MAX_FONT_SCALE = 1.4;
+import { MAX_FONT_SCALES } from "../theme/typography";
 
 export interface ScreenHeaderProps {
     title: string;
     subtitle?: string;
     hasBackButton?: boolean;
-    headerAction?: ReactNode;
+    headerAction?: HeaderButtonProps;
 }
 
 export function ScreenHeader({
@@ -36,16 +35,21 @@ export function ScreenHeader({
                 />
             )}
             <View style={styles.titles}>
-                <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                <AppText role="heading" variant="title">
                     {title}
                 </AppText>
                 {subtitle !== undefined && (
-                    <AppText variant="metadata" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                    <AppText
+                        variant="metadata"
+                        color="textSecondary"
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={MAX_FONT_SCALES.title}
+                    >
                         {subtitle}
                     </AppText>
                 )}
             </View>
-            {headerAction}
+            {headerAction && <HeaderButton {...headerAction} />}
         </View>
     );
 }

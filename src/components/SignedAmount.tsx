@@ -10,16 +10,23 @@ interface SignedAmountProps extends AppTextProps {
     transaction: Pick<Transaction, "amount" | "direction" | "currency">;
 }
 
-export function SignedAmount({ transaction, ...textProps }: SignedAmountProps): ReactElement {
-    const isIncome = transaction.direction === "in";
+export function formatSignedAmount({
+    amount,
+    direction,
+    currency,
+}: SignedAmountProps["transaction"]): string {
+    return (direction === "in" ? "+" : "−") + formatMoney(amount, currency);
+}
+
+export function SignedAmount({ transaction, style, ...textProps }: SignedAmountProps): ReactElement {
     return (
         <AppText
             variant="bodyStrong"
-            color={isIncome ? "income" : "text"}
+            color={transaction.direction === "in" ? "income" : "text"}
             {...textProps}
-            style={styles.amount}
+            style={[styles.amount, style]}
         >
-            {(isIncome ? "+" : "−") + formatMoney(transaction.amount, transaction.currency)}
+            {formatSignedAmount(transaction)}
         </AppText>
     );
 }

@@ -8,6 +8,7 @@ import { type SnackbarMessage, useSnackbarStore } from "./SnackbarProvider";
 import { Touchable } from "./Touchable";
 import { SAVE_FAILURE_TEXT } from "./useAsyncAction";
 import { type Theme, useStyles } from "../theme/theme";
+import { useHasLargeText } from "../theme/useHasLargeText";
 
 interface SnackbarHostProps {
     /** Takes up layout space, as in a sheet, instead of floating over the content. */
@@ -17,6 +18,7 @@ interface SnackbarHostProps {
 /** Shows the current message in the focused screen, unless that screen was opened after the message appeared. */
 export function SnackbarHost({ isInline }: SnackbarHostProps): ReactElement | null {
     const styles = useStyles(createStyles);
+    const hasLargeText = useHasLargeText();
     const { message, showMessage, dismissMessage } = useStore(useSnackbarStore());
     const [omittedMessage] = useState(message);
     const isFocused = useIsFocused();
@@ -29,8 +31,11 @@ export function SnackbarHost({ isInline }: SnackbarHostProps): ReactElement | nu
     }
 
     return (
-        <View role="status" style={[styles.snackbar, !isInline && styles.floating]}>
-            <AppText color="onInverse" numberOfLines={3} style={styles.text}>
+        <View
+            role="status"
+            style={[styles.snackbar, !hasLargeText && styles.row, !isInline && styles.floating]}
+        >
+            <AppText color="onInverse" style={[styles.text, !hasLargeText && styles.rowText]}>
                 {text}
             </AppText>
             {onUndo && (
@@ -47,13 +52,13 @@ export function SnackbarHost({ isInline }: SnackbarHostProps): ReactElement | nu
 const createStyles = ({ colors, spacing, radius, size }: Theme) =>
     StyleSheet.create({
         snackbar: {
-            flexDirection: "row",
-            alignItems: "center",
             marginHorizontal: spacing.gutter,
             borderRadius: radius.input,
             backgroundColor: colors.inverseSurface,
         },
+        row: { flexDirection: "row", alignItems: "center" },
         floating: { position: "absolute", left: 0, right: 0, bottom: spacing.s },
-        text: { flex: 1, paddingHorizontal: spacing.l, paddingVertical: spacing.m },
+        rowText: { flex: 1, minWidth: 0 },
+        text: { paddingHorizontal: spacing.l, paddingVertical: spacing.m },
         action: { minHeight: size.touchTarget, justifyContent: "center", paddingHorizontal: spacing.l },
     });

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
 import { FormField } from "./FormField";
 import { type Theme, useStyles, useTheme } from "../theme/theme";
+import { MAX_FONT_SCALES } from "../theme/typography";
 
 export interface TextFieldProps extends Omit<TextInputProps, "aria-label"> {
     ref?: Ref<TextInput>;
@@ -46,6 +47,7 @@ export function TextField({
                     cursorColor={colors.primary}
                     keyboardAppearance={scheme}
                     autoComplete="off"
+                    maxFontSizeMultiplier={isHero ? MAX_FONT_SCALES.heroInput : undefined}
                     {...props}
                     onFocus={(event) => {
                         setIsFocused(true);

@@ -1,6 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { getTransactionTitle } from "@dinkhata/domain/categories/category";
 import type { TransactionDraft, TransactionSource } from "@dinkhata/domain/schemas/transaction";
@@ -9,9 +9,10 @@ import { AppText } from "./AppText";
 import { CategoryBadge } from "./CategoryBadge";
 import { SignedAmount } from "./SignedAmount";
 import { type Theme, useStyles } from "../theme/theme";
+import { useHasLargeText } from "../theme/useHasLargeText";
 
-/** From this system text size on, the amount goes below the title, which it would otherwise crowd out. */
-const STACKED_FONT_SCALE = 1.5;
+/** A longer amount (from 1 crore) goes below the title, which it would otherwise crowd out. */
+const MAX_INLINE_AMOUNT_LENGTH = 10;
 
 interface TransactionSummaryProps {
     transaction: Omit<TransactionDraft, "occurredAt"> & { currency: string; source?: TransactionSource };
@@ -24,7 +25,7 @@ interface TransactionSummaryProps {
 /** The content of a transaction row, for saved transactions and previews alike. */
 export function TransactionSummary({ transaction, icon, details }: TransactionSummaryProps): ReactElement {
     const styles = useStyles(createStyles);
-    const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+    const isStacked = useHasLargeText() || (transaction.amount ?? "").length > MAX_INLINE_AMOUNT_LENGTH;
     const amount = transaction.amount !== null && (
         <SignedAmount transaction={{ ...transaction, amount: transaction.amount }} />
     );

@@ -6,13 +6,16 @@ import Plus from "lucide-react-native/icons/plus";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import Utensils from "lucide-react-native/icons/utensils";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { TabParamList } from "./routes";
 import { AppText } from "../components/AppText";
 import { Icon } from "../components/Icon";
 import { Touchable } from "../components/Touchable";
 import { type Theme, useStyles } from "../theme/theme";
+
+/** At this width the labels fill their tabs, so they can grow only in proportion to a wider window. */
+const MIN_WINDOW_WIDTH = 320;
 
 const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
     Home: House,
@@ -23,6 +26,7 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
 
 export function PillTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
     const styles = useStyles(createStyles);
+    const { width } = useWindowDimensions();
     return (
         <View style={{ paddingBottom: insets.bottom }}>
             <View style={styles.pill}>
@@ -44,7 +48,7 @@ export function PillTabBar({ state, navigation, insets }: BottomTabBarProps): Re
                                     variant={isSelected ? "metadataStrong" : "metadata"}
                                     color={color}
                                     numberOfLines={1}
-                                    maxFontSizeMultiplier={1.15}
+                                    maxFontSizeMultiplier={Math.max(1, width / MIN_WINDOW_WIDTH)}
                                 >
                                     {name}
                                 </AppText>
@@ -70,13 +74,13 @@ const createStyles = ({ colors, spacing, radius, size }: Theme) =>
             flexDirection: "row",
             alignItems: "center",
             marginHorizontal: spacing.l,
-            marginBottom: spacing.s + 2,
+            marginBottom: spacing.m,
             paddingHorizontal: spacing.s,
             borderRadius: radius.full,
             backgroundColor: colors.inverseSurface,
         },
         tabs: { flex: 1, flexDirection: "row", marginRight: spacing.xs },
-        tab: { flex: 1, minHeight: 60, alignItems: "center", justifyContent: "center", gap: 1 },
+        tab: { flex: 1, minHeight: 60, alignItems: "center", justifyContent: "center", gap: spacing.xxs },
         addButton: {
             width: size.touchTarget,
             height: size.touchTarget,

@@ -8,7 +8,20 @@ export const LIGHT_THEME = {
     colors: LIGHT_COLORS,
     fonts: FONTS,
     typography: TYPOGRAPHY,
-    spacing: { xs: 4, s: 8, m: 12, l: 16, gutter: 20, xl: 24, xxl: 32 },
+    spacing: {
+        xxs: 2,
+        xs: 4,
+        s: 8,
+        m: 12,
+        l: 16,
+        xl: 24,
+        xxl: 48,
+        /** Between a label and its control or icon. */
+        label: 6,
+        /** The horizontal padding of chips, notices and message bubbles. */
+        inset: 14,
+        gutter: 20,
+    },
     radius: { input: 12, card: 16, sheet: 20, full: 999 },
     size: { touchTarget: 44, control: 50, icon: 20, smallIcon: 16 },
 };

@@ -34,3 +34,11 @@ export const TYPOGRAPHY = {
     },
 } satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+/** Headings stop growing with the system text size just above the size that body text reaches at 200%. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+    hero: 1,
+    heroInput: 1,
+    title: 1.4,
+    sheetTitle: 1.6,
+};

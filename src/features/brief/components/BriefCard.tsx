@@ -76,14 +76,13 @@ export function BriefCard({ view }: { view: BriefView }): ReactElement {
 const createStyles = ({ fonts, spacing, radius }: Theme) =>
     StyleSheet.create({
         card: {
-            paddingHorizontal: spacing.l + 2,
-            paddingVertical: spacing.l,
+            padding: spacing.l,
             gap: spacing.s,
             borderRadius: radius.sheet,
         },
         headline: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.m },
         emptyText: { flexGrow: 1, flexShrink: 1, marginBottom: spacing.xs },
         figures: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.s, columnGap: spacing.m },
-        figure: { minWidth: "28%", maxWidth: "100%" },
+        figure: { flexGrow: 1, maxWidth: "100%" },
         value: { fontFamily: fonts.bold, fontVariant: ["tabular-nums"] },
     });

@@ -53,8 +53,8 @@ const createStyles = ({ colors, spacing }: Theme) =>
             marginTop: spacing.xs,
             flexDirection: "row",
             alignItems: "flex-end",
-            gap: 5,
+            gap: spacing.xs,
         },
-        bar: { width: 9, borderRadius: 3, backgroundColor: colors.onHero },
+        bar: { width: 10, borderRadius: 3, backgroundColor: colors.onHero },
         earlierBar: { opacity: 0.45 },
     });

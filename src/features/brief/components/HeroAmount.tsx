@@ -1,21 +1,11 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "../../../components/AppText";
+import { estimateWidthEm, useHeroFontSize } from "../../../components/heroFontSize";
 import { useTheme } from "../../../theme/theme";
 
-/** Upper bounds for the advance widths of Manrope Bold, in em. */
-const DIGIT_WIDTH_EM = 0.63;
-const SEPARATOR_WIDTH_EM = 0.32;
-const SYMBOL_WIDTH_EM = 0.7;
 const FRACTION_SCALE = 0.56;
-
-function estimateWidthEm(text: string): number {
-    return [...text].reduce((width, character) => {
-        if (/\d/.test(character)) return width + DIGIT_WIDTH_EM;
-        return width + (/[,.\s]/.test(character) ? SEPARATOR_WIDTH_EM : SYMBOL_WIDTH_EM);
-    }, 0);
-}
 
 interface HeroAmountProps {
     label: string;
@@ -27,19 +17,16 @@ interface HeroAmountProps {
  * the whole width of a wrapping row.
  */
 export function HeroAmount({ label, amountText }: HeroAmountProps): ReactElement {
-    const { hero, title } = useTheme().typography;
+    const { title } = useTheme().typography;
     const { fontScale } = useWindowDimensions();
-    const [availableWidth, setAvailableWidth] = useState(Infinity);
     const [integerText = "", fractionText = ""] = amountText.split(/(?=\.\d+$)/);
-    const widthEm =
-        (estimateWidthEm(integerText) + estimateWidthEm(fractionText) * FRACTION_SCALE) * fontScale;
-    const fontSize = Math.min(hero.fontSize, availableWidth / widthEm);
+    const widthEm = estimateWidthEm(integerText) + estimateWidthEm(fractionText) * FRACTION_SCALE;
+    const { fontSize, onLayout } = useHeroFontSize(widthEm);
     return (
         <View
             accessible
-            // A screen that is not displayed reports a width of 0.
-            onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width || availableWidth)}
-            style={[styles.container, { flexBasis: widthEm * title.fontSize }]}
+            onLayout={onLayout}
+            style={[styles.container, { flexBasis: widthEm * title.fontSize * fontScale }]}
         >
             <AppText variant="metadata" color="onHeroSecondary">
                 {label}

@@ -44,8 +44,8 @@ const createStyles = ({ colors, spacing, radius }: Theme) =>
             flexDirection: "row",
             alignItems: "center",
             gap: spacing.s,
-            paddingHorizontal: spacing.m + 2,
-            paddingVertical: spacing.s + 2,
+            paddingHorizontal: spacing.inset,
+            paddingVertical: spacing.m,
             borderRadius: radius.card,
         },
         user: {

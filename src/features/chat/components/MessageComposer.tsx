@@ -1,18 +1,15 @@
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { MAX_CHAT_MESSAGE_LENGTH } from "@dinkhata/domain/limits";
 import { formatCount } from "@dinkhata/domain/text/formatCount";
 
-import { FormField } from "../../../components/FormField";
 import { IconButton } from "../../../components/IconButton";
-import { TextField } from "../../../components/TextField";
-import { type Theme, useStyles } from "../../../theme/theme";
+import { InputBar } from "../../../components/InputBar";
 import type { MessageError } from "../services/chatActions";
 
 function describeSecret(name: string): string {
-    return `Not sent: this looks like it has ${name} in it. Dinkhata never needs one. Remove it to send.`;
+    return `Not sent. This looks like it has ${name} in it. Dinkhata never needs one. Remove it to send.`;
 }
 
 const ERROR_TEXTS: Record<MessageError, string> = {
@@ -42,24 +39,19 @@ export function MessageComposer({
     onChangeText,
     onSubmit,
 }: MessageComposerProps): ReactElement {
-    const styles = useStyles(createStyles);
     return (
-        <FormField error={error && ERROR_TEXTS[error]}>
-            <View style={styles.row}>
-                <View style={styles.field}>
-                    <TextField
-                        label="Message"
-                        isLabelHidden
-                        placeholder={isDisabled ? "No messages left today" : "Ask about your money"}
-                        value={text}
-                        readOnly={isDisabled}
-                        aria-disabled={isDisabled}
-                        onChangeText={onChangeText}
-                        onSubmitEditing={onSubmit}
-                        enterKeyHint="send"
-                        submitBehavior="submit"
-                    />
-                </View>
+        <InputBar
+            label="Message"
+            placeholder={isDisabled ? "No messages left today" : "Ask about your money"}
+            value={text}
+            error={error && ERROR_TEXTS[error]}
+            readOnly={isDisabled}
+            aria-disabled={isDisabled}
+            onChangeText={onChangeText}
+            onSubmitEditing={onSubmit}
+            enterKeyHint="send"
+            submitBehavior="submit"
+            button={
                 <IconButton
                     isFilled
                     icon={ArrowUp}
@@ -67,13 +59,7 @@ export function MessageComposer({
                     disabled={!canSend || text.trim() === ""}
                     onPress={onSubmit}
                 />
-            </View>
-        </FormField>
+            }
+        />
     );
 }
-
-const createStyles = ({ spacing }: Theme) =>
-    StyleSheet.create({
-        row: { flexDirection: "row", alignItems: "center", gap: spacing.s },
-        field: { flex: 1 },
-    });

@@ -5,18 +5,16 @@ import type { ChatMessage } from "@dinkhata/domain/schemas/chat";
 import { formatRelativeDate } from "@dinkhata/domain/time/formatTime";
 import { toLocalDate } from "@dinkhata/domain/time/localDay";
 
-import { MessageBubble } from "./MessageBubble";
 import { AppText } from "../../../components/AppText";
 import { useLocalDay } from "../../../dependencies/useLocalDay";
 import { type Theme, useStyles } from "../../../theme/theme";
 
 interface MessageThreadProps {
     messages: readonly ChatMessage[];
-    /** Follows the last message. */
-    children: ReactNode;
+    renderMessage: (message: ChatMessage) => ReactNode;
 }
 
-export function MessageThread({ messages, children }: MessageThreadProps): ReactElement {
+export function MessageThread({ messages, renderMessage }: MessageThreadProps): ReactElement {
     const styles = useStyles(createStyles);
     const { today, timezone } = useLocalDay();
     const scrollViewRef = useRef<ScrollView>(null);
@@ -32,8 +30,8 @@ export function MessageThread({ messages, children }: MessageThreadProps): React
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
         >
-            {messages.map(({ id, role, text }, index) => (
-                <Fragment key={id}>
+            {messages.map((message, index) => (
+                <Fragment key={message.id}>
                     {dates[index] !== dates[index - 1] && (
                         <AppText
                             role="heading"
@@ -45,10 +43,9 @@ export function MessageThread({ messages, children }: MessageThreadProps): React
                             {formatRelativeDate(dates[index] ?? today, today)}
                         </AppText>
                     )}
-                    <MessageBubble author={role} text={text} />
+                    {renderMessage(message)}
                 </Fragment>
             ))}
-            {children}
         </ScrollView>
     );
 }

@@ -14,7 +14,7 @@ const STATUS_TEXTS: Record<OutboxMessage["status"], string> = {
     sending: "Not sent.",
     offline: "Not sent. Can't reach the server.",
     replyFailed: "Not sent. No reply came, so it doesn't count.",
-    rateLimited: "Not sent. The server is busy, try in a minute.",
+    rateLimited: "Not sent. The server is busy. Retry in a minute.",
     quotaExceeded: "Not sent. The daily limit was reached.",
 };
 

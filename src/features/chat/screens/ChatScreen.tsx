@@ -1,13 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import Bookmark from "lucide-react-native/icons/bookmark";
-import WifiOff from "lucide-react-native/icons/wifi-off";
+import CloudOff from "lucide-react-native/icons/cloud-off";
 import { type ReactElement, useState } from "react";
-import { useWindowDimensions } from "react-native";
 
 import { DAILY_MESSAGE_LIMIT } from "@dinkhata/domain/limits";
+import type { ChatMessage } from "@dinkhata/domain/schemas/chat";
 
-import { Chip } from "../../../components/Chip";
-import { IconButton } from "../../../components/IconButton";
 import { Notice } from "../../../components/Notice";
 import { Screen } from "../../../components/Screen";
 import { UnsavedChangesGuard } from "../../../components/UnsavedChangesGuard";
@@ -22,18 +20,16 @@ import { UnsentMessage } from "../components/UnsentMessage";
 import { useChat } from "../hooks/useChat";
 import { enqueueMessage, type MessageError } from "../services/chatActions";
 
-/** With larger text, a labelled button would leave the title no room on a narrow screen. */
-const MAX_CHIP_FONT_SCALE = 1.2;
-
 export function ChatScreen(): ReactElement {
     const navigation = useNavigation();
     const runtime = useRuntime();
     const { messages, outbox, quota, remainingCount, isOffline, isSending, sendMessage } = useChat();
     const [draft, setDraft] = useState<{ text: string; error?: MessageError }>({ text: "" });
-    const MemoriesButton = useWindowDimensions().fontScale > MAX_CHIP_FONT_SCALE ? IconButton : Chip;
     const canSend = remainingCount > 0 && !isSending;
-    const hasThread = messages.length + outbox.length > 0;
     const activeMessage = isSending ? outbox.find(({ status }) => status === "sending") : undefined;
+    const unsentMessages = outbox.filter((message) => message !== activeMessage);
+    const threadMessages = messages.concat(unsentMessages, activeMessage ?? []);
+    const hasThread = threadMessages.length > 0;
 
     const [submitText] = useAsyncAction(async (text: string) => {
         if (!canSend) return;
@@ -43,27 +39,41 @@ export function ChatScreen(): ReactElement {
         sendMessage(result.message);
     });
 
+    function renderMessage(message: ChatMessage): ReactElement {
+        const unsentMessage = unsentMessages.find(({ id }) => id === message.id);
+        if (unsentMessage)
+            return (
+                <UnsentMessage
+                    message={unsentMessage}
+                    canRetry={canSend}
+                    onRetry={() => sendMessage(message)}
+                />
+            );
+        return (
+            <>
+                <MessageBubble author={message.role} text={message.text} />
+                {message === activeMessage && <MessageBubble author="assistant" text="Checking…" isBusy />}
+            </>
+        );
+    }
+
     return (
         <Screen
             title="Chat"
             subtitle={`${remainingCount} of ${DAILY_MESSAGE_LIMIT} left today`}
             hasBackButton
-            headerAction={
-                <MemoriesButton
-                    icon={Bookmark}
-                    label="Memories"
-                    onPress={() => navigation.navigate("Memories")}
-                />
-            }
+            headerAction={{
+                icon: Bookmark,
+                label: "Memories",
+                onPress: () => navigation.navigate("Memories"),
+            }}
             hasOwnScrolling={hasThread}
             hasFooterDivider
             footer={
                 <>
                     {remainingCount === 0 && quota && <QuotaNotice resetsAt={quota.resetsAt} />}
                     {remainingCount > 0 && isOffline && (
-                        <Notice tone="attention" icon={WifiOff}>
-                            {"You're offline. Chat needs internet."}
-                        </Notice>
+                        <Notice icon={CloudOff}>Offline. Chat needs internet.</Notice>
                     )}
                     <MessageComposer
                         text={draft.text}
@@ -77,24 +87,7 @@ export function ChatScreen(): ReactElement {
             }
         >
             {hasThread ? (
-                <MessageThread messages={messages}>
-                    {outbox
-                        .filter((message) => message !== activeMessage)
-                        .map((message) => (
-                            <UnsentMessage
-                                key={message.id}
-                                message={message}
-                                canRetry={canSend}
-                                onRetry={() => sendMessage(message)}
-                            />
-                        ))}
-                    {activeMessage && (
-                        <>
-                            <MessageBubble author="user" text={activeMessage.text} />
-                            <MessageBubble author="assistant" text="Checking…" isBusy />
-                        </>
-                    )}
-                </MessageThread>
+                <MessageThread messages={threadMessages} renderMessage={renderMessage} />
             ) : (
                 <SuggestedQuestions onSelect={submitText} />
             )}

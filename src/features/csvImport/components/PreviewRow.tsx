@@ -63,7 +63,7 @@ export function PreviewRow({
 
 const createStyles = ({ colors, spacing, radius }: Theme) =>
     StyleSheet.create({
-        row: { paddingVertical: spacing.xs / 2 },
+        row: { paddingVertical: spacing.xxs },
         flag: {
             alignSelf: "flex-start",
             paddingHorizontal: spacing.m,

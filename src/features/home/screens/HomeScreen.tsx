@@ -5,7 +5,6 @@ import type { ReactElement } from "react";
 import { formatLongDate } from "@dinkhata/domain/time/formatTime";
 import { toLocalTime } from "@dinkhata/domain/time/localDay";
 
-import { Chip } from "../../../components/Chip";
 import { Screen } from "../../../components/Screen";
 import { useClockValue, useLocalDay } from "../../../dependencies/useLocalDay";
 import { BriefSection } from "../../brief";
@@ -30,9 +29,7 @@ export function HomeScreen(): ReactElement {
         <Screen
             title={greeting}
             subtitle={formatLongDate(today)}
-            headerAction={
-                <Chip icon={MessageCircle} label="Chat" onPress={() => navigation.navigate("Chat")} />
-            }
+            headerAction={{ icon: MessageCircle, label: "Chat", onPress: () => navigation.navigate("Chat") }}
             footer={<QuickAddBar VoiceButton={VoiceAddButton} />}
             hasFooterDivider
         >

@@ -10,7 +10,6 @@ import { formatCount } from "@dinkhata/domain/text/formatCount";
 import { formatRelativeDate } from "@dinkhata/domain/time/formatTime";
 import { groupByLocalDate } from "@dinkhata/domain/time/groupByLocalDate";
 
-import { Chip } from "../../../components/Chip";
 import { DayHeading } from "../../../components/DayHeading";
 import { EmptyState } from "../../../components/EmptyState";
 import { Screen } from "../../../components/Screen";
@@ -36,10 +35,13 @@ export function MealsScreen(): ReactElement {
     return (
         <Screen
             title="Meals"
-            hasOwnScrolling
-            headerAction={
-                <Chip isTonal icon={Plus} label="Add meal" onPress={() => navigation.navigate("MealForm")} />
-            }
+            hasOwnScrolling={items.length > 0}
+            headerAction={{
+                icon: Plus,
+                label: "Add meal",
+                isPrimary: true,
+                onPress: () => navigation.navigate("MealForm"),
+            }}
         >
             {items.length === 0 ? (
                 <EmptyState

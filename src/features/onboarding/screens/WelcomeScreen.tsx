@@ -20,10 +20,12 @@ import { useDependencies } from "../../../dependencies/DependenciesContext";
 import { useRuntime, useSettings, useTransactions } from "../../../runtime/RuntimeContext";
 import { setOnboardingStep } from "../../../state/accountActions";
 import { type Theme, useStyles, useTheme } from "../../../theme/theme";
+import { useHasLargeText } from "../../../theme/useHasLargeText";
 
 export function WelcomeScreen(): ReactElement {
     const { colors } = useTheme();
     const styles = useStyles(createStyles);
+    const hasLargeText = useHasLargeText();
     const { stores, ensureAccount } = useRuntime();
     const { smsInbox } = useDependencies();
     const { trackingEnabled } = useSettings();
@@ -60,7 +62,7 @@ export function WelcomeScreen(): ReactElement {
                     onPress={() => startApp({ isLocalOnly: true })}
                 />
             ) : (
-                <NotABankNotice />
+                !hasLargeText && <NotABankNotice />
             )}
         </>
     );
@@ -94,7 +96,11 @@ export function WelcomeScreen(): ReactElement {
                     <ListRow
                         icon={Smartphone}
                         title="Your messages stay on your phone"
-                        description="Only the transaction is synced, never the text."
+                        description={
+                            smsInbox
+                                ? "Only the transaction is synced, never the text."
+                                : "Dinkhata never reads them. Only what you add is synced."
+                        }
                     />
                     <ListRow
                         icon={Trash}
@@ -102,6 +108,7 @@ export function WelcomeScreen(): ReactElement {
                         description="One action deletes everything."
                     />
                 </Card>
+                {hasLargeText && <NotABankNotice />}
             </View>
         </Screen>
     );

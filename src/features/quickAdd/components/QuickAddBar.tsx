@@ -1,17 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import Check from "lucide-react-native/icons/check";
 import { type ComponentType, type ReactElement, useRef } from "react";
-import { StyleSheet, type TextInput, View } from "react-native";
+import type { TextInput } from "react-native";
 
 import { CATEGORIES, type Category } from "@dinkhata/domain/categories/category";
 
 import { CategoryChips } from "./CategoryChips";
 import { DraftPreview } from "./DraftPreview";
 import { RepeatChips } from "./RepeatChips";
-import { FormField } from "../../../components/FormField";
 import { IconButton } from "../../../components/IconButton";
-import { TextField } from "../../../components/TextField";
-import { type Theme, useStyles } from "../../../theme/theme";
+import { InputBar } from "../../../components/InputBar";
 import { useTypedEntry } from "../hooks/useTypedEntry";
 
 interface QuickAddBarProps {
@@ -20,7 +18,6 @@ interface QuickAddBarProps {
 
 export function QuickAddBar({ VoiceButton }: QuickAddBarProps): ReactElement {
     const navigation = useNavigation();
-    const styles = useStyles(createStyles);
     const inputRef = useRef<TextInput>(null);
     const { text, draft, isCategoryChosen, error, changeText, chooseCategory, submitEntry } = useTypedEntry();
 
@@ -47,23 +44,19 @@ export function QuickAddBar({ VoiceButton }: QuickAddBarProps): ReactElement {
                 selectedCategory={draft?.category}
                 onSelect={selectCategory}
             />
-            <FormField error={error}>
-                <View style={styles.inputRow}>
-                    <View style={styles.field}>
-                        <TextField
-                            ref={inputRef}
-                            label="Type a transaction"
-                            isLabelHidden
-                            placeholder="Try “lunch 140”"
-                            value={text}
-                            onChangeText={changeText}
-                            onSubmitEditing={submitEntry}
-                            enterKeyHint="done"
-                            autoCapitalize="none"
-                            autoCorrect={false}
-                        />
-                    </View>
-                    {draft ? (
+            <InputBar
+                ref={inputRef}
+                label="Type a transaction"
+                placeholder="Try “lunch 140”"
+                value={text}
+                error={error}
+                onChangeText={changeText}
+                onSubmitEditing={submitEntry}
+                enterKeyHint="done"
+                autoCapitalize="none"
+                autoCorrect={false}
+                button={
+                    draft ? (
                         <IconButton
                             isFilled
                             icon={Check}
@@ -72,15 +65,9 @@ export function QuickAddBar({ VoiceButton }: QuickAddBarProps): ReactElement {
                         />
                     ) : (
                         <VoiceButton onTypeInstead={() => inputRef.current?.focus()} />
-                    )}
-                </View>
-            </FormField>
+                    )
+                }
+            />
         </>
     );
 }
-
-const createStyles = ({ spacing }: Theme) =>
-    StyleSheet.create({
-        inputRow: { flexDirection: "row", alignItems: "center", gap: spacing.s },
-        field: { flex: 1 },
-    });

@@ -2,10 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useRef } from "react";
 
-import { getTransactionTitle } from "@dinkhata/domain/categories/category";
-import { formatMoney } from "@dinkhata/domain/money/formatMoney";
-import { toStorableLine } from "@dinkhata/domain/text/storableText";
-
 import { Chip } from "../../../components/Chip";
 import { ChipRow } from "../../../components/ChipRow";
 import { useShowSnackbar } from "../../../components/SnackbarProvider";
@@ -14,16 +10,9 @@ import { useDependencies } from "../../../dependencies/DependenciesContext";
 import type { StoredTransaction } from "../../../state/transactionRecords";
 import { useRepeats } from "../hooks/useRepeats";
 import { useSaveEntry } from "../hooks/useSaveEntry";
+import { formatEntry } from "../services/formatEntry";
 
 const DOUBLE_TAP_INTERVAL_MS = 700;
-const MAX_TITLE_LENGTH = 18;
-
-function formatRepeat(entry: StoredTransaction): string {
-    const title = getTransactionTitle(entry);
-    const shortTitle =
-        title.length > MAX_TITLE_LENGTH ? `${toStorableLine(title, MAX_TITLE_LENGTH - 1)}…` : title;
-    return `${shortTitle} ${entry.direction === "in" ? "+" : ""}${formatMoney(entry.amount, entry.currency)}`;
-}
 
 export function RepeatChips(): ReactElement | null {
     const navigation = useNavigation();
@@ -62,8 +51,8 @@ export function RepeatChips(): ReactElement | null {
                     key={entry.id}
                     isTonal
                     icon={Plus}
-                    text={formatRepeat(entry)}
-                    label={`Add ${formatRepeat(entry)}`}
+                    text={formatEntry(entry)}
+                    label={`Add ${formatEntry(entry)}`}
                     accessibilityHint="Press and hold to change it before saving"
                     onPress={() => saveRepeat(entry)}
                     onLongPress={() => openRepeat(entry)}

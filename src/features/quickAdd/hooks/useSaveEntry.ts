@@ -1,11 +1,9 @@
-import { getTransactionTitle } from "@dinkhata/domain/categories/category";
-import { formatMoney } from "@dinkhata/domain/money/formatMoney";
-
 import { useShowSnackbar } from "../../../components/SnackbarProvider";
 import { useDependencies } from "../../../dependencies/DependenciesContext";
 import { useRuntime } from "../../../runtime/RuntimeContext";
 import type { NewTransaction } from "../../../state/createTransaction";
 import { addTransaction, deleteTransaction, type SaveOptions } from "../../../state/transactionActions";
+import { formatEntry } from "../services/formatEntry";
 
 /** Returns a function that stores a transaction and confirms it with a haptic and an Undo snackbar. */
 export function useSaveEntry(): (input: NewTransaction, options?: SaveOptions) => Promise<void> {
@@ -16,7 +14,7 @@ export function useSaveEntry(): (input: NewTransaction, options?: SaveOptions) =
         const row = await addTransaction(runtime, input, options);
         playHaptic("success");
         showSnackbar({
-            text: `Added ${getTransactionTitle(row)} ${formatMoney(row.amount, row.currency)}`,
+            text: `Added ${formatEntry(row)}`,
             onUndo: () => deleteTransaction(runtime, row.id),
         });
     };

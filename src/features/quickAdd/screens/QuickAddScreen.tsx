@@ -9,7 +9,7 @@ import { Button } from "../../../components/Button";
 import { DateTimeField } from "../../../components/DateTimeField";
 import { DIRECTION_OPTIONS } from "../../../components/directionOptions";
 import { FormField } from "../../../components/FormField";
-import { Notice } from "../../../components/Notice";
+import { FormHint } from "../../../components/FormHint";
 import { SegmentedControl } from "../../../components/SegmentedControl";
 import { Sheet } from "../../../components/Sheet";
 import { UnsavedChangesGuard } from "../../../components/UnsavedChangesGuard";
@@ -44,7 +44,9 @@ export function QuickAddScreen({
             scrollRef={scrollRef}
             footer={<Button label="Save" onPress={submitForm} />}
         >
-            {params.transcript !== undefined && <Notice icon={Mic}>{`Heard: “${params.transcript}”`}</Notice>}
+            {params.transcript !== undefined && (
+                <FormHint icon={Mic} text={`Heard: “${params.transcript}”`} />
+            )}
             <SegmentedControl
                 label="Direction"
                 options={DIRECTION_OPTIONS}

@@ -31,6 +31,6 @@ export function SetupHeading({ icon, title, message }: SetupHeadingProps): React
 const createStyles = ({ spacing }: Theme) =>
     StyleSheet.create({
         // It collapses on a small phone.
-        spacer: { flexGrow: 1, maxHeight: 2 * spacing.xl },
+        spacer: { flexGrow: 1, maxHeight: spacing.xxl },
         text: { gap: spacing.xs, marginBottom: spacing.xs },
     });

@@ -36,7 +36,7 @@ export function TrackingSettings(): ReactElement | null {
                     icon={MessageSquareText}
                     title="SMS tracking"
                     description={
-                        phase === "off" ? "Off. No messages are read." : "Reads bank and payment alerts only."
+                        phase === "off" ? "No messages are read" : "Reads bank and payment alerts only"
                     }
                     value={phase !== "off"}
                     // The setup screen explains what is read before the system asks for permission.
@@ -47,14 +47,14 @@ export function TrackingSettings(): ReactElement | null {
                 <ListRow
                     icon={Landmark}
                     title="Senders"
-                    description="Choose whose alerts are read."
+                    description="Choose whose alerts are read"
                     onPress={() => navigation.navigate("SenderList")}
                 />
                 {cashWithdrawalPolicy !== "undecided" && (
                     <SwitchRow
                         icon={Banknote}
                         title="Count cash withdrawals"
-                        description="Turn off if you log your cash spends."
+                        description="Turn off if you log your cash spends"
                         value={cashWithdrawalPolicy === "include"}
                         onChange={setCashCounted}
                     />

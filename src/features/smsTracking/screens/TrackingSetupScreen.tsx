@@ -33,7 +33,7 @@ export function TrackingSetupScreen({ onDone }: { onDone: () => void }): ReactEl
                     <SetupHeading
                         icon={CircleCheck}
                         title="Tracking is back on"
-                        message="Payments from while it was paused are added too."
+                        message="Payments made while it was paused are added too."
                     />
                 ) : (
                     <BackfillSummary />

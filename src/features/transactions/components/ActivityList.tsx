@@ -1,18 +1,15 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import EyeOff from "lucide-react-native/icons/eye-off";
-import SearchX from "lucide-react-native/icons/search-x";
 import { memo, type ReactElement, useEffect, useMemo, useRef, useState } from "react";
-import { StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { ZERO_AMOUNT } from "@dinkhata/domain/money/amount";
 import { formatMoney } from "@dinkhata/domain/money/formatMoney";
 import { DIRECTIONS } from "@dinkhata/domain/schemas/transaction";
 import { formatRelativeDate } from "@dinkhata/domain/time/formatTime";
 
-import { NoTransactions } from "./NoTransactions";
+import { ActivityEmptyState } from "./ActivityEmptyState";
 import { TransactionRow } from "./TransactionRow";
 import { DayHeading } from "../../../components/DayHeading";
-import { EmptyState } from "../../../components/EmptyState";
 import { useLocalDay } from "../../../dependencies/useLocalDay";
 import { useSettings, useTransactions } from "../../../runtime/RuntimeContext";
 import { type Theme, useStyles } from "../../../theme/theme";
@@ -40,18 +37,10 @@ export const ActivityList = memo(function ActivityList({
     useEffect(() => listRef.current?.scrollToTop(), [queryKey]);
 
     if (items.length === 0) {
-        if (searchText.trim() === "" && filter === "all") return <NoTransactions />;
-        if (searchText.trim() === "" && filter === "hidden") {
-            return (
-                <EmptyState
-                    icon={EyeOff}
-                    title="Nothing hidden"
-                    message="Transfers between your own accounts, and anything you leave out of totals, show up here."
-                />
-            );
-        }
         return (
-            <EmptyState icon={SearchX} title="Nothing found" message="Try another name, amount or filter." />
+            <ScrollView tabIndex={0} contentContainerStyle={styles.emptyContent}>
+                <ActivityEmptyState filter={filter} searchText={searchText} />
+            </ScrollView>
         );
     }
 
@@ -83,4 +72,7 @@ export const ActivityList = memo(function ActivityList({
 });
 
 const createStyles = ({ spacing }: Theme) =>
-    StyleSheet.create({ content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.l } });
+    StyleSheet.create({
+        content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.l },
+        emptyContent: { flexGrow: 1 },
+    });

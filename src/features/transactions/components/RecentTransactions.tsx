@@ -8,11 +8,13 @@ import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { useLocalDay } from "../../../dependencies/useLocalDay";
 import { useTransactions } from "../../../runtime/RuntimeContext";
+import { type Theme, useStyles } from "../../../theme/theme";
 
 const RECENT_ROW_COUNT = 10;
 
 export function RecentTransactions(): ReactElement {
     const navigation = useNavigation();
+    const styles = useStyles(createStyles);
     const { today, timezone } = useLocalDay();
     const rows = useTransactions().listNewest(RECENT_ROW_COUNT, (row) => !row.hidden);
     if (rows.length === 0) return <NoTransactions />;
@@ -37,11 +39,12 @@ export function RecentTransactions(): ReactElement {
     );
 }
 
-const styles = StyleSheet.create({
-    heading: {
-        flexDirection: "row",
-        alignItems: "center",
-        justifyContent: "space-between",
-        marginVertical: -4,
-    },
-});
+const createStyles = ({ spacing }: Theme) =>
+    StyleSheet.create({
+        heading: {
+            flexDirection: "row",
+            alignItems: "center",
+            justifyContent: "space-between",
+            marginVertical: -spacing.xs,
+        },
+    });

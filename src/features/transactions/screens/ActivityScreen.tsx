@@ -1,4 +1,3 @@
-import { CommonActions, useNavigation } from "@react-navigation/native";
 import { type ReactElement, useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -22,13 +21,20 @@ const FILTER_OPTIONS: SelectOption<ActivityFilter>[] = [
 
 export type ActivityParams = { filter: ActivityFilter } | undefined;
 
-export function ActivityScreen({ route }: { route: { params?: ActivityParams } }): ReactElement {
-    const navigation = useNavigation();
+export function ActivityScreen({ route: { params } }: { route: { params?: ActivityParams } }): ReactElement {
     const styles = useStyles(createStyles);
     const [searchText, setSearchText] = useState("");
     const deferredSearchText = useDeferredValue(searchText);
-    const filter = route.params?.filter ?? "all";
+    const [filter, setFilter] = useState(params?.filter ?? "all");
     const isFailedFilterShown = useTransactions().findUnsynced("failed").size > 0 || filter === "failed";
+
+    // A link such as "See all" would otherwise open a list that an earlier search still narrows.
+    const [appliedParams, setAppliedParams] = useState(params);
+    if (params && params !== appliedParams) {
+        setAppliedParams(params);
+        setFilter(params.filter);
+        setSearchText("");
+    }
 
     return (
         <Screen title="Activity" hasOwnScrolling>
@@ -41,9 +47,7 @@ export function ActivityScreen({ route }: { route: { params?: ActivityParams } }
                                 key={value}
                                 label={label}
                                 isSelected={value === filter}
-                                onPress={() =>
-                                    navigation.dispatch(CommonActions.setParams({ filter: value }))
-                                }
+                                onPress={() => setFilter(value)}
                             />
                         ),
                     )}
@@ -56,5 +60,5 @@ export function ActivityScreen({ route }: { route: { params?: ActivityParams } }
 
 const createStyles = ({ spacing }: Theme) =>
     StyleSheet.create({
-        controls: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs, gap: spacing.s + 2 },
+        controls: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs, gap: spacing.s },
     });

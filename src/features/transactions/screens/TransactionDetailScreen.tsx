@@ -3,17 +3,12 @@ import Info from "lucide-react-native/icons/info";
 import Trash from "lucide-react-native/icons/trash";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ComponentType, ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { getTransactionTitle } from "@dinkhata/domain/categories/category";
-
-import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { ListRow } from "../../../components/ListRow";
 import { Notice } from "../../../components/Notice";
 import { Screen } from "../../../components/Screen";
-import { SignedAmount } from "../../../components/SignedAmount";
 import { useShowSnackbar } from "../../../components/SnackbarProvider";
 import { SYNC_STATE_LABELS } from "../../../components/syncStateLabels";
 import { useAsyncAction } from "../../../components/useAsyncAction";
@@ -21,8 +16,8 @@ import { useDependencies } from "../../../dependencies/DependenciesContext";
 import { useRuntime, useSettings, useTransactions } from "../../../runtime/RuntimeContext";
 import { deleteTransaction, editTransaction } from "../../../state/transactionActions";
 import type { StoredTransaction } from "../../../state/transactionRecords";
-import { type Theme, useStyles } from "../../../theme/theme";
 import { TransactionFields } from "../components/TransactionFields";
+import { TransactionHeading } from "../components/TransactionHeading";
 import { SOURCE_LABELS } from "../services/transactionLabels";
 
 export interface TransactionDetailParams {
@@ -41,7 +36,6 @@ export function TransactionDetailScreen({
     SmsActions,
 }: TransactionDetailScreenProps): ReactElement | null {
     const navigation = useNavigation();
-    const styles = useStyles(createStyles);
     const runtime = useRuntime();
     const settings = useSettings();
     const { playHaptic } = useDependencies();
@@ -62,22 +56,10 @@ export function TransactionDetailScreen({
 
     return (
         <Screen title="Transaction" hasBackButton>
-            <View style={styles.hero}>
-                <SignedAmount
-                    transaction={transaction}
-                    variant="hero"
-                    align="center"
-                    maxFontSizeMultiplier={1.2}
-                />
-                <AppText variant="bodyStrong" align="center">
-                    {getTransactionTitle(transaction)}
-                </AppText>
-            </View>
+            <TransactionHeading transaction={transaction} />
             {syncState === "failed" && (
                 <Notice tone="error" icon={TriangleAlert} action={{ label: "Try again", onPress: retrySync }}>
-                    {
-                        "This is saved on your phone, but your account didn't accept it. Check the details below."
-                    }
+                    {"Saved here, but it couldn't be synced. Check the details."}
                 </Notice>
             )}
             {currency !== settings.currency && (
@@ -93,5 +75,3 @@ export function TransactionDetailScreen({
         </Screen>
     );
 }
-
-const createStyles = ({ spacing }: Theme) => StyleSheet.create({ hero: { paddingBottom: spacing.s } });

@@ -26,7 +26,9 @@ export function SheetActions({ state }: { state: ActiveVoiceState }): ReactEleme
     return (
         <View style={styles.actions}>
             {canCancel && <Button variant="tonal" label="Cancel" onPress={flow.cancelAttempt} />}
-            {notice === "permissionBlocked" && <Button label="Open settings" onPress={openSystemSettings} />}
+            {notice === "permissionBlocked" && (
+                <Button label="Open phone settings" onPress={openSystemSettings} />
+            )}
             {notice && <Button variant={typingVariant} label="Type instead" onPress={switchToTyping} />}
         </View>
     );

@@ -1,0 +1,25 @@
+import EyeOff from "lucide-react-native/icons/eye-off";
+import SearchX from "lucide-react-native/icons/search-x";
+import type { ReactElement } from "react";
+
+import { NoTransactions } from "./NoTransactions";
+import { EmptyState } from "../../../components/EmptyState";
+import type { ActivityQuery } from "../services/listActivity";
+
+export function ActivityEmptyState({
+    filter,
+    searchText,
+}: Pick<ActivityQuery, "filter" | "searchText">): ReactElement {
+    const isSearching = searchText.trim() !== "";
+    if (!isSearching && filter === "all") return <NoTransactions />;
+    if (!isSearching && filter === "hidden") {
+        return (
+            <EmptyState
+                icon={EyeOff}
+                title="Nothing hidden"
+                message="Transfers between your own accounts, and anything you leave out of totals, show up here."
+            />
+        );
+    }
+    return <EmptyState icon={SearchX} title="Nothing found" message="Try another name, amount or filter." />;
+}
