@@ -41,6 +41,7 @@ export function ChipScroller({ children }: { children: ReactNode }): ReactElemen
             scrollEventThrottle={16}
             onScroll={({ nativeEvent }) => (offsetRef.current = nativeEvent.contentOffset.x)}
             onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
+            style={styles.scroller}
             contentContainerStyle={styles.content}
         >
             {chips.map((chip, index) => (
@@ -58,4 +59,7 @@ export function ChipScroller({ children }: { children: ReactNode }): ReactElemen
 }
 
 const createStyles = ({ spacing }: Theme) =>
-    StyleSheet.create({ content: { paddingHorizontal: spacing.gutter, gap: spacing.s } });
+    StyleSheet.create({
+        scroller: { flexGrow: 0 },
+        content: { paddingHorizontal: spacing.gutter, gap: spacing.s },
+    });
