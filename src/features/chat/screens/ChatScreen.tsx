@@ -73,7 +73,9 @@ export function ChatScreen(): ReactElement {
                 <>
                     {remainingCount === 0 && quota && <QuotaNotice resetsAt={quota.resetsAt} />}
                     {remainingCount > 0 && isOffline && (
-                        <Notice icon={CloudOff}>Offline. Chat needs internet.</Notice>
+                        <Notice tone="attention" icon={CloudOff}>
+                            Offline. Chat needs internet.
+                        </Notice>
                     )}
                     <MessageComposer
                         text={draft.text}

@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import { type AmountError, parseAmount, trimZeroFraction } from "@dinkhata/domain/money/amount";
+import type { Meal } from "@dinkhata/domain/schemas/meal";
 import { toLocalTime } from "@dinkhata/domain/time/localDay";
 
 import { getFutureDateError } from "../../../components/DateTimeField";
@@ -10,10 +11,10 @@ import { useDependencies } from "../../../dependencies/DependenciesContext";
 import { useRuntime, useSettings } from "../../../runtime/RuntimeContext";
 import { findLinkedExpense } from "../../../state/mealLink";
 import type { StoredTransaction } from "../../../state/transactionRecords";
-import { deleteMeal, findLinkablePayment, type MealInput, saveMeal } from "../services/mealActions";
+import { deleteMeal, findLinkablePayment, saveMeal } from "../services/mealActions";
 import { suggestMealType } from "../services/mealTypes";
 
-interface FormValues extends Omit<MealInput, "cost"> {
+interface FormValues extends Pick<Meal, "type" | "description" | "eatenAt"> {
     costText: string;
 }
 
