@@ -2,8 +2,8 @@ import type { VocabularyBias } from "./vocabularyBias";
 import { NUMBER } from "../numberPatterns";
 import type { Hypothesis } from "../speechRecognizer";
 
-export const START_TOKEN_ID = 1;
-export const END_TOKEN_ID = 2;
+const START_TOKEN_ID = 1;
+const END_TOKEN_ID = 2;
 
 /** Appends `tokenId` to the sequence at `parentIndex` of the previous step. */
 interface Extension {
