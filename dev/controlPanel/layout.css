@@ -14,6 +14,15 @@ body {
     overflow: hidden;
 }
 
+/*
+ * A covered screen keeps its layout, as on a phone. With the web stack's "display: none", FlashList
+ * measures every row as 0 high and renders until React aborts.
+ */
+#root [aria-hidden="true"][style*="display: none"] {
+    display: flex !important;
+    visibility: hidden;
+}
+
 .panel {
     position: fixed;
     z-index: 10000;
