@@ -57,11 +57,13 @@ export function createLedgerRepository(pool: Pool): LedgerRepository {
         },
 
         async findFirstTimestamp(accountId) {
-            const { rows } = await pool.query<{ occurredAt: Timestamp | null }>(
-                `SELECT min(occurred_at) AS "occurredAt" FROM ${VISIBLE_TRANSACTIONS}`,
+            // As in listChanges, the hidden limit keeps this an ordered index scan on an unanalysed table.
+            const { rows } = await pool.query<{ occurredAt: Timestamp }>(
+                `SELECT occurred_at AS "occurredAt" FROM ${VISIBLE_TRANSACTIONS}
+                 ORDER BY occurred_at LIMIT (SELECT 1)`,
                 [accountId],
             );
-            return rows[0]?.occurredAt ?? undefined;
+            return rows[0]?.occurredAt;
         },
     };
 }
