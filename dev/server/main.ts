@@ -44,7 +44,7 @@ async function main(): Promise<void> {
         config,
     });
     const app = express().use(cors({ origin: LOOPBACK_ORIGIN, exposedHeaders: "Retry-After", maxAge: 3600 }));
-    if (options.web) app.use(express.static(options.web));
+    if (options.web) app.get(["/", "/_expo/*path", "/assets/*path"], express.static(options.web));
     app.use(faultInjection.router, api);
 
     const server = await startHttpServer(app, { HOST: "127.0.0.1", PORT: config.PORT });
