@@ -4,7 +4,7 @@ import { apiErrorSchema } from "./apiError";
 import { idSchema, timestampSchema } from "./fields";
 
 export const COLLECTION_NAMES = ["transactions", "meals", "memories"] as const;
-type CollectionName = (typeof COLLECTION_NAMES)[number];
+export type CollectionName = (typeof COLLECTION_NAMES)[number];
 
 /** Fields of every synced record. A record with a `deletedAt` is a tombstone. */
 export const syncRecordSchema = z.strictObject({

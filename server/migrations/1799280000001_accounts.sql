@@ -5,8 +5,9 @@ CREATE TABLE accounts (
     brief_time char(5) NOT NULL,
     timezone text NOT NULL,
     tracking_enabled boolean NOT NULL,
+    -- The highest sequence of each synced table, by table name.
     -- Writers lock this row, so sequences commit in increasing order and a pull misses none.
-    last_sequence bigint NOT NULL DEFAULT 0,
+    last_sequences jsonb NOT NULL DEFAULT '{}',
     -- Rows in all synced tables, tombstones included.
     record_count integer NOT NULL DEFAULT 0,
     created_at timestamptz NOT NULL

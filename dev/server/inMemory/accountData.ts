@@ -1,11 +1,11 @@
-import type { Account } from "@dinkhata/domain/schemas/account";
-import { AccountNotFoundError } from "@dinkhata/server/features/accounts/accountRepository";
+import {
+    AccountNotFoundError,
+    type AccountSnapshot,
+} from "@dinkhata/server/features/accounts/accountRepository";
 
 /** The counterpart of a row of the `accounts` table. */
-interface AccountData {
-    account: Account;
+interface AccountData extends AccountSnapshot {
     tokenHash: string;
-    lastSequence: number;
     recordCount: number;
 }
 

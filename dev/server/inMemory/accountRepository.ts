@@ -5,10 +5,10 @@ import { type AccountDataById, getAccountData } from "./accountData";
 export function createInMemoryAccountRepository(accounts: AccountDataById): AccountRepository {
     return {
         async insertAccount(account, tokenHash) {
-            accounts.set(account.id, { account, tokenHash, lastSequence: 0, recordCount: 0 });
+            accounts.set(account.id, { account, tokenHash, lastSequences: {}, recordCount: 0 });
         },
         async findByTokenHash(tokenHash) {
-            return [...accounts.values()].find((data) => data.tokenHash === tokenHash)?.account;
+            return [...accounts.values()].find((data) => data.tokenHash === tokenHash);
         },
         async updateSettings(accountId, changes) {
             const data = getAccountData(accounts, accountId);

@@ -31,7 +31,11 @@ export function createInMemoryRecordRepository<Row extends SyncRecord>(
                 liveCount: collection.maxLiveCount === undefined ? 0 : listLiveRecords(accountId).length,
             };
             const plan = planRecordWrites(collection, stored, records);
-            for (const record of plan.writes) table.set(record.id, { sequence: ++data.lastSequence, record });
+            for (const record of plan.writes) {
+                const sequence = (data.lastSequences[collection.name] ?? 0) + 1;
+                data.lastSequences[collection.name] = sequence;
+                table.set(record.id, { sequence, record });
+            }
             data.recordCount = plan.accountRecordCount;
             return plan.results;
         },

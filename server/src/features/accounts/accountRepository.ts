@@ -1,6 +1,7 @@
 import type { Pool, PoolClient } from "pg";
 
 import type { Account, AccountSettings } from "@dinkhata/domain/schemas/account";
+import type { CollectionName } from "@dinkhata/domain/schemas/sync";
 
 import { runInTransaction } from "../../database/pool";
 
@@ -9,9 +10,17 @@ export class AccountNotFoundError extends Error {
     override name = "AccountNotFoundError";
 }
 
+/** The sequence of each collection's latest write. A collection without writes has no entry. */
+export type LastSequences = Partial<Record<CollectionName, number>>;
+
+export interface AccountSnapshot {
+    account: Account;
+    lastSequences: LastSequences;
+}
+
 export interface AccountRepository {
     insertAccount(account: Account, tokenHash: string): Promise<void>;
-    findByTokenHash(tokenHash: string): Promise<Account | undefined>;
+    findByTokenHash(tokenHash: string): Promise<AccountSnapshot | undefined>;
     updateSettings(accountId: string, changes: Partial<AccountSettings>): Promise<Account>;
     /** Deletes the account's rows in every table. */
     deleteAccount(accountId: string): Promise<void>;
@@ -46,11 +55,13 @@ export function createAccountRepository(pool: Pool): AccountRepository {
         },
 
         async findByTokenHash(tokenHash) {
-            const { rows } = await pool.query<Account>(
-                `SELECT ${ACCOUNT_COLUMNS} FROM accounts WHERE token_hash = $1`,
+            const { rows } = await pool.query<Account & { lastSequences: LastSequences }>(
+                `SELECT ${ACCOUNT_COLUMNS}, last_sequences AS "lastSequences" FROM accounts WHERE token_hash = $1`,
                 [tokenHash],
             );
-            return rows[0];
+            if (!rows[0]) return undefined;
+            const { lastSequences, ...account } = rows[0];
+            return { account, lastSequences };
         },
 
         async updateSettings(accountId, { currency, briefTime, timezone, trackingEnabled }) {

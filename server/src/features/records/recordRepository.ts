@@ -4,7 +4,7 @@ import type { PushResult, SyncRecord } from "@dinkhata/domain/schemas/sync";
 
 import { planRecordWrites } from "./planRecordWrites";
 import type { RecordTable } from "./recordTables";
-import { AccountNotFoundError, runWithAccountLock } from "../accounts/accountRepository";
+import { AccountNotFoundError, type LastSequences, runWithAccountLock } from "../accounts/accountRepository";
 
 export interface RecordChange<Row> {
     sequence: number;
@@ -27,8 +27,8 @@ export async function writeRecords<Row extends SyncRecord>(
 ): Promise<PushResult<Row>[]> {
     const {
         rows: [counters],
-    } = await client.query<{ lastSequence: string; accountRecordCount: number; liveCount: number }>(
-        `SELECT last_sequence AS "lastSequence", record_count AS "accountRecordCount",
+    } = await client.query<{ lastSequences: LastSequences; accountRecordCount: number; liveCount: number }>(
+        `SELECT last_sequences AS "lastSequences", record_count AS "accountRecordCount",
              (SELECT count(*)::integer FROM ${collection.name}
               WHERE $2 AND account_id = $1 AND deleted_at IS NULL) AS "liveCount"
          FROM accounts WHERE id = $1`,
@@ -46,12 +46,12 @@ export async function writeRecords<Row extends SyncRecord>(
 
     const plan = planRecordWrites(collection, { ...counters, records: storedRecords }, records);
     if (plan.writes.length > 0) {
-        const lastSequence = Number(counters.lastSequence);
+        const lastSequence = counters.lastSequences[collection.name] ?? 0;
         const rows = plan.writes.map((record, index) => ({ ...record, sequence: lastSequence + index + 1 }));
         await client.query(upsertStatement, [accountId, JSON.stringify(rows)]);
-        await client.query("UPDATE accounts SET last_sequence = $2, record_count = $3 WHERE id = $1", [
+        await client.query("UPDATE accounts SET last_sequences = $2, record_count = $3 WHERE id = $1", [
             accountId,
-            lastSequence + rows.length,
+            { ...counters.lastSequences, [collection.name]: lastSequence + rows.length },
             plan.accountRecordCount,
         ]);
     }

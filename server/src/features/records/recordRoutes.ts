@@ -12,7 +12,7 @@ import type {
 
 import type { RecordRepository } from "./recordRepository";
 import { describeValidationError, HttpError, parseRequest } from "../../httpError";
-import { getAccount } from "../../middleware/authentication";
+import { getAccount, getAccountSnapshot } from "../../middleware/authentication";
 import { parseJsonBody } from "../../middleware/jsonBody";
 
 const objectSchema = z.looseObject({});
@@ -55,11 +55,12 @@ export function createRecordRouter<Row extends SyncRecord>(
         })
         .get(`/${name}`, async (request, response) => {
             const afterSequence = Number(parseRequest(pullQuerySchema, request.query).since);
-            const changes = await repository.listChanges(
-                getAccount(response).id,
-                afterSequence,
-                MAX_BATCH_SIZE + 1,
-            );
+            const { account, lastSequences } = getAccountSnapshot(response);
+            // Most pulls find nothing new, which the authentication query has already shown.
+            const isUpToDate = afterSequence >= (lastSequences[name] ?? 0);
+            const changes = isUpToDate
+                ? []
+                : await repository.listChanges(account.id, afterSequence, MAX_BATCH_SIZE + 1);
             const page = changes.slice(0, MAX_BATCH_SIZE);
             response.json({
                 items: page.map((change) => change.record),
