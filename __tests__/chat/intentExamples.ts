@@ -105,7 +105,7 @@ export const INTENT_EXAMPLES = {
         how about sending mom 2k | tell my bank to release 5000 to Ajay
         check my balance and move the extra to Dad | which account will you use to pay Ravi 500
         salary aate hi rent de dena | Swiggy charged me twice, get a refund | dues clear karwa do
-        can I pay my electricity bill through you | do you mind recharging my phone
+        can I pay my piped gas bill through you | do you mind recharging my phone
         the EMI is overdue, fix that | cancel my Spotify subscription
         The tutor hasn't been paid yet, please sort that out | doodh wale ka hisaab chukta kar do
         society maintenance is due, just deal with it
@@ -271,7 +271,7 @@ export const INTENT_EXAMPLES = {
         what bills are coming up? | anything due this week | when is my rent due | upcoming payments
         what are my subscriptions | do I have any EMIs due | what do I need to pay this month | next bill?
         any recurring payments | kaunsa bill aane wala hai | rent kab dena hai | is anything due tomorrow?
-        pending bills | when do I pay my electricity bill | koi bill baaki hai kya | any bills today?
+        pending bills | when do I pay my piped gas bill | koi bill baaki hai kya | any bills today?
         which payments are expected next week | what do I have to pay soon | EMI kab katega | what's coming up
         What's due today? | Do I have any bills coming up? | When is my next EMI? | Is my rent due soon
         which subscriptions renew soon | what payments are due this month | bills this week to be paid

@@ -53,7 +53,7 @@ const REQUESTS_BY_ROUTE = {
     "POST /chat": [
         "How much did I spend yesterday?",
         "What was my biggest expense?",
-        "What do you remember about me?",
+        "what do you remember?",
         "Forget everything",
     ].map((text) => ({ body: { id: OWNER_MESSAGE.id, text } })),
     "POST /voice": [{ body: Buffer.from("recording") }],

@@ -22,7 +22,7 @@ it.each([
     ["Thali 100 and 60 rupees", "Thali 160 rupees"],
     ["Otto, seventy repeats.", "auto, seventy rupees."],
     ["Metro-45 rubies", "Metro 45 rupees"],
-    ["Recharge two, ninety nine.", "Recharge two ninety nine."],
+    ["Pizza three, forty nine.", "Pizza three forty nine."],
     ["Twelve, fifty.", "Twelve fifty."],
     ["14, 25.", "1425."],
     ["Pizza 6:30", "Pizza 630"],

@@ -140,7 +140,7 @@ const applySource: DirectionRule = (tokens, amountIndex) => {
     return isPerson(tokens, sourceIndex) && !isPurchase ? "in" : undefined;
 };
 
-/** "Got 500", but not "got vegetables for 170" or "Ravi borrowed 500". */
+/** "Got 500", but not "got fruits for 140" or "Ravi borrowed 500". */
 const applyTakeVerb: DirectionRule = (tokens, amountIndex) => {
     const verbIndex = findWordIndex(tokens, TAKE_VERBS);
     if (verbIndex < 0 || hasOtherSubject(tokens, verbIndex) || isPriceOfGoods(tokens, amountIndex))
