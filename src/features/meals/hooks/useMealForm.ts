@@ -23,7 +23,7 @@ interface MealForm {
     currency: string;
     /** The expense that the edited meal was linked to when the form opened. */
     expense?: StoredTransaction;
-    /** An SMS payment of the same cost. While it is set, the save waits for `storeMeal`. */
+    /** An SMS or imported payment of the same cost. While it is set, the save waits for `storeMeal`. */
     offeredPayment?: StoredTransaction;
     costError?: AmountError;
     dateError?: string;
